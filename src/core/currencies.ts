@@ -1,0 +1,31 @@
+/** An ISO 4217 code, such as `EUR`. */
+export type CurrencyCode = string;
+
+function splitCodes(codes: string): CurrencyCode[] {
+  return codes.trim().split(/\s+/);
+}
+
+const ZERO_DECIMAL_CURRENCIES = splitCodes(
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF',
+);
+const THREE_DECIMAL_CURRENCIES = splitCodes('BHD IQD JOD KWD LYD OMR TND');
+const TWO_DECIMAL_CURRENCIES = splitCodes(`
+  AED AFN ALL AMD AOA ARS AUD AWG AZN BAM BBD BDT BGN BMD BND BOB BRL BSD BTN BWP BYN BZD CAD CDF
+  CHF CNY COP CRC CUP CVE CZK DKK DOP DZD EGP ERN ETB EUR FJD FKP GBP GEL GHS GIP GMD GTQ GYD HKD
+  HNL HRK HTG HUF IDR ILS INR IRR JMD KES KGS KHR KPW KYD KZT LAK LBP LKR LRD LSL MAD MDL MGA MKD
+  MMK MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD PAB PEN PGK PHP PKR PLN QAR RON
+  RSD RUB SAR SBD SCR SDG SEK SGD SHP SLE SOS SRD SSP STN SYP SZL THB TJS TMT TOP TRY TTD TWD TZS
+  UAH USD UYU UZS VES WST XCD XCG YER ZAR ZMW ZWG
+`);
+
+export const CURRENCY_CODES: readonly CurrencyCode[] = [
+  ...ZERO_DECIMAL_CURRENCIES,
+  ...TWO_DECIMAL_CURRENCIES,
+  ...THREE_DECIMAL_CURRENCIES,
+].sort();
+
+export function getFractionDigitCount(currency: CurrencyCode): number {
+  if (ZERO_DECIMAL_CURRENCIES.includes(currency)) return 0;
+  if (THREE_DECIMAL_CURRENCIES.includes(currency)) return 3;
+  return 2;
+}
