@@ -1,4 +1,4 @@
-import { fileHashSchema } from '@/core/records/fields';
+import { assertFileHash, isFileHash } from '@/core/fileHash';
 
 import { runInTemporaryDirectory } from './temporaryFiles';
 import type { Services } from '../services/services';
@@ -10,10 +10,6 @@ export interface DeviceMediaStore extends MediaStore {
   listHashes(): Promise<string[]>;
 }
 
-function isFileHash(text: string): boolean {
-  return fileHashSchema.safeParse(text).success;
-}
-
 export function createDeviceMediaStore(
   services: Pick<Services, 'fileSystem' | 'crypto'>,
 ): DeviceMediaStore {
@@ -21,7 +17,7 @@ export function createDeviceMediaStore(
   const directoryUri = `${fileSystem.documentDirectoryUri}originals/`;
 
   function getFileUri(hash: string): string {
-    if (!isFileHash(hash)) throw new TypeError(`hash is "${hash}"; expected 64 hexadecimal digits`);
+    assertFileHash(hash);
     return directoryUri + hash;
   }
 
