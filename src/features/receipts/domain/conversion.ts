@@ -43,8 +43,17 @@ export function applyRate(receipt: Receipt, { baseCurrency, rate, source }: Rece
 }
 
 /** Makes `baseAmount` match `grossAmount` at the stored rate. */
-export function recalculateBaseAmount(receipt: Receipt): Receipt {
+function recalculateBaseAmount(receipt: Receipt): Receipt {
   const { baseCurrency, fxRateToBase: rate, fxRateSource: source } = receipt;
   if (baseCurrency === null || rate === null || source === null) return receipt;
   return applyRate(receipt, { baseCurrency, rate, source });
+}
+
+/** A changed currency invalidates every rate; a changed date invalidates a fetched rate. */
+export function updateConversion(previousReceipt: Receipt, receipt: Receipt): Receipt {
+  const hasCurrencyChanged = receipt.currency !== previousReceipt.currency;
+  const isFetchedRateStale =
+    receipt.fxRateSource === 'service' && receipt.date !== previousReceipt.date;
+  if (hasCurrencyChanged || isFetchedRateStale) return clearRate(receipt);
+  return recalculateBaseAmount(receipt);
 }

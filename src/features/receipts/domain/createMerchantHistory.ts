@@ -1,0 +1,43 @@
+import memoize from 'lodash/memoize';
+
+import type { Receipt } from '@/core/records/receipt';
+import { isActiveRecord } from '@/core/records/syncedRecord';
+
+import { getMerchantKey } from './getMerchantKey';
+import { groupReceipts } from './groupReceipts';
+
+const RECENT_RECEIPT_COUNT = 3;
+
+/** How a merchant was filed last. `folderId` is null if its recent receipts went to several. */
+export type FilingSuggestion = Pick<Receipt, 'area' | 'category' | 'direction' | 'folderId'>;
+
+export interface MerchantHistory {
+  /** Returns null for a merchant without a filed receipt. */
+  findSuggestion(merchant: string | null): FilingSuggestion | null;
+}
+
+function createSuggestion(merchantReceipts: readonly Receipt[]): FilingSuggestion | null {
+  const recentReceipts = [...merchantReceipts]
+    .sort((first, second) => second.updatedAt - first.updatedAt)
+    .slice(0, RECENT_RECEIPT_COUNT);
+  const [latestReceipt] = recentReceipts;
+  if (!latestReceipt) return null;
+
+  const { area, category, direction, folderId } = latestReceipt;
+  const hasSingleFolder = recentReceipts.every((receipt) => receipt.folderId === folderId);
+  return { area, category, direction, folderId: hasSingleFolder ? folderId : null };
+}
+
+/** Indexes `receipts` once. Create one history for a list, not one per row. */
+export function createMerchantHistory(receipts: readonly Receipt[]): MerchantHistory {
+  const getCachedMerchantKey = memoize(getMerchantKey);
+  const receiptsByMerchant = groupReceipts(
+    receipts.filter((receipt) => receipt.status === 'filed' && isActiveRecord(receipt)),
+    (receipt) => getCachedMerchantKey(receipt.merchant),
+  );
+  const getSuggestion = memoize((merchantKey: string | null) =>
+    createSuggestion(receiptsByMerchant.get(merchantKey) ?? []),
+  );
+
+  return { findSuggestion: (merchant) => getSuggestion(getCachedMerchantKey(merchant)) };
+}

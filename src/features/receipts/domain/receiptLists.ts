@@ -1,0 +1,50 @@
+import type { Receipt } from '@/core/records/receipt';
+import { isActiveRecord } from '@/core/records/syncedRecord';
+
+const RECENTLY_ADDED_COUNT = 20;
+
+// Ties end at the id, because the order of a table's records changes with each write.
+function compareByCreation(first: Receipt, second: Receipt): number {
+  return second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
+}
+
+function compareByDate(first: Receipt, second: Receipt): number {
+  if (first.date === second.date) return compareByCreation(first, second);
+  if (first.date === null) return -1;
+  if (second.date === null) return 1;
+  return first.date < second.date ? 1 : -1;
+}
+
+/** Returns the latest date first. Undated receipts precede all others, as they need attention. */
+export function sortReceiptsByDate(receipts: readonly Receipt[]): Receipt[] {
+  return [...receipts].sort(compareByDate);
+}
+
+/** Returns the most recently added receipt first. */
+export function sortReceiptsByCreation(receipts: readonly Receipt[]): Receipt[] {
+  return [...receipts].sort(compareByCreation);
+}
+
+export function isInInbox(receipt: Receipt): boolean {
+  return receipt.status === 'inbox' && isActiveRecord(receipt);
+}
+
+/** Sorted by creation, so that a row does not move when recognition finds its date. */
+export function listInboxReceipts(receipts: readonly Receipt[]): Receipt[] {
+  return sortReceiptsByCreation(receipts.filter(isInInbox));
+}
+
+export function listFolderReceipts(receipts: readonly Receipt[], folderId: string): Receipt[] {
+  return sortReceiptsByDate(
+    receipts.filter((receipt) => receipt.folderId === folderId && isActiveRecord(receipt)),
+  );
+}
+
+export function listRecentlyAddedReceipts(receipts: readonly Receipt[]): Receipt[] {
+  const activeReceipts = receipts.filter(isActiveRecord);
+  // A typed array sorts natively, many times faster than a comparator without a JIT.
+  const timestamps = new Float64Array(activeReceipts.map((receipt) => receipt.createdAt)).sort();
+  const minCreatedAt = timestamps[timestamps.length - RECENTLY_ADDED_COUNT] ?? 0;
+  const recentReceipts = activeReceipts.filter((receipt) => receipt.createdAt >= minCreatedAt);
+  return sortReceiptsByCreation(recentReceipts).slice(0, RECENTLY_ADDED_COUNT);
+}
