@@ -1,15 +1,20 @@
+import type { FigureScope } from '@/core/figureQuery';
 import { isChargingVat, type TaxSettings } from '@/features/settings/domain/taxSettings';
 
 import { canChargeVat, COUNTRY_PROFILES } from './countryProfiles';
 
-interface VatStatus {
+export interface VatStatus {
   chargesVat: boolean;
   deductsInputVat: boolean;
 }
 
-/** The stored choice survives a change of country, so it applies only where the regime allows it. */
-export function getVatStatus({ jurisdiction, vatPeriods }: TaxSettings, year: number): VatStatus {
-  const chargesVat = canChargeVat(jurisdiction) && isChargingVat(vatPeriods, year);
+/** Returns the status of the business in the year of `scope`; all false if `scope` omits it. */
+export function getVatStatus(taxSettings: TaxSettings, scope: FigureScope): VatStatus {
+  const { jurisdiction, vatPeriods } = taxSettings;
   const { taxName } = COUNTRY_PROFILES[jurisdiction.taxCountry];
+  const includesBusiness = scope.area === 'business' || scope.area === 'overall';
+  // The stored choice survives a change to a regime that has no VAT.
+  const chargesVat =
+    includesBusiness && canChargeVat(jurisdiction) && isChargingVat(vatPeriods, scope.period.year);
   return { chargesVat, deductsInputVat: chargesVat && taxName === 'vat' };
 }
