@@ -34,6 +34,7 @@ export type Figure =
   | { type: 'vat'; vatType: VatType; vatRate?: DecimalString | null }
   | { type: 'vatInOtherPeriod' }
   | { type: 'excluded'; reason?: ExclusionReason }
+  | { type: 'filed' }
   | { type: 'inbox' };
 
 /** Identifies one figure, and so the receipts behind it. Serializable, as a route parameter. */

@@ -1,0 +1,103 @@
+import type { CalendarDate } from '@/core/calendarDate';
+import type { VatType } from '@/core/figureQuery';
+import type { MinorUnits } from '@/core/money';
+import type { Receipt, VatLine } from '@/core/records/receipt';
+import { type Category, findCategory } from '@/features/tax/domain/categories';
+
+import { getBusinessPercent, getBusinessShare, getRemainder } from './businessShare';
+import type { FigureRules } from './figureRules';
+import { getReceiptAmounts, type ReceiptAmounts, ZERO_AMOUNTS } from './receiptAmounts';
+
+type VatLinesByType = Record<VatType, readonly VatLine[]>;
+
+/**
+ * What one receipt adds to each figure of a scope, in the base currency. Every total is the sum of
+ * one field. An amount is null where the receipt is no part of that figure.
+ */
+export interface ReceiptBreakdown {
+  receipt: Receipt;
+  category: Category | null;
+  /** Null if only the receipt's VAT falls in the period. */
+  resultDate: CalendarDate | null;
+  /** The income or expense, including VAT and withholding. */
+  amount: MinorUnits | null;
+  /** The part of `amount` that is business. */
+  businessAmount: MinorUnits | null;
+  /** `businessAmount` less collected VAT or input VAT. Null for a VAT settlement. */
+  amountWithoutVat: MinorUnits | null;
+  withholdingAmount: MinorUnits | null;
+  outsideResultAmount: MinorUnits | null;
+  vatLines: VatLinesByType;
+  hasVatInOtherPeriod: boolean;
+}
+
+/** Which of a receipt's two dates fall in the period. */
+interface PeriodMatch {
+  /** Null if it is outside the period. */
+  resultDate: CalendarDate | null;
+  isVatInPeriod: boolean;
+}
+
+const NO_LINES: readonly VatLine[] = [];
+const NO_VAT: VatLinesByType = { collected: NO_LINES, input: NO_LINES, other: NO_LINES };
+
+function classifyVatLines(
+  receipt: Receipt,
+  business: ReceiptAmounts,
+  remainder: ReceiptAmounts,
+  rules: FigureRules,
+): VatLinesByType {
+  if (receipt.direction === 'income') {
+    if (receipt.area === 'private') return NO_VAT;
+    const collected = business.vatLines.concat(remainder.vatLines);
+    return { collected, input: NO_LINES, other: NO_LINES };
+  }
+  if (rules.deductsInputVat && receipt.isVatDeductible) {
+    return { collected: NO_LINES, input: business.vatLines, other: remainder.vatLines };
+  }
+  const other = business.vatLines.concat(remainder.vatLines);
+  return { collected: NO_LINES, input: NO_LINES, other };
+}
+
+export function sumVat(lines: readonly VatLine[]): MinorUnits {
+  return lines.reduce((sum, line) => sum + line.vatAmount, 0);
+}
+
+export function calculateBreakdown(
+  receipt: Receipt,
+  { resultDate, isVatInPeriod }: PeriodMatch,
+  rules: FigureRules,
+): ReceiptBreakdown {
+  const amounts = getReceiptAmounts(receipt, rules.baseCurrency);
+  const percent = getBusinessPercent(receipt);
+  const business = rules.area === 'private' ? ZERO_AMOUNTS : getBusinessShare(amounts, percent);
+  const remainder = rules.area === 'business' ? ZERO_AMOUNTS : getRemainder(amounts, percent);
+  const withholdingAmount = business.withholdingAmount + remainder.withholdingAmount;
+  const amount = business.grossAmount + remainder.grossAmount + withholdingAmount;
+  const businessAmount = business.grossAmount + business.withholdingAmount;
+
+  const category = findCategory(receipt.category);
+  const treatment = category?.treatment ?? 'counted';
+  const vatLines =
+    treatment === 'counted' ? classifyVatLines(receipt, business, remainder, rules) : NO_VAT;
+
+  const isPaidInPeriod = resultDate !== null;
+  const isInResult = isPaidInPeriod && treatment !== 'outsideResult';
+  const isInProfit = isPaidInPeriod && treatment === 'counted' && business !== ZERO_AMOUNTS;
+
+  return {
+    receipt,
+    category,
+    resultDate,
+    amount: isInResult ? amount : null,
+    businessAmount: isInResult ? businessAmount : null,
+    amountWithoutVat: isInProfit
+      ? businessAmount - sumVat(vatLines.collected) - sumVat(vatLines.input)
+      : null,
+    withholdingAmount: isInResult && withholdingAmount !== 0 ? withholdingAmount : null,
+    outsideResultAmount: isPaidInPeriod && !isInResult ? amount : null,
+    vatLines: isVatInPeriod ? vatLines : NO_VAT,
+    hasVatInOtherPeriod:
+      isPaidInPeriod !== isVatInPeriod && sumVat(Object.values(vatLines).flat()) !== 0,
+  };
+}
