@@ -1,4 +1,5 @@
-import type { WebDavClient, WebDavResource } from './createWebDavClient';
+import type { WebDavClient } from './createWebDavClient';
+import type { WebDavResource } from './parseMultistatus';
 import { SyncError } from '../services/syncServices';
 
 /** Holds numbered segment directories, so that no listing and no cursor grows without bound. */
