@@ -34,7 +34,7 @@ export function parseXml(xmlBytes: Uint8Array): XmlElement | null {
 
 function listChildren(parent: XmlElement, name: string): XmlElement[] {
   const children = parent[name];
-  return typeof children === 'object' ? castArray(children) : [];
+  return typeof children === 'object' ? castArray<XmlElement>(children) : [];
 }
 
 /** `path` is a list of local names that are separated by slashes. */

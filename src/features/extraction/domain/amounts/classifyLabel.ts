@@ -1,0 +1,49 @@
+import { hasTerm, type Term } from '../vocabulary/findTerms';
+
+/** The roles that one term decides. If a label has several of them, the earliest applies. */
+const ROLES_BY_PRIORITY = [
+  'tipSuggestion',
+  'otherFigure',
+  'change',
+  'withholding',
+  'subtotal',
+  'finalTotal',
+  'discount',
+  'rounding',
+  'tip',
+  'net',
+  'vat',
+  'surcharge',
+  'payment',
+  'total',
+  'amount',
+] as const;
+
+/** What an amount means. An `item` has no label from the vocabulary. */
+export type AmountRole = (typeof ROLES_BY_PRIORITY)[number] | 'item';
+
+/** True for "Total incl. VAT" and "Total with tip", and false for "incl. VAT" and "VAT in total". */
+function isInclusiveTotal(label: readonly Term[]): boolean {
+  const firstTerm = label.filter(({ start }) => start === label[0]?.start);
+  return hasTerm(firstTerm, 'total', 'amount') && hasTerm(label, 'included');
+}
+
+function isBeforeAdjustment(label: readonly Term[]): boolean {
+  return hasTerm(label, 'excluded') && hasTerm(label, 'vat', 'discount', 'tip');
+}
+
+/** "Net total" is before VAT on an invoice, but after discounts and rounding on some tills. */
+function isNetTotal(label: readonly Term[]): boolean {
+  return hasTerm(label, 'net') && hasTerm(label, 'total', 'finalTotal');
+}
+
+export function classifyLabel(label: readonly Term[]): AmountRole {
+  if (label.length === 0) return 'item';
+  if (isBeforeAdjustment(label) || isNetTotal(label)) return 'subtotal';
+  if (isInclusiveTotal(label)) return hasTerm(label, 'finalTotal') ? 'finalTotal' : 'total';
+  return ROLES_BY_PRIORITY.find((role) => hasTerm(label, role)) ?? 'item';
+}
+
+export function isTotalRole(role: AmountRole): boolean {
+  return role === 'finalTotal' || role === 'total';
+}

@@ -1,0 +1,96 @@
+import { type CurrencyCode, getFractionDigitCount } from '@/core/currencies';
+import type { MinorUnits } from '@/core/money';
+
+import { type CurrencyMark, isMarkAdjacent } from '../currency/findCurrencyMarks';
+import { isStorableAmount } from '../exactValues';
+import type { Row, RowSpan } from '../layout/row';
+import { areSpansOverlapping, getMatchSpan, type TextSpan } from '../layout/textSpan';
+
+export interface PrintedAmount extends RowSpan {
+  /** Without the sign, which tills also print on payments, change and discounts. */
+  value: MinorUnits;
+  isNegative: boolean;
+  /** True for `25` in a currency with cents, which may be `0.25` with a lost decimal mark. */
+  isMissingFraction: boolean;
+  isInOtherCurrency: boolean;
+}
+
+interface RowContent {
+  currency: CurrencyCode;
+  currencyMarks: readonly CurrencyMark[];
+  dates: readonly TextSpan[];
+}
+
+const GROUPED_INTEGER = String.raw`[1-9]\d{0,2}(?:[.,'’ ]\d{3}){1,3}`;
+/** Recognizers often put a space beside the decimal mark. */
+const DECIMAL_MARK = ' ?[.,] ?';
+const NO_NUMBER_BEFORE = String.raw`(?<!\d|\d[.,:/])`;
+const NO_NUMBER_OR_PERCENT_AFTER = String.raw`(?!\d|[.,:/]\d|\s?%)`;
+
+function createAmountPattern(fraction: string): RegExp {
+  const decimal = String.raw`(${GROUPED_INTEGER}|\d{1,9})${DECIMAL_MARK}(${fraction})`;
+  const integer = String.raw`(${GROUPED_INTEGER}|[1-9]\d{0,8}|0)(?:[.,][-–]{1,2})?`;
+  return new RegExp(
+    `${NO_NUMBER_BEFORE}(?:${decimal}|${integer})${NO_NUMBER_OR_PERCENT_AFTER}`,
+    'g',
+  );
+}
+
+const TWO_DECIMAL_AMOUNT = createAmountPattern(String.raw`\d{2}`);
+const THREE_DECIMAL_AMOUNT = createAmountPattern(String.raw`\d{2,3}`);
+
+/** A dash that is attached to a word or to other dashes is no minus sign. */
+const MINUS_BEFORE = /(?:^|[\s:=$€£])[-−–](?: ?[$€£]|[A-Z]{2,3} ?)?$/;
+const MINUS_AFTER = /^[-−](?:\s|$)/;
+const ACCOUNTING_NEGATIVE = /\t\(\$?[\d.,]+\)$|\(\$[\d.,]+\)$/;
+const MAX_SIGN_LENGTH = 6;
+
+function hasMinusSign({ text }: Row, { start, end }: TextSpan): boolean {
+  return (
+    MINUS_BEFORE.test(text.slice(Math.max(0, start - MAX_SIGN_LENGTH), start)) ||
+    MINUS_AFTER.test(text.slice(end)) ||
+    (text.slice(end) === ')' && ACCOUNTING_NEGATIVE.test(text))
+  );
+}
+
+/** True for the number in `Итого: 1500`, and false in `Total 3 items`. */
+function isSoleValueOfTotal({ text, terms }: Row, span: TextSpan): boolean {
+  return (
+    span.end === text.length &&
+    terms.some(
+      ({ kind, end }) =>
+        (kind === 'total' || kind === 'finalTotal') &&
+        /^[\s:=-]+$/.test(text.slice(end, span.start)),
+    )
+  );
+}
+
+function parseAmount(match: RegExpExecArray, row: Row, content: RowContent): PrintedAmount | null {
+  const [, decimalInteger, fraction = '', integer = decimalInteger ?? ''] = match;
+  const span = getMatchSpan(match);
+  const marks = content.currencyMarks.filter((mark) => isMarkAdjacent(mark, span));
+  const isMarked = marks.some(({ currencies }) => currencies.includes(content.currency));
+  if (fraction === '' && !isMarked && !isSoleValueOfTotal(row, span)) return null;
+  if (content.dates.some((date) => areSpansOverlapping(date, span))) return null;
+
+  const fractionDigitCount = getFractionDigitCount(content.currency);
+  const minorDigits = fraction.padEnd(fractionDigitCount, '0').slice(0, fractionDigitCount);
+  return {
+    row,
+    start: span.start,
+    end: span.end,
+    value: Number(integer.replace(/\D/g, '') + minorDigits),
+    isNegative: hasMinusSign(row, span),
+    isMissingFraction: fraction === '' && fractionDigitCount > 0,
+    isInOtherCurrency: marks.length > 0 && !isMarked,
+  };
+}
+
+/** A number is an amount if it has fraction digits, a currency mark or a total's label. */
+export function findAmounts(row: Row, content: RowContent): PrintedAmount[] {
+  const pattern =
+    getFractionDigitCount(content.currency) === 3 ? THREE_DECIMAL_AMOUNT : TWO_DECIMAL_AMOUNT;
+  return Array.from(row.text.matchAll(pattern), (match) => parseAmount(match, row, content))
+    .filter((amount) => amount !== null)
+    .filter(({ value }) => isStorableAmount(value));
+}

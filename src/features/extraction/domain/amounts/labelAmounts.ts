@@ -1,0 +1,97 @@
+import { type AmountRole, classifyLabel, isTotalRole } from './classifyLabel';
+import type { PrintedAmount } from './findAmounts';
+import { findHeadingTerms } from '../layout/findHeadingTerms';
+import type { Row } from '../layout/row';
+import { filterBySpan } from '../layout/textSpan';
+import { hasTerm, type Term } from '../vocabulary/findTerms';
+
+export interface LabeledAmount extends PrintedAmount {
+  label: readonly Term[];
+  role: AmountRole;
+}
+
+/** Amounts that follow one label, such as the three in `Total 10.00 1.90 11.90`. */
+interface AmountGroup {
+  label: Term[];
+  amounts: PrintedAmount[];
+}
+
+const MAX_LABEL_WORD_COUNT = 4;
+const MAX_TIP_TABLE_ROW_COUNT = 5;
+const MIN_ITEM_WORD_LENGTH = 4;
+
+function groupByLabel(amounts: readonly PrintedAmount[]): AmountGroup[] {
+  const groups: AmountGroup[] = [];
+  amounts.forEach((amount, index) => {
+    const label = filterBySpan(amount.row.terms, {
+      start: amounts[index - 1]?.end ?? 0,
+      end: amount.start,
+    });
+    const group = groups.at(-1);
+    if (group && classifyLabel(label) === 'item') group.amounts.push(amount);
+    else groups.push({ label, amounts: [amount] });
+  });
+  return groups;
+}
+
+/** A tax is printed beside its larger base. Any other label means the largest amount. */
+function classifyInGroup({ value }: PrintedAmount, { label, amounts }: AmountGroup): AmountRole {
+  const role = classifyLabel(label);
+  const values = amounts.map((amount) => amount.value);
+  if (values.every((otherValue) => otherValue === value)) return role;
+  if (role === 'vat' || role === 'withholding')
+    return value === Math.min(...values) ? role : 'item';
+  if (value < Math.max(...values)) return 'item';
+  // The sum row of a VAT table may have no gross column.
+  return isTotalRole(role) ? 'amount' : role;
+}
+
+function hasItemName({ words }: Row): boolean {
+  return words.some(({ key }) => key.length >= MIN_ITEM_WORD_LENGTH);
+}
+
+/** Returns the heading of the amount's column, or a short label that fills the row above. */
+function findLabelAbove(amount: PrintedAmount, group: AmountGroup, rows: readonly Row[]): Term[] {
+  const rowAbove = rows[amount.row.index - 1];
+  if (!rowAbove) return [];
+
+  const heading = rowAbove.cells.length > 1 ? findHeadingTerms(amount, rows) : [];
+  const isLabelRow = group.amounts.length === 1 && rowAbove.words.length <= MAX_LABEL_WORD_COUNT;
+  return heading.length === 0 && isLabelRow ? rowAbove.terms : heading;
+}
+
+/** True for a percentage row in a table of tips, whose totals nobody has paid. */
+function isTipSuggestion(row: Row, rows: readonly Row[]): boolean {
+  if (!row.text.includes('%') || hasTerm(row.terms, 'vat')) return false;
+  if (hasTerm(row.terms, 'tip') && hasTerm(row.terms, 'total')) return true;
+
+  const tableRows = rows.slice(Math.max(0, row.index - MAX_TIP_TABLE_ROW_COUNT), row.index + 1);
+  return tableRows.some(({ terms }) => hasTerm(terms, 'tipSuggestion'));
+}
+
+function labelGroup(
+  group: AmountGroup,
+  rows: readonly Row[],
+  isBelowAmounts: boolean,
+): LabeledAmount[] {
+  return group.amounts.map((amount) => {
+    if (isTipSuggestion(amount.row, rows))
+      return { ...amount, label: group.label, role: 'tipSuggestion' };
+    if (isBelowAmounts || hasItemName(amount.row) || classifyLabel(group.label) !== 'item') {
+      return { ...amount, label: group.label, role: classifyInGroup(amount, group) };
+    }
+    const label = findLabelAbove(amount, group, rows);
+    return { ...amount, label, role: classifyLabel(label) };
+  });
+}
+
+/** `amountsByRow` has one entry per row. Returns all amounts in reading order. */
+export function labelAmounts(
+  amountsByRow: readonly PrintedAmount[][],
+  rows: readonly Row[],
+): LabeledAmount[] {
+  return amountsByRow.flatMap((amounts, rowIndex) => {
+    const isBelowAmounts = Boolean(amountsByRow[rowIndex - 1]?.length);
+    return groupByLabel(amounts).flatMap((group) => labelGroup(group, rows, isBelowAmounts));
+  });
+}

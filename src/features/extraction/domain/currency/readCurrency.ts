@@ -1,0 +1,118 @@
+import groupBy from 'lodash/groupBy';
+
+import type { CurrencyCode } from '@/core/currencies';
+
+import type { CurrencyMark } from './findCurrencyMarks';
+import { CONFIDENCE } from '../confidence';
+import type { FieldReading } from '../fieldReading';
+import { createTextReading } from '../layout/createTextReading';
+import { type Evidence, rankCandidates, WEIGHT } from '../rankCandidates';
+import { hasTerm } from '../vocabulary/findTerms';
+
+interface CurrencyCandidate {
+  currency: CurrencyCode;
+  marks: CurrencyMark[];
+}
+
+interface CurrencyContext {
+  homeCurrency: CurrencyCode;
+  firstTotalMark: CurrencyMark | undefined;
+  markCount: number;
+}
+
+/** Codes that are also the names of goods and units, such as "RON" (rum) on a bar's bill. */
+const AMBIGUOUS_WORD =
+  /^(?:ALL|AMD|BOB|CAD|CUP|FT|GEL|KGS|MAD|MOP|PEN|PHP|RM|RON|RUB|SOS|TOP|TRY)$/i;
+const NUMBER_BEFORE = /\d[\d.,-]\s?$/;
+const NUMBER_AFTER = /^[\s.:)-]{0,4}\d[\d.,]/;
+const MIN_SCORE = WEIGHT.moderate;
+
+function isBesideNumber({ row, start, end }: CurrencyMark): boolean {
+  return (
+    NUMBER_AFTER.test(row.text.slice(end)) ||
+    NUMBER_BEFORE.test(row.text.slice(Math.max(0, start - 3), start))
+  );
+}
+
+function isOnTotalRow(mark: CurrencyMark): boolean {
+  return hasTerm(mark.row.terms, 'finalTotal', 'total', 'amount') && isBesideNumber(mark);
+}
+
+/** A lone sign is usually a misread speck, but a lone code heads a column or ends a note. */
+function isCredible(mark: CurrencyMark): boolean {
+  const text = mark.row.text.slice(mark.start, mark.end);
+  if (AMBIGUOUS_WORD.test(text)) return isOnTotalRow(mark);
+  return mark.currencies.includes(text) || isBesideNumber(mark);
+}
+
+/** A converted total, as shops near a border print it, comes after the real one. */
+function marksFirstTotal(
+  { marks }: CurrencyCandidate,
+  { firstTotalMark }: CurrencyContext,
+): boolean {
+  return marks.some((mark) => mark === firstTotalMark);
+}
+
+function marksMostPrices({ marks }: CurrencyCandidate, { markCount }: CurrencyContext): boolean {
+  return marks.length > markCount / 2 && marks.some(isOnPriceRow);
+}
+
+function isOnPriceRow(mark: CurrencyMark): boolean {
+  return /\d[.,]\d\d/.test(mark.row.text) && isBesideNumber(mark);
+}
+
+function isHomeCurrency(
+  { currency }: CurrencyCandidate,
+  { homeCurrency }: CurrencyContext,
+): boolean {
+  return currency === homeCurrency;
+}
+
+function headsColumn({ currency, marks }: CurrencyCandidate): boolean {
+  return marks.some(({ row }) => row.cells.at(-1)?.line.text === currency);
+}
+
+const CURRENCY_EVIDENCE: readonly Evidence<CurrencyCandidate, CurrencyContext>[] = [
+  { isPresent: marksFirstTotal, weight: WEIGHT.strong },
+  { isPresent: marksMostPrices, weight: WEIGHT.moderate },
+  { isPresent: headsColumn, weight: WEIGHT.moderate },
+  { isPresent: isHomeCurrency, weight: WEIGHT.moderate },
+];
+
+/** A shared sign means the currency that the document names elsewhere: `$` beside `MXN`. */
+function listCandidates(marks: readonly CurrencyMark[]): CurrencyCandidate[] {
+  const namedCurrencies = new Set(
+    marks.flatMap(({ currencies }) => (currencies.length === 1 ? currencies : [])),
+  );
+  const marksByCurrency = groupBy(
+    marks,
+    ({ currencies }) =>
+      currencies.find((currency) => namedCurrencies.has(currency)) ?? currencies[0],
+  );
+  return Object.entries(marksByCurrency).map(([currency, currencyMarks]) => ({
+    currency,
+    marks: currencyMarks,
+  }));
+}
+
+/** Returns null if the document gives no reason to assume a particular currency. */
+export function readCurrency(
+  allMarks: readonly CurrencyMark[],
+  homeCurrency: CurrencyCode,
+): FieldReading<CurrencyCode> | null {
+  const credibleMarks = allMarks.filter(isCredible);
+  const context = {
+    homeCurrency,
+    firstTotalMark: credibleMarks.find(isOnTotalRow),
+    markCount: credibleMarks.length,
+  };
+  const [best, rival] = rankCandidates(listCandidates(credibleMarks), CURRENCY_EVIDENCE, context);
+  if (!best || best.score < MIN_SCORE) return null;
+
+  const { currency, marks } = best.candidate;
+  const isNamed = marks.some(({ currencies }) => currencies.length === 1);
+  const isSupported = currency === homeCurrency || (isNamed && best.score > MIN_SCORE);
+  const confidence =
+    isSupported && best.score !== rival?.score ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+  return createTextReading(currency, confidence, marks.find(isOnTotalRow) ?? marks[0]);
+}

@@ -1,0 +1,30 @@
+const DIGITS_BY_LETTER: Record<string, string> = {
+  O: '0',
+  o: '0',
+  I: '1',
+  l: '1',
+  S: '5',
+  B: '8',
+  // Cyrillic.
+  О: '0',
+  о: '0',
+  З: '3',
+  б: '6',
+};
+/** At either end of a number, S and B are rather a dollar sign or a VAT class. */
+const MISREAD_DIGIT = /[OoIlОоЗб]|(?<=[\d.,/])[SB](?=[\d.,/])|(?<=[.,]\d)[SB]/g;
+const NUMBER_WITH_SEPARATOR =
+  /(?<![^\s:=$€£-])[\dOoIlSBОоЗб]{1,7}(?:[.,/][\dOoIlSBОоЗб]{2,4}){1,3}(?![^\s€-])/g;
+const ZEROS_BEFORE_RUSSIAN_NAME = /(?<!\d ?)[0O]{3}(?= ["«“”][А-Я])/g;
+
+function repairDigits(number: string): string {
+  if (!/\d/.test(number)) return number;
+  return number.replace(MISREAD_DIGIT, (letter) => DIGITS_BY_LETTER[letter] ?? letter);
+}
+
+/** Corrects letters that were read for digits, as in `1O,5O`, and the reverse. Keeps the length. */
+export function repairText(text: string): string {
+  return text
+    .replace(NUMBER_WITH_SEPARATOR, repairDigits)
+    .replace(ZEROS_BEFORE_RUSSIAN_NAME, 'ООО');
+}

@@ -1,0 +1,124 @@
+import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
+
+import type { MinorUnits } from '@/core/money';
+
+import { type AmountRole, isTotalRole } from '../amounts/classifyLabel';
+import type { LabeledAmount } from '../amounts/labelAmounts';
+
+/** What the other amounts of a document say that its total should be. */
+export interface ExpectedTotals {
+  /** Cash minus change. */
+  fromChange: Set<MinorUnits>;
+  /** A subtotal plus taxes, charges, tip and rounding, minus discounts and withholding. */
+  fromAdjustments: Set<MinorUnits>;
+  /** The sum of the items. */
+  fromItems: MinorUnits | null;
+  /** Amounts that adjustments turn into a later total, so that they are not final. */
+  intermediateTotals: Set<MinorUnits>;
+  /** Payments for which the customer got change. */
+  tenderedAmounts: Set<MinorUnits>;
+}
+
+/** The signs with which an amount can change a subtotal. Tills print rounding without one. */
+const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
+  vat: [1],
+  surcharge: [1],
+  tip: [1],
+  discount: [-1],
+  withholding: [-1],
+  rounding: [-1, 1],
+};
+const SUM_ROLES: readonly AmountRole[] = ['subtotal', 'net', 'amount', 'total', 'finalTotal'];
+/** How many amounts after a subtotal, or before the change, belong to its calculation. */
+const MAX_ADJUSTMENT_DISTANCE = 6;
+const MAX_PAYMENT_DISTANCE = 3;
+
+/** Each adjustment is optional, because a till also lists VAT and savings that are included. */
+function findAdjustedTotal(
+  subtotal: LabeledAmount,
+  followingAmounts: readonly LabeledAmount[],
+): LabeledAmount | undefined {
+  let sums = [subtotal.value];
+  for (const amount of followingAmounts) {
+    const signs = ADJUSTMENT_SIGNS[amount.role] ?? [];
+    const isResult =
+      amount.value !== subtotal.value && amount.role !== 'change' && sums.includes(amount.value);
+    if (isResult && amount.role !== 'tipSuggestion') return amount;
+    sums = [...sums, ...signs.flatMap((sign) => sums.map((sum) => sum + sign * amount.value))];
+  }
+  return undefined;
+}
+
+/** Recovers an unreadable total from a subtotal and the taxes and charges directly after it. */
+function addCharges(
+  subtotal: LabeledAmount,
+  followingAmounts: readonly LabeledAmount[],
+): MinorUnits {
+  let sum = subtotal.value;
+  for (const { role, value } of followingAmounts) {
+    const [sign, otherSign] = ADJUSTMENT_SIGNS[role] ?? [];
+    if (!sign || otherSign) break;
+    sum += sign * value;
+  }
+  return sum;
+}
+
+function applyAdjustments(
+  amounts: readonly LabeledAmount[],
+): Pick<ExpectedTotals, 'fromAdjustments' | 'intermediateTotals'> {
+  const fromAdjustments = new Set<MinorUnits>();
+  const intermediateTotals = new Set<MinorUnits>();
+  amounts.forEach((subtotal, index) => {
+    if (!SUM_ROLES.includes(subtotal.role) || subtotal.value === 0) return;
+
+    const followingAmounts = amounts.slice(index + 1, index + 1 + MAX_ADJUSTMENT_DISTANCE);
+    const adjustedTotal = findAdjustedTotal(subtotal, followingAmounts);
+    if (adjustedTotal) {
+      fromAdjustments.add(adjustedTotal.value);
+      intermediateTotals.add(subtotal.value);
+    } else if (subtotal.role === 'subtotal') {
+      const isRepeated = followingAmounts.some(({ value }) => value === subtotal.value);
+      fromAdjustments.add(isRepeated ? subtotal.value : addCharges(subtotal, followingAmounts));
+    }
+  });
+  return { fromAdjustments, intermediateTotals };
+}
+
+function subtractChange(
+  amounts: readonly LabeledAmount[],
+): Pick<ExpectedTotals, 'fromChange' | 'tenderedAmounts'> {
+  const fromChange = new Set<MinorUnits>();
+  const tenderedAmounts = new Set<MinorUnits>();
+  amounts.forEach((change, index) => {
+    if (change.role !== 'change' || change.value === 0) return;
+
+    const largerAmounts = amounts
+      .slice(Math.max(0, index - MAX_PAYMENT_DISTANCE), index)
+      .filter(({ value }) => value > change.value);
+    const payment =
+      largerAmounts.findLast(({ role }) => role === 'payment') ??
+      largerAmounts.findLast(({ role }) => role === 'item');
+    if (!payment) return;
+
+    fromChange.add(payment.value - change.value);
+    tenderedAmounts.add(payment.value);
+  });
+  return { fromChange, tenderedAmounts };
+}
+
+/** Adds the last amount of each row above the first sum. */
+function addItems(amounts: readonly LabeledAmount[]): MinorUnits | null {
+  const itemAmounts = takeWhile(
+    amounts,
+    ({ role }) => !isTotalRole(role) && role !== 'subtotal' && role !== 'payment',
+  );
+  const prices = itemAmounts.filter(({ row }, index) => amounts[index + 1]?.row !== row);
+  return prices.length > 0
+    ? Math.abs(sumBy(prices, ({ value, isNegative }) => (isNegative ? -value : value)))
+    : null;
+}
+
+export function calculateExpectedTotals(amounts: readonly LabeledAmount[]): ExpectedTotals {
+  return { ...applyAdjustments(amounts), ...subtractChange(amounts), fromItems: addItems(amounts) };
+}
