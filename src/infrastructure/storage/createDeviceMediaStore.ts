@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { assertFileHash, isFileHash } from '@/core/fileHash';
 
 import { runInTemporaryDirectory } from './temporaryFiles';
@@ -8,6 +10,11 @@ export interface DeviceMediaStore extends MediaStore {
   /** Valid for this launch only. The file has no extension. */
   getFileUri(hash: string): string;
   listHashes(): Promise<string[]>;
+  /**
+   * Serializes operations that add or remove files. Hold it from `put` until the record is saved,
+   * so that the file is not removed as unreferenced in between. It is not reentrant.
+   */
+  runExclusive<TResult>(runOperation: () => Promise<TResult>): Promise<TResult>;
 }
 
 export function createDeviceMediaStore(
@@ -15,6 +22,7 @@ export function createDeviceMediaStore(
 ): DeviceMediaStore {
   const { fileSystem } = services;
   const directoryUri = `${fileSystem.documentDirectoryUri}originals/`;
+  const mutex = new Mutex();
 
   function getFileUri(hash: string): string {
     assertFileHash(hash);
@@ -28,6 +36,7 @@ export function createDeviceMediaStore(
   return {
     getFileUri,
     has,
+    runExclusive: (runOperation) => mutex.runExclusive(runOperation),
 
     // The file receives its final name only when it is complete.
     put: (hash, bytes) =>

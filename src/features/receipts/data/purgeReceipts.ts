@@ -4,8 +4,8 @@ import type { AppServices } from '@/infrastructure/services/appServices';
 import type { Database } from '@/infrastructure/storage/openDatabase';
 import { saveChangesWithResult } from '@/infrastructure/storage/saveChangesWithResult';
 
-import { getPreviewDirectoryUri } from './getPreviewDirectoryUri';
 import { getReceipts } from './getReceipts';
+import { removeUnreferencedFiles } from './removeUnreferencedFiles';
 import { createTombstone, getRemainingDayCount, isInTrash } from '../domain/trash';
 
 /** Resolves with the file hashes that the purged receipts had. */
@@ -22,27 +22,13 @@ function saveTombstones(database: Database, receiptIds: readonly string[]): Prom
   });
 }
 
-async function removeUnreferencedFiles(
-  { database, fileSystem, mediaStore }: AppServices,
-  fileHashes: readonly string[],
-): Promise<void> {
-  const { records, unreadablePartitionKeys } = database.receipts.store.getState();
-  // A receipt in an unreadable partition may refer to any file.
-  if (unreadablePartitionKeys.length > 0) return;
-
-  const referencedHashes = new Set(records.map((receipt) => receipt.fileHash));
-  for (const fileHash of fileHashes.filter((hash) => !referencedHashes.has(hash))) {
-    await mediaStore.remove(fileHash);
-    await fileSystem.removeDirectory(getPreviewDirectoryUri(fileSystem, fileHash));
-  }
-}
-
 /** Deletes receipts permanently. Ignores those that are not in the trash. */
-export function purgeReceipts(services: AppServices, receiptIds: readonly string[]): Promise<void> {
-  return services.mediaStore.runExclusive(async () => {
-    const fileHashes = await saveTombstones(services.database, receiptIds);
-    await removeUnreferencedFiles(services, fileHashes);
-  });
+export async function purgeReceipts(
+  services: AppServices,
+  receiptIds: readonly string[],
+): Promise<void> {
+  const fileHashes = await saveTombstones(services.database, receiptIds);
+  await removeUnreferencedFiles(services, fileHashes);
 }
 
 /** Call on launch. Does nothing while sync is on, which purges after a successful run instead. */

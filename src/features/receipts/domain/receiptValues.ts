@@ -73,9 +73,9 @@ export function resolveMoneyConflict(
 ): ReceiptChanges {
   const values = { ...initialValues, ...changes };
   const hasMoneyEdit = MONEY_FIELD_NAMES.some((name) => name in changes);
-  const hasConflict = (['currency', 'grossAmount'] as const).some(
-    (name) => receipt[name] !== initialValues[name] && receipt[name] !== values[name],
-  );
+  const hasConflict = (['currency', 'grossAmount'] as const)
+    .filter((name) => values[name] !== null)
+    .some((name) => receipt[name] !== initialValues[name] && receipt[name] !== values[name]);
   return hasMoneyEdit && hasConflict ? { ...changes, ...pick(values, MONEY_FIELD_NAMES) } : changes;
 }
 

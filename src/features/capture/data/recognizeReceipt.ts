@@ -1,0 +1,78 @@
+import type { Receipt } from '@/core/records/receipt';
+import { stampAutomaticChange } from '@/core/records/syncedRecord';
+import type { ExtractionResult } from '@/features/extraction/domain/extractReceiptFields';
+import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
+import { getReceiptText, listTextChanges } from '@/features/receipts/data/receiptTexts';
+import type { MerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
+import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import type { AppServices } from '@/infrastructure/services/appServices';
+import type { Database, DatabaseChanges } from '@/infrastructure/storage/openDatabase';
+
+import { type ReadProgress, readStoredFile } from './readStoredFile';
+import { applyExtraction } from '../domain/applyExtraction';
+
+interface RecognitionOptions {
+  history: MerchantHistory;
+  /** Receives null when reading starts, and then the progress after each page. */
+  onProgress: (progress: ReadProgress | null) => void;
+}
+
+function createFailureChanges(receipt: Receipt): DatabaseChanges {
+  // A user who has already entered the values has nothing left to retry.
+  const isEntered = receipt.date !== null && receipt.grossAmount !== null;
+  const recognitionStatus = isEntered ? 'skipped' : 'failed';
+  return {
+    receipts: [stampAutomaticChange({ ...receipt, recognitionStatus, needsReview: !isEntered })],
+  };
+}
+
+function createResultChanges(
+  database: Database,
+  receipt: Receipt,
+  extraction: ExtractionResult,
+  history: MerchantHistory,
+): DatabaseChanges {
+  const text = getReceiptText(database, receipt.id);
+  const result = applyExtraction({ receipt, text }, extraction, history);
+  return {
+    receiptTexts: listTextChanges(database, result.text),
+    receipts: [stampAutomaticChange(result.receipt)],
+  };
+}
+
+/**
+ * Reads the file of a pending receipt, and stores its values or the status `failed`. Does nothing
+ * if the file is on another device, which reads it. Rejects only if storage fails.
+ */
+export async function recognizeReceipt(
+  services: AppServices,
+  pendingReceipt: Receipt,
+  { history, onProgress }: RecognitionOptions,
+): Promise<void> {
+  const { database } = services;
+  const original = await findLocalOriginal(services, pendingReceipt);
+  if (!original) return;
+
+  onProgress(null);
+  const { taxCountry } = getTaxSettings(database).jurisdiction;
+  const request = { ...original, taxCountry, onProgress };
+  const extraction = await readStoredFile(services, request).catch(() => null);
+  await database.saveChanges(() => {
+    const receipt = database.receipts.getRecord(pendingReceipt.id);
+    if (receipt?.recognitionStatus !== 'pending') return {};
+    if (extraction === null) return createFailureChanges(receipt);
+    return createResultChanges(database, receipt, extraction, history);
+  });
+}
+
+/** Returns a receipt whose recognition has failed to the queue. */
+export function resetFailedRecognition(
+  { database }: AppServices,
+  receiptId: string,
+): Promise<void> {
+  return database.saveChanges(() => {
+    const receipt = database.receipts.getRecord(receiptId);
+    if (receipt?.recognitionStatus !== 'failed') return {};
+    return { receipts: [stampAutomaticChange({ ...receipt, recognitionStatus: 'pending' })] };
+  });
+}

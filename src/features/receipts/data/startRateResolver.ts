@@ -1,0 +1,64 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { createBackgroundTask } from '@/core/createBackgroundTask';
+import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import type { AppServices } from '@/infrastructure/services/appServices';
+import { subscribeToForeground } from '@/infrastructure/services/subscribeToForeground';
+
+import { resolveRate } from './resolveRate';
+import { listMissingRates, type MissingRate } from '../domain/listMissingRates';
+
+/** Above 1, so that one failing request does not block the other rates. */
+const MAX_UNREACHABLE_COUNT_PER_RUN = 3;
+const NOT_FOUND_RETRY_DELAY_MS = millisecondsInHour;
+
+/**
+ * Converts foreign-currency receipts now, after every change to receipts or tax settings, and on
+ * foreground. `onError` receives failed writes. Returns the function that stops it.
+ */
+export function startRateResolver(
+  services: AppServices,
+  onError: (error: unknown) => void,
+): () => void {
+  const { appLifecycle, clock, database } = services;
+  // Rates that an earlier run left unresolved. They wait for the next foreground.
+  const deferredRateIds = new Set<string>();
+  const retryTimestamps = new Map<string, number>();
+
+  function listDueRates(): MissingRate[] {
+    const { baseCurrency } = getTaxSettings(database);
+    return listMissingRates(database.receipts.getRecords(), baseCurrency)
+      .filter(({ rateId }) => !deferredRateIds.has(rateId))
+      .filter(({ rateId }) => (retryTimestamps.get(rateId) ?? 0) <= clock.getTimestamp());
+  }
+
+  async function resolveDueRates(signal: AbortSignal): Promise<void> {
+    const dueRates = listDueRates();
+    // Deferred in advance, so that a run that ends early is not repeated by the next save.
+    for (const { rateId } of dueRates) deferredRateIds.add(rateId);
+
+    let unreachableCount = 0;
+    for (const { rateId, request, receiptIds } of dueRates) {
+      if (signal.aborted || unreachableCount === MAX_UNREACHABLE_COUNT_PER_RUN) return;
+      if (request.baseCurrency !== getTaxSettings(database).baseCurrency) return;
+
+      const { kind } = await resolveRate(services, request, receiptIds);
+      if (kind === 'found') deferredRateIds.delete(rateId);
+      else if (kind === 'unreachable') unreachableCount++;
+      else retryTimestamps.set(rateId, clock.getTimestamp() + NOT_FOUND_RETRY_DELAY_MS);
+    }
+  }
+
+  const task = createBackgroundTask(resolveDueRates, onError);
+
+  function retryDeferredRates(): void {
+    deferredRateIds.clear();
+    task.requestRun();
+  }
+
+  return task.startTask([
+    database.receipts.store.subscribe(task.requestRun),
+    database.taxSettings.store.subscribe(retryDeferredRates),
+    subscribeToForeground(appLifecycle, retryDeferredRates),
+  ]);
+}
