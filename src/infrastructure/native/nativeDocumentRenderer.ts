@@ -1,0 +1,52 @@
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+
+import { limitImageSize } from './limitImageSize';
+import { textRecognitionModule } from '../../../modules/text-recognition/textRecognitionModule';
+import type { DocumentRenderer, RenderedImage } from '../services/captureServices';
+
+const JPEG_QUALITY = 0.85;
+
+async function saveJpeg(bitmap: ImageRef): Promise<RenderedImage> {
+  // Android would encode the transparent background of a PNG as black.
+  if (Platform.OS === 'android') await textRecognitionModule.fillBackground(bitmap);
+  const { uri, width, height } = await bitmap.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+  });
+  return { uri, width, height };
+}
+
+/** Releases the bitmap at once: a batch of photos would exhaust memory before it is collected. */
+async function runWithBitmap<TResult>(
+  context: ImageManipulatorContext,
+  runOperation: (bitmap: ImageRef) => TResult | Promise<TResult>,
+): Promise<TResult> {
+  const bitmap = await context.renderAsync();
+  try {
+    return await runOperation(bitmap);
+  } finally {
+    bitmap.release();
+  }
+}
+
+export const nativeDocumentRenderer: DocumentRenderer = {
+  async renderImage(uri, maxDimension) {
+    const context = ImageManipulator.manipulate(uri);
+    try {
+      const size = await runWithBitmap(context, (bitmap) => limitImageSize(bitmap, maxDimension));
+      context.resize(size);
+      return await runWithBitmap(context, saveJpeg);
+    } finally {
+      context.release();
+    }
+  },
+
+  renderPdfPage: (uri, pageIndex, maxDimension) =>
+    textRecognitionModule.renderPdfPage(uri, pageIndex, maxDimension),
+};
