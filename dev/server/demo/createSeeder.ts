@@ -1,0 +1,136 @@
+import { type CalendarDate, getYear } from '@/core/calendarDate';
+import type { DeviceSettings } from '@/core/records/deviceSettings';
+import type { Language } from '@/core/records/fields';
+import type { Folder } from '@/core/records/folder';
+import type { Receipt } from '@/core/records/receipt';
+import type { ReceiptText } from '@/core/records/receiptText';
+import type { Jurisdiction } from '@/core/records/taxSetting';
+import type { Trip } from '@/core/records/trip';
+import { createDefaultFolders } from '@/features/folders/domain/defaultFolders';
+import {
+  getDeviceSettings,
+  updateDeviceSettings,
+} from '@/features/settings/data/deviceSettingsStore';
+import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import { createTaxSettingRecords } from '@/features/settings/domain/taxSettings';
+import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
+import { createLocalizer } from '@/infrastructure/localization/createLocalizer';
+import type { Services } from '@/infrastructure/services/services';
+import { createDeviceMediaStore } from '@/infrastructure/storage/createDeviceMediaStore';
+import {
+  type Database,
+  type DatabaseChanges,
+  openDatabase,
+} from '@/infrastructure/storage/openDatabase';
+import { nodeCrypto } from '@test/fakes/nodeCrypto';
+
+import { attachSampleFile } from './attachSampleFile';
+import { createDemoReceipts, type DemoContext } from './createDemoReceipts';
+import { createDemoTrips } from './createDemoTrips';
+import { COUNTRY_SAMPLES } from '../samples/countrySamples';
+import type { createSampleFile } from '../samples/createSampleFile';
+
+export interface SeedOptions {
+  today: CalendarDate;
+  /** Names the folders, unless the user has chosen a language. */
+  deviceLanguage: Language;
+  /** Defaults to the stored one. */
+  jurisdiction?: Jurisdiction;
+  chargesVat?: boolean;
+}
+
+export interface StoredRecords {
+  folders: readonly Folder[];
+  receipts: readonly Receipt[];
+  trips: readonly Trip[];
+}
+
+/** Changes a device's stored data. A running app sees the changes after its next launch. */
+export interface Seeder {
+  completeOnboarding(options: SeedOptions): Promise<void>;
+  /** Completes onboarding and adds the demo records to the existing ones. */
+  loadDemoYear(options: SeedOptions): Promise<void>;
+  readRecords(): Promise<StoredRecords>;
+  saveRecords(changes: DatabaseChanges, deviceSettings: Partial<DeviceSettings>): Promise<void>;
+}
+
+async function saveOnboarding(database: Database, options: SeedOptions): Promise<DemoContext> {
+  const { today, jurisdiction = getTaxSettings(database).jurisdiction } = options;
+  const { currency, asksChargesVat } = COUNTRY_PROFILES[jurisdiction.taxCountry];
+  const chargesVat = options.chargesVat ?? asksChargesVat;
+  const language = getDeviceSettings(database).language ?? options.deviceLanguage;
+  const { translate } = createLocalizer(language, jurisdiction.taxCountry);
+  const folders = createDefaultFolders(jurisdiction, translate);
+  const taxSettings = createTaxSettingRecords({
+    jurisdiction,
+    baseCurrency: currency,
+    vatPeriods: [{ startYear: getYear(today), chargesVat }],
+    mileageRates: [],
+  });
+  await database.saveChanges(() => ({ folders, taxSettings }));
+  return { jurisdiction, chargesVat, folders, today };
+}
+
+function renameRentalFolders({ folders, jurisdiction }: DemoContext): Folder[] {
+  const { propertyName } = COUNTRY_SAMPLES[jurisdiction.taxCountry];
+  return folders
+    .filter((folder) => folder.area === 'rental')
+    .map((folder) => ({ ...folder, name: propertyName, updatedAt: 1 }));
+}
+
+export function createSeeder(
+  { keyValueStorage, fileSystem }: Pick<Services, 'keyValueStorage' | 'fileSystem'>,
+  getSampleFile: typeof createSampleFile,
+): Seeder {
+  const mediaStore = createDeviceMediaStore({ fileSystem, crypto: nodeCrypto });
+
+  async function storeDemoReceipts(context: DemoContext): Promise<DatabaseChanges> {
+    const receipts: Receipt[] = [];
+    const receiptTexts: ReceiptText[] = [];
+    for (const demoReceipt of createDemoReceipts(context)) {
+      // Rent has no receipt.
+      if (demoReceipt.sample.businessType === 'tenant') {
+        receipts.push({ ...demoReceipt.receipt, documentNumber: null });
+        continue;
+      }
+      const file = await getSampleFile(demoReceipt.sample);
+      await fileSystem.writeBytes(mediaStore.getFileUri(file.fileHash), file.bytes);
+      const { receipt, receiptText } = attachSampleFile(demoReceipt, file);
+      receipts.push(receipt);
+      receiptTexts.push(receiptText);
+    }
+    return { receipts, receiptTexts };
+  }
+
+  return {
+    async completeOnboarding(options) {
+      await saveOnboarding(await openDatabase(keyValueStorage), options);
+    },
+
+    async loadDemoYear(options) {
+      const database = await openDatabase(keyValueStorage);
+      const context = await saveOnboarding(database, options);
+      const receiptChanges = await storeDemoReceipts(context);
+      await database.saveChanges(() => ({
+        ...receiptChanges,
+        folders: renameRentalFolders(context),
+        trips: createDemoTrips(context),
+      }));
+    },
+
+    async readRecords() {
+      const { folders, receipts, trips } = await openDatabase(keyValueStorage);
+      return {
+        folders: folders.getRecords(),
+        receipts: receipts.getRecords(),
+        trips: trips.getRecords(),
+      };
+    },
+
+    async saveRecords(changes, deviceSettings) {
+      const database = await openDatabase(keyValueStorage);
+      await database.saveChanges(() => changes);
+      await updateDeviceSettings(database, deviceSettings);
+    },
+  };
+}
