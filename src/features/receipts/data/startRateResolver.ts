@@ -21,29 +21,31 @@ export function startRateResolver(
   onError: (error: unknown) => void,
 ): () => void {
   const { appLifecycle, clock, database } = services;
-  // Rates that an earlier run left unresolved. They wait for the next foreground.
-  const deferredRateIds = new Set<string>();
+  // By rate id, the receipts that an earlier run left unconverted. They wait for a foreground.
+  const deferredReceiptIds = new Map<string, ReadonlySet<string>>();
+  // By rate id, when a rate that the service lacks may be requested again.
   const retryTimestamps = new Map<string, number>();
 
-  function listDueRates(): MissingRate[] {
-    const { baseCurrency } = getTaxSettings(database);
-    return listMissingRates(database.receipts.getRecords(), baseCurrency)
-      .filter(({ rateId }) => !deferredRateIds.has(rateId))
-      .filter(({ rateId }) => (retryTimestamps.get(rateId) ?? 0) <= clock.getTimestamp());
+  function isRateDue({ rateId, receiptIds }: MissingRate): boolean {
+    if (clock.getTimestamp() < (retryTimestamps.get(rateId) ?? 0)) return false;
+    return receiptIds.some((id) => !deferredReceiptIds.get(rateId)?.has(id));
   }
 
   async function resolveDueRates(signal: AbortSignal): Promise<void> {
-    const dueRates = listDueRates();
+    const { baseCurrency } = getTaxSettings(database);
+    const dueRates = listMissingRates(database.receipts.getRecords(), baseCurrency).filter(
+      isRateDue,
+    );
     // Deferred in advance, so that a run that ends early is not repeated by the next save.
-    for (const { rateId } of dueRates) deferredRateIds.add(rateId);
+    for (const rate of dueRates) deferredReceiptIds.set(rate.rateId, new Set(rate.receiptIds));
 
     let unreachableCount = 0;
     for (const { rateId, request, receiptIds } of dueRates) {
       if (signal.aborted || unreachableCount === MAX_UNREACHABLE_COUNT_PER_RUN) return;
-      if (request.baseCurrency !== getTaxSettings(database).baseCurrency) return;
+      if (baseCurrency !== getTaxSettings(database).baseCurrency) return;
 
       const { kind } = await resolveRate(services, request, receiptIds);
-      if (kind === 'found') deferredRateIds.delete(rateId);
+      if (kind === 'found') deferredReceiptIds.delete(rateId);
       else if (kind === 'unreachable') unreachableCount++;
       else retryTimestamps.set(rateId, clock.getTimestamp() + NOT_FOUND_RETRY_DELAY_MS);
     }
@@ -52,7 +54,7 @@ export function startRateResolver(
   const task = createBackgroundTask(resolveDueRates, onError);
 
   function retryDeferredRates(): void {
-    deferredRateIds.clear();
+    deferredReceiptIds.clear();
     task.requestRun();
   }
 

@@ -9,7 +9,8 @@ const SIGNATURES: readonly { fileType: FileType; pattern: RegExp }[] = [
   { fileType: 'jpeg', pattern: /^\xff\xd8\xff/ },
   { fileType: 'png', pattern: /^\x89PNG\r\n/ },
   { fileType: 'heic', pattern: /^[\s\S]{4}ftyp(hei[cxms]|hev[cx]|mif1|msf1)/ },
-  { fileType: 'pdf', pattern: /%PDF-/ },
+  // A ZIP archive, which starts with PK, can hold an uncompressed PDF.
+  { fileType: 'pdf', pattern: /^(?!PK)[\s\S]*%PDF-/ },
   { fileType: 'xml', pattern: /^(\xef\xbb\xbf)?\s*</ },
 ];
 

@@ -1,0 +1,137 @@
+import type { Receipt } from '@/core/records/receipt';
+import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import { createReceipt } from '@test/factories/records';
+import { flushPromises } from '@test/flushPromises';
+import { openTestServices, type TestServices } from '@test/openTestServices';
+
+import { saveReceipt } from './saveReceipt';
+import { startRateResolver } from './startRateResolver';
+
+const usdReceipt = createReceipt({ currency: 'USD', grossAmount: 10800, updatedAt: 5000 });
+const fetchRate = jest.fn();
+const onError = jest.fn();
+let services: TestServices;
+
+async function storeReceipts(...receipts: Receipt[]): Promise<void> {
+  await services.database.saveChanges(() => ({ receipts }));
+  await flushPromises();
+}
+
+async function enterForeground(): Promise<void> {
+  services.appLifecycle.changeState('active');
+  await flushPromises();
+}
+
+async function startResolver(): Promise<() => void> {
+  const stopResolver = startRateResolver(services, onError);
+  await flushPromises();
+  return stopResolver;
+}
+
+beforeEach(async () => {
+  jest.resetAllMocks();
+  fetchRate.mockImplementation(async ({ date, currency }) => ({ date, currency, rate: '1.08' }));
+  services = await openTestServices(
+    { receipts: [usdReceipt] },
+    { exchangeRateSource: { fetchRate } },
+  );
+});
+
+describe('startRateResolver', () => {
+  it('converts a receipt at the start, as an automatic change', async () => {
+    await startResolver();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([
+      { baseAmount: 10000, fxRateSource: 'service', updatedAt: 5001 },
+    ]);
+  });
+
+  it('converts a receipt that is saved later', async () => {
+    const receipt = createReceipt({ currency: 'USD', grossAmount: 5400 });
+    await startResolver();
+
+    await storeReceipts(receipt);
+
+    expect(services.database.receipts.getRecord(receipt.id)?.baseAmount).toBe(5000);
+  });
+
+  it('converts again after the base currency changes', async () => {
+    await startResolver();
+
+    await updateTaxSettings(services, { baseCurrency: 'CHF' });
+    await flushPromises();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseCurrency: 'CHF' }]);
+  });
+
+  it('retries an unreachable service on foreground', async () => {
+    fetchRate.mockRejectedValueOnce(new Error('Offline'));
+    await startResolver();
+
+    await enterForeground();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseAmount: 10000 }]);
+  });
+
+  it('retries an unreachable service when another receipt needs the same rate', async () => {
+    fetchRate.mockRejectedValueOnce(new Error('Offline'));
+    await startResolver();
+
+    await storeReceipts(createReceipt({ currency: 'USD' }));
+
+    expect(services.database.receipts.getRecord(usdReceipt.id)?.baseAmount).toBe(10000);
+  });
+
+  it('stops after three requests to an offline service, whatever is saved next', async () => {
+    fetchRate.mockRejectedValue(new Error('Offline'));
+    await storeReceipts(
+      ...['GBP', 'CHF', 'PLN', 'SEK'].map((currency) => createReceipt({ currency })),
+    );
+    await startResolver();
+
+    await storeReceipts(createReceipt());
+
+    expect(fetchRate).toHaveBeenCalledTimes(3);
+  });
+
+  it.each([
+    [3_599_999, 1],
+    [3_600_000, 2],
+  ])('after %i ms has requested an unknown rate %i times', async (elapsedMs, expectedCount) => {
+    fetchRate.mockResolvedValue(null);
+    await startResolver();
+    services.clock.advanceTime(elapsedMs);
+
+    await enterForeground();
+
+    expect(fetchRate).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('keeps a manual rate that was entered during the request', async () => {
+    fetchRate.mockImplementation(async ({ date, currency }) => {
+      await saveReceipt(services, { openedReceipt: usdReceipt, values: { manualRate: '2' } });
+      return { date, currency, rate: '1.08' };
+    });
+
+    await startResolver();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseAmount: 5400 }]);
+  });
+
+  it('reports a failing write once', async () => {
+    services.keyValueStorage.capacityByteCount = 0;
+
+    await startResolver();
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('sends no request after it is stopped', async () => {
+    const stopResolver = await startResolver();
+    stopResolver();
+
+    await storeReceipts(createReceipt({ currency: 'GBP' }));
+
+    expect(fetchRate).toHaveBeenCalledTimes(1);
+  });
+});

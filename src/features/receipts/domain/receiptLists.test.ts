@@ -1,0 +1,43 @@
+import range from 'lodash/range';
+
+import { createFiledReceipt, createFolder, createReceipt } from '@test/factories/records';
+
+import { listFolderReceipts, listInboxReceipts, listRecentlyAddedReceipts } from './receiptLists';
+
+const folder = createFolder();
+
+describe('receipt lists', () => {
+  it('lists the active inbox receipts, newest first', () => {
+    const receipts = [
+      createReceipt({ createdAt: 1 }),
+      createReceipt({ createdAt: 2 }),
+      createReceipt({ deletedAt: 1 }),
+      createFiledReceipt(folder),
+    ];
+
+    expect(listInboxReceipts(receipts).map(({ createdAt }) => createdAt)).toEqual([2, 1]);
+  });
+
+  it("lists a folder's undated receipts first, then the latest date", () => {
+    const receipts = ['2025-12-31', null, '2026-01-01'].map((date) =>
+      createFiledReceipt(folder, { date }),
+    );
+
+    const dates = listFolderReceipts([...receipts, createReceipt()], folder.id).map(
+      ({ date }) => date,
+    );
+
+    expect(dates).toEqual([null, '2026-01-01', '2025-12-31']);
+  });
+
+  it.each([
+    [3, [2, 1, 0]],
+    [120, range(119, 99)],
+  ])('lists at most the 20 newest of %i receipts', (receiptCount, expectedTimestamps) => {
+    const receipts = range(receiptCount).map((createdAt) => createReceipt({ createdAt }));
+
+    expect(listRecentlyAddedReceipts(receipts).map(({ createdAt }) => createdAt)).toEqual(
+      expectedTimestamps,
+    );
+  });
+});
