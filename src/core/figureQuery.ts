@@ -34,6 +34,7 @@ export type Figure =
   | { type: 'vat'; vatType: VatType; vatRate?: DecimalString | null }
   | { type: 'vatInOtherPeriod' }
   | { type: 'excluded'; reason?: ExclusionReason }
+  // Everything that the folders hold, whether a result counts it or not.
   | { type: 'filed' }
   | { type: 'inbox' };
 

@@ -4,6 +4,14 @@ import type { Receipt } from '@/core/records/receipt';
 
 import { mapAmounts, type ReceiptAmounts, ZERO_AMOUNTS } from './receiptAmounts';
 
+export interface Shares {
+  /** `business` plus `remainder`. */
+  total: ReceiptAmounts;
+  business: ReceiptAmounts;
+  /** The private or rental share. */
+  remainder: ReceiptAmounts;
+}
+
 /** `businessSharePercent` applies to business expenses only. */
 export function getBusinessPercent(receipt: Receipt): number {
   if (receipt.area !== 'business') return 0;
@@ -31,15 +39,16 @@ function calculateShare(amount: MinorUnits, percent: number): MinorUnits {
   return Math.sign(amount) * magnitude + 0;
 }
 
-export function getBusinessShare(amounts: ReceiptAmounts, businessPercent: number): ReceiptAmounts {
-  if (businessPercent === 100) return amounts;
-  if (businessPercent === 0) return ZERO_AMOUNTS;
-  return mapAmounts(amounts, (amount) => calculateShare(amount, businessPercent));
-}
+/** Makes `percent` of `amounts` business. Of two shares, one that is outside `area` is zero. */
+export function splitAmounts(amounts: ReceiptAmounts, percent: number, area: AreaFilter): Shares {
+  if (percent === 100) return { total: amounts, business: amounts, remainder: ZERO_AMOUNTS };
+  if (percent === 0) return { total: amounts, business: ZERO_AMOUNTS, remainder: amounts };
 
-/** Subtracts the business share, so that the two parts add up to the cent. */
-export function getRemainder(amounts: ReceiptAmounts, businessPercent: number): ReceiptAmounts {
-  if (businessPercent === 100) return ZERO_AMOUNTS;
-  if (businessPercent === 0) return amounts;
-  return mapAmounts(amounts, (amount) => amount - calculateShare(amount, businessPercent));
+  const business = mapAmounts(amounts, (amount) => calculateShare(amount, percent));
+  if (area === 'business') return { total: business, business, remainder: ZERO_AMOUNTS };
+
+  // Subtracting makes the two shares add up to the cent.
+  const remainder = mapAmounts(amounts, (amount) => amount - calculateShare(amount, percent));
+  if (area === 'private') return { total: remainder, business: ZERO_AMOUNTS, remainder };
+  return { total: amounts, business, remainder };
 }

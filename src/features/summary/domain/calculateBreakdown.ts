@@ -4,9 +4,9 @@ import type { MinorUnits } from '@/core/money';
 import type { Receipt, VatLine } from '@/core/records/receipt';
 import { type Category, findCategory } from '@/features/tax/domain/categories';
 
-import { getBusinessPercent, getBusinessShare, getRemainder } from './businessShare';
-import type { FigureRules } from './figureRules';
-import { getReceiptAmounts, type ReceiptAmounts, ZERO_AMOUNTS } from './receiptAmounts';
+import { getBusinessPercent, type Shares, splitAmounts } from './businessShare';
+import { type FigureRules, hasInputVat } from './figureRules';
+import { getReceiptAmounts, ZERO_AMOUNTS } from './receiptAmounts';
 
 type VatLinesByType = Record<VatType, readonly VatLine[]>;
 
@@ -41,22 +41,19 @@ interface PeriodMatch {
 const NO_LINES: readonly VatLine[] = [];
 const NO_VAT: VatLinesByType = { collected: NO_LINES, input: NO_LINES, other: NO_LINES };
 
-function classifyVatLines(
-  receipt: Receipt,
-  business: ReceiptAmounts,
-  remainder: ReceiptAmounts,
-  rules: FigureRules,
-): VatLinesByType {
+function classifyVatLines(receipt: Receipt, shares: Shares, rules: FigureRules): VatLinesByType {
   if (receipt.direction === 'income') {
     if (receipt.area === 'private') return NO_VAT;
-    const collected = business.vatLines.concat(remainder.vatLines);
-    return { collected, input: NO_LINES, other: NO_LINES };
+    return { collected: shares.total.vatLines, input: NO_LINES, other: NO_LINES };
   }
-  if (rules.deductsInputVat && receipt.isVatDeductible) {
-    return { collected: NO_LINES, input: business.vatLines, other: remainder.vatLines };
+  if (hasInputVat(receipt, rules)) {
+    return {
+      collected: NO_LINES,
+      input: shares.business.vatLines,
+      other: shares.remainder.vatLines,
+    };
   }
-  const other = business.vatLines.concat(remainder.vatLines);
-  return { collected: NO_LINES, input: NO_LINES, other };
+  return { collected: NO_LINES, input: NO_LINES, other: shares.total.vatLines };
 }
 
 export function sumVat(lines: readonly VatLine[]): MinorUnits {
@@ -69,21 +66,19 @@ export function calculateBreakdown(
   rules: FigureRules,
 ): ReceiptBreakdown {
   const amounts = getReceiptAmounts(receipt, rules.baseCurrency);
-  const percent = getBusinessPercent(receipt);
-  const business = rules.area === 'private' ? ZERO_AMOUNTS : getBusinessShare(amounts, percent);
-  const remainder = rules.area === 'business' ? ZERO_AMOUNTS : getRemainder(amounts, percent);
-  const withholdingAmount = business.withholdingAmount + remainder.withholdingAmount;
-  const amount = business.grossAmount + remainder.grossAmount + withholdingAmount;
-  const businessAmount = business.grossAmount + business.withholdingAmount;
+  const shares = splitAmounts(amounts, getBusinessPercent(receipt), rules.area);
+  const { grossAmount, withholdingAmount } = shares.total;
+  const amount = grossAmount + withholdingAmount;
+  const businessAmount = shares.business.grossAmount + shares.business.withholdingAmount;
 
   const category = findCategory(receipt.category);
   const treatment = category?.treatment ?? 'counted';
-  const vatLines =
-    treatment === 'counted' ? classifyVatLines(receipt, business, remainder, rules) : NO_VAT;
+  const vatLines = treatment === 'counted' ? classifyVatLines(receipt, shares, rules) : NO_VAT;
+  const businessVatLines = receipt.direction === 'income' ? vatLines.collected : vatLines.input;
 
   const isPaidInPeriod = resultDate !== null;
   const isInResult = isPaidInPeriod && treatment !== 'outsideResult';
-  const isInProfit = isPaidInPeriod && treatment === 'counted' && business !== ZERO_AMOUNTS;
+  const isInProfit = isPaidInPeriod && treatment === 'counted' && shares.business !== ZERO_AMOUNTS;
 
   return {
     receipt,
@@ -91,9 +86,7 @@ export function calculateBreakdown(
     resultDate,
     amount: isInResult ? amount : null,
     businessAmount: isInResult ? businessAmount : null,
-    amountWithoutVat: isInProfit
-      ? businessAmount - sumVat(vatLines.collected) - sumVat(vatLines.input)
-      : null,
+    amountWithoutVat: isInProfit ? businessAmount - sumVat(businessVatLines) : null,
     withholdingAmount: isInResult && withholdingAmount !== 0 ? withholdingAmount : null,
     outsideResultAmount: isPaidInPeriod && !isInResult ? amount : null,
     vatLines: isVatInPeriod ? vatLines : NO_VAT,

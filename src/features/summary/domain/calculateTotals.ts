@@ -48,11 +48,7 @@ export function calculateTotals(source: FigureSource, scope: FigureScope): Total
   const rules = createFigureRules(source.taxSettings, scope);
   const selection = selectReceipts(source.receipts, rules);
   const { breakdowns } = selection;
-  const vat = {
-    collected: sumVatByRate(breakdowns, 'collected'),
-    input: sumVatByRate(breakdowns, 'input'),
-    other: sumVatByRate(breakdowns, 'other'),
-  };
+  const vat = sumVatByRate(breakdowns);
 
   return {
     ...selection,

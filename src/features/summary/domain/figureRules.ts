@@ -1,6 +1,6 @@
-import type { CalendarDate } from '@/core/calendarDate';
+import { type CalendarDate, getYear } from '@/core/calendarDate';
 import type { CurrencyCode } from '@/core/currencies';
-import type { AreaFilter, ExclusionReason, FigureScope } from '@/core/figureQuery';
+import type { AreaFilter, ExclusionReason, FigureScope, Period } from '@/core/figureQuery';
 import type { Receipt } from '@/core/records/receipt';
 import { getBaseAmount } from '@/features/receipts/domain/conversion';
 import type { TaxSettings } from '@/features/settings/domain/taxSettings';
@@ -11,6 +11,7 @@ import { type DateRange, getDateRange } from './period';
 
 /** The scope and the settings, resolved once for all receipts. */
 export interface FigureRules extends VatStatus {
+  taxSettings: TaxSettings;
   dateRange: DateRange;
   area: AreaFilter;
   /** Null for all folders. */
@@ -21,6 +22,7 @@ export interface FigureRules extends VatStatus {
 
 export function createFigureRules(taxSettings: TaxSettings, scope: FigureScope): FigureRules {
   return {
+    taxSettings,
     dateRange: getDateRange(scope.period),
     area: scope.area,
     folderIds: scope.folderIds ? new Set(scope.folderIds) : null,
@@ -28,6 +30,15 @@ export function createFigureRules(taxSettings: TaxSettings, scope: FigureScope):
     hasPaymentDate: COUNTRY_PROFILES[taxSettings.jurisdiction.taxCountry].hasPaymentDate,
     ...getVatStatus(taxSettings, scope),
   };
+}
+
+/** Follows the VAT status of the invoice's year, which may differ from the year of payment. */
+export function hasInputVat(receipt: Receipt, rules: FigureRules): boolean {
+  if (!receipt.isVatDeductible || receipt.date === null) return false;
+  if (receipt.paymentDate === null) return rules.deductsInputVat;
+
+  const period: Period = { type: 'year', year: getYear(receipt.date) };
+  return getVatStatus(rules.taxSettings, { period, area: rules.area }).deductsInputVat;
 }
 
 /** Returns the date on which `receipt` is income or an expense. Its VAT always follows `date`. */

@@ -26,10 +26,12 @@ export function selectReceipts(receipts: readonly Receipt[], rules: FigureRules)
   const selection: ReceiptSelection = { breakdowns: [], excludedReceipts: [], inboxReceipts: [] };
 
   for (const receipt of receipts) {
+    const { date } = receipt;
     const resultDate = getResultDate(receipt, hasPaymentDate);
     // A receipt with no date at all could belong to any period.
     const isPaidInPeriod = resultDate === null || isInDateRange(resultDate, dateRange);
-    const isVatInPeriod = receipt.date !== null && isInDateRange(receipt.date, dateRange);
+    const isVatInPeriod =
+      date === null || date === resultDate ? isPaidInPeriod : isInDateRange(date, dateRange);
     if (!(isPaidInPeriod || isVatInPeriod) || !isActiveRecord(receipt)) continue;
 
     if (receipt.status === 'inbox') {

@@ -1,8 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
 import type { VatType } from '@/core/figureQuery';
 import type { DecimalString, MinorUnits } from '@/core/money';
+import type { VatLine } from '@/core/records/receipt';
 
 import type { ReceiptBreakdown } from './calculateBreakdown';
 import { getOrCreate } from './getOrCreate';
@@ -22,6 +24,8 @@ export interface VatTotal extends VatAmounts {
   rates: VatRateTotal[];
 }
 
+type TotalsByRate = Map<number | null, VatRateTotal>;
+
 /** Makes `19` and `19.00` the same rate. */
 export function getVatRateKey(vatRate: DecimalString | null): number | null {
   return vatRate === null ? null : Number(vatRate);
@@ -31,15 +35,16 @@ function createRateTotal(rateKey: number | null): VatRateTotal {
   return { vatRate: rateKey?.toString() ?? null, netAmount: 0, vatAmount: 0, grossAmount: 0 };
 }
 
-export function sumVatByRate(breakdowns: readonly ReceiptBreakdown[], vatType: VatType): VatTotal {
-  const totalsByRate = new Map<number | null, VatRateTotal>();
-  for (const line of breakdowns.flatMap((breakdown) => breakdown.vatLines[vatType])) {
-    const total = getOrCreate(totalsByRate, getVatRateKey(line.vatRate), createRateTotal);
-    total.netAmount += line.grossAmount - line.vatAmount;
-    total.vatAmount += line.vatAmount;
-    total.grossAmount += line.grossAmount;
+function addLines(totalsByRate: TotalsByRate, lines: readonly VatLine[]): void {
+  for (const { vatRate, grossAmount, vatAmount } of lines) {
+    const total = getOrCreate(totalsByRate, getVatRateKey(vatRate), createRateTotal);
+    total.netAmount += grossAmount - vatAmount;
+    total.vatAmount += vatAmount;
+    total.grossAmount += grossAmount;
   }
+}
 
+function createVatTotal(totalsByRate: TotalsByRate): VatTotal {
   const rates = orderBy([...totalsByRate.values()], ({ vatRate }) => Number(vatRate ?? -1), 'desc');
   return {
     netAmount: sumBy(rates, 'netAmount'),
@@ -47,4 +52,19 @@ export function sumVatByRate(breakdowns: readonly ReceiptBreakdown[], vatType: V
     grossAmount: sumBy(rates, 'grossAmount'),
     rates,
   };
+}
+
+export function sumVatByRate(breakdowns: readonly ReceiptBreakdown[]): Record<VatType, VatTotal> {
+  const totals: Record<VatType, TotalsByRate> = {
+    collected: new Map(),
+    input: new Map(),
+    other: new Map(),
+  };
+  for (const { vatLines } of breakdowns) {
+    // Two of the three lists are usually empty, and iterating over one is not free.
+    if (vatLines.collected.length > 0) addLines(totals.collected, vatLines.collected);
+    if (vatLines.input.length > 0) addLines(totals.input, vatLines.input);
+    if (vatLines.other.length > 0) addLines(totals.other, vatLines.other);
+  }
+  return mapValues(totals, createVatTotal);
 }
