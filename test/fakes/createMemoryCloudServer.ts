@@ -1,13 +1,17 @@
-import { type CloudConnection, SyncError } from '@/infrastructure/services/syncServices';
+import {
+  type CloudConnection,
+  SyncError,
+  type SyncTarget,
+} from '@/infrastructure/services/syncServices';
 
-import { createMemoryCloudTarget, type MemoryCloudTarget } from './createMemoryCloudTarget';
+import { createMemoryCloudTarget } from './createMemoryCloudTarget';
 
 interface CloudUser {
   uid: string;
   isEntitled: boolean;
   recoveryCode: string | null;
   /** The user's data, without access checks. */
-  target: MemoryCloudTarget;
+  target: SyncTarget;
 }
 
 export interface MemoryCloudServer {
@@ -17,8 +21,8 @@ export interface MemoryCloudServer {
   createConnection(): CloudConnection;
 }
 
-function createRandomCode(): string {
-  const digits = crypto.randomUUID().replaceAll('-', '').toUpperCase();
+function formatRecoveryCode(text: string): string {
+  const digits = text.replace(/[\s-]/g, '').toUpperCase();
   return digits.replace(/(.{4})(?=.)/g, '$1-');
 }
 
@@ -78,23 +82,22 @@ export function createMemoryCloudServer({ pageSize = 500 } = {}): MemoryCloudSer
       },
 
       async createRecoveryCode() {
-        const recoveryCode = createRandomCode();
+        const recoveryCode = formatRecoveryCode(crypto.randomUUID());
         getEntitledUser(connection).recoveryCode = recoveryCode;
         signOutOtherConnections(connection);
         return recoveryCode;
       },
 
       async redeemRecoveryCode(recoveryCode) {
-        const owner = users.find((user) => user.recoveryCode === recoveryCode);
+        const owner = users.find((user) => user.recoveryCode === formatRecoveryCode(recoveryCode));
         if (!owner) throw new SyncError('invalidRecoveryCode', 'recoveryCode belongs to no user');
         signedInUsers.set(connection, owner);
       },
 
       async deleteCloudData() {
-        const user = getUser(connection);
-        user.target.removeAllDocuments();
-        user.recoveryCode = null;
+        users.splice(users.indexOf(getUser(connection)), 1);
         signOutOtherConnections(connection);
+        signedInUsers.delete(connection);
       },
     };
     return connection;

@@ -4,10 +4,6 @@ import { createEmitter } from '@/core/createEmitter';
 import type { SyncDocument } from '@/core/records/syncDocument';
 import type { DocumentKey, SyncTarget } from '@/infrastructure/services/syncServices';
 
-export interface MemoryCloudTarget extends SyncTarget {
-  removeAllDocuments(): void;
-}
-
 interface StoredDocument {
   json: string;
   updatedAt: number;
@@ -16,10 +12,10 @@ interface StoredDocument {
 }
 
 /** Creates the data of one cloud user: the latest document per key. */
-export function createMemoryCloudTarget(pageSize: number): MemoryCloudTarget {
+export function createMemoryCloudTarget(pageSize: number): SyncTarget {
   const documentsByPath = new Map<string, StoredDocument>();
   const changes = createEmitter();
-  let dataSetId = crypto.randomUUID();
+  const dataSetId = crypto.randomUUID();
   let lastSequenceNumber = 0;
 
   /** Returns false if the stored version has a higher `updatedAt`. */
@@ -67,11 +63,6 @@ export function createMemoryCloudTarget(pageSize: number): MemoryCloudTarget {
     subscribeToChanges(cursor, listener) {
       if (listChanges(cursor).length > 0) listener();
       return changes.addListener(listener);
-    },
-
-    removeAllDocuments() {
-      documentsByPath.clear();
-      dataSetId = crypto.randomUUID();
     },
   };
 }

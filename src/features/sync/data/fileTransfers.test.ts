@@ -1,0 +1,165 @@
+import { deleteReceipts } from '@/features/receipts/data/deleteReceipts';
+import { purgeReceipts } from '@/features/receipts/data/purgeReceipts';
+import { type NasConnection, SyncError } from '@/infrastructure/services/syncServices';
+import { createJpegBytes } from '@test/factories/documentBytes';
+import { createMemoryNasServer, NAS_LOGIN } from '@test/fakes/createMemoryNasServer';
+import { addReceiptWithFile, editNote, listReceipts } from '@test/sync/deviceReceipts';
+import {
+  createEmptyTarget,
+  type EngineDevice,
+  openSyncedDevices,
+  syncInOrder,
+} from '@test/sync/openEngineDevice';
+
+import { listReportedRecords } from './syncBacklog';
+
+let nas: NasConnection;
+let phone: EngineDevice;
+let tablet: EngineDevice;
+
+beforeEach(async () => {
+  nas = createMemoryNasServer().createConnection(NAS_LOGIN);
+  [phone, tablet] = await openSyncedDevices(nas, {});
+});
+
+it('copies a file to another device', async () => {
+  const { fileHash } = await addReceiptWithFile(phone, 'Kiosk');
+
+  await syncInOrder(phone, tablet);
+
+  expect(await tablet.services.mediaStore.get(fileHash)).toEqual(createJpegBytes('Kiosk'));
+});
+
+it('uploads the file of two receipts once', async () => {
+  const put = jest.spyOn(nas.mediaStore, 'put');
+  await addReceiptWithFile(phone, 'Kiosk');
+  await addReceiptWithFile(tablet, 'Kiosk');
+
+  await syncInOrder(phone, tablet, phone);
+
+  expect(put).toHaveBeenCalledTimes(1);
+});
+
+it('holds back a receipt while its file upload fails', async () => {
+  await addReceiptWithFile(phone, 'Kiosk');
+  jest.spyOn(nas.mediaStore, 'put').mockRejectedValue(new SyncError('diskFull', 'Status 507'));
+
+  await expect(phone.runSync()).rejects.toThrow('Status 507');
+  await tablet.runSync();
+
+  expect(listReceipts(tablet)).toEqual([]);
+});
+
+it('replaces a file that the NAS has lost when its receipt is edited', async () => {
+  const { id, fileHash } = await addReceiptWithFile(phone, 'Kiosk');
+  await phone.runSync();
+  await nas.mediaStore.remove(fileHash);
+
+  await editNote(phone, id, 'Ink');
+  await phone.runSync();
+
+  expect(await nas.mediaStore.has(fileHash)).toBe(true);
+});
+
+it('reports the progress of file downloads', async () => {
+  await addReceiptWithFile(phone, 'Kiosk');
+  await addReceiptWithFile(phone, 'Bakery');
+  await phone.runSync();
+  const onFileProgress = jest.fn();
+
+  await tablet.runSync({ onFileProgress });
+
+  expect(onFileProgress.mock.calls.flat()).toEqual([
+    { completedCount: 0, totalCount: 2 },
+    { completedCount: 1, totalCount: 2 },
+  ]);
+});
+
+it('sends no file request after a relaunch', async () => {
+  await addReceiptWithFile(phone, 'Kiosk');
+  await phone.runSync();
+  await phone.relaunchApp();
+  const has = jest.spyOn(nas.mediaStore, 'has');
+
+  await phone.runSync();
+
+  expect(has).not.toHaveBeenCalled();
+});
+
+it('reports a file that is too large for the NAS', async () => {
+  const { id } = await addReceiptWithFile(phone, 'Kiosk');
+  jest.spyOn(nas.mediaStore, 'put').mockRejectedValue(new SyncError('fileTooLarge', 'Status 413'));
+
+  await phone.runSync();
+
+  expect(listReportedRecords(phone.engine.metadata)).toMatchObject([
+    { id, problem: 'fileTooLarge' },
+  ]);
+});
+
+describe('a file that does not match its hash', () => {
+  let corruptReceipt: { id: string; fileHash: string };
+  let intactReceipt: { id: string; fileHash: string };
+
+  beforeEach(async () => {
+    corruptReceipt = await addReceiptWithFile(phone, 'Kiosk');
+    intactReceipt = await addReceiptWithFile(phone, 'Bakery');
+    await phone.runSync();
+    await nas.mediaStore.put(corruptReceipt.fileHash, Uint8Array.of(0));
+    await tablet.runSync();
+  });
+
+  it('is the only file that is not stored', async () => {
+    expect(await tablet.services.mediaStore.listHashes()).toEqual([intactReceipt.fileHash]);
+  });
+
+  it('is reported', () => {
+    expect(listReportedRecords(tablet.engine.metadata)).toMatchObject([
+      { id: corruptReceipt.id, problem: 'corruptFile' },
+    ]);
+  });
+
+  it('is no longer reported once its receipt is purged', async () => {
+    await deleteReceipts(tablet.services, [corruptReceipt.id]);
+    await purgeReceipts(tablet.services, [corruptReceipt.id]);
+
+    await tablet.runSync();
+
+    expect(listReportedRecords(tablet.engine.metadata)).toEqual([]);
+  });
+});
+
+describe('after a device without the file has moved a receipt from the cloud to the NAS', () => {
+  let fileHash: string;
+
+  beforeEach(async () => {
+    [phone, tablet] = await openSyncedDevices(createEmptyTarget('cloud'), {});
+    ({ fileHash } = await addReceiptWithFile(phone, 'Kiosk'));
+    await syncInOrder(phone, tablet);
+    phone.connection = nas;
+    tablet.connection = nas;
+    await tablet.runSync();
+  });
+
+  it('uploads the file from the device that has it', async () => {
+    await phone.runSync();
+
+    expect(await nas.mediaStore.has(fileHash)).toBe(true);
+  });
+
+  it('does not request the missing file in every run', async () => {
+    const get = jest.spyOn(nas.mediaStore, 'get');
+
+    await tablet.runSync();
+
+    expect(get).not.toHaveBeenCalled();
+  });
+
+  it('downloads the supplied file after the failed transfers are cleared', async () => {
+    tablet.engine.clearFailedTransfers();
+
+    await syncInOrder(phone, tablet);
+
+    expect(await tablet.services.mediaStore.has(fileHash)).toBe(true);
+  });
+});

@@ -1,0 +1,79 @@
+import chunk from 'lodash/chunk';
+import sortBy from 'lodash/sortBy';
+
+import type { Receipt } from '@/core/records/receipt';
+import type { MediaStore } from '@/infrastructure/services/storageServices';
+
+import { createFileUpdate, downloadFile, uploadFile } from './fileTransfers';
+import type { SyncRun } from './syncRun';
+import type { SyncedVersionUpdate } from '../domain/syncedVersion';
+
+const TRANSFERS_PER_WRITE = 50;
+
+interface FileTransfer {
+  receipt: Receipt;
+  fileHash: string;
+  isOnDevice: boolean;
+}
+
+async function listFileTransfers(run: SyncRun): Promise<FileTransfer[]> {
+  const { services, metadata, cache } = run;
+  const transfers: FileTransfer[] = [];
+  for (const receipt of services.database.receipts.getRecords()) {
+    const { id, fileHash } = receipt;
+    if (fileHash === null) continue;
+    if (cache.completedFileTransfers.has(receipt) || cache.failedFileTransfers.has(receipt))
+      continue;
+
+    await run.yieldOrAbort();
+    const isOnDevice = await services.mediaStore.has(fileHash);
+    const isOnNas = metadata.getVersion('receipts', id)?.fileHash === fileHash;
+    if (isOnDevice && isOnNas) cache.completedFileTransfers.add(receipt);
+    else transfers.push({ receipt, fileHash, isOnDevice });
+  }
+  return sortBy(transfers, ({ receipt }) => receipt.id);
+}
+
+async function runFileTransfer(
+  run: SyncRun,
+  nasMediaStore: MediaStore,
+  { receipt, fileHash, isOnDevice }: FileTransfer,
+): Promise<SyncedVersionUpdate> {
+  const transferFile = isOnDevice ? uploadFile : downloadFile;
+  const result = await transferFile(run, nasMediaStore, fileHash);
+  if (result === 'stored') run.cache.completedFileTransfers.add(receipt);
+  else run.cache.failedFileTransfers.add(receipt);
+  return { id: receipt.id, ...createFileUpdate(fileHash, result) };
+}
+
+function clearProblemsOfRemovedFiles({ services, metadata }: SyncRun): Promise<void> {
+  const versionUpdates = metadata
+    .getVersions('receipts')
+    .filter(
+      ({ id, fileProblem }) => fileProblem && !services.database.receipts.getRecord(id)?.fileHash,
+    )
+    .map(({ id }) => ({ id, fileProblem: null }));
+  return metadata.updateVersions('receipts', versionUpdates);
+}
+
+/**
+ * Downloads the files that the device lacks, and uploads those that the NAS lacks. The latter
+ * happens after a switch from cloud sync, when another device uploaded a receipt without its file.
+ */
+export async function reconcileFiles(run: SyncRun, nasMediaStore: MediaStore): Promise<void> {
+  const transfers = await listFileTransfers(run);
+  let completedCount = 0;
+  for (const batch of chunk(transfers, TRANSFERS_PER_WRITE)) {
+    const versionUpdates: SyncedVersionUpdate[] = [];
+    try {
+      for (const transfer of batch) {
+        run.reportFileProgress({ completedCount, totalCount: transfers.length });
+        versionUpdates.push(await runFileTransfer(run, nasMediaStore, transfer));
+        completedCount += 1;
+      }
+    } finally {
+      await run.metadata.updateVersions('receipts', versionUpdates);
+    }
+  }
+  await clearProblemsOfRemovedFiles(run);
+}

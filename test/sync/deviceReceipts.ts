@@ -1,0 +1,37 @@
+import type { Receipt } from '@/core/records/receipt';
+import { createNewReceipt } from '@/features/receipts/data/createNewReceipt';
+import { saveReceipt } from '@/features/receipts/data/saveReceipt';
+import type { AppServices } from '@/infrastructure/services/appServices';
+
+import { createJpegBytes } from '../factories/documentBytes';
+
+interface Device {
+  services: AppServices;
+}
+
+export function listReceipts({ services }: Device): readonly Receipt[] {
+  return services.database.receipts.getRecords();
+}
+
+export function getReceipt({ services }: Device, id: string): Receipt {
+  const receipt = services.database.receipts.getRecord(id);
+  if (receipt === null) throw new Error(`The device has no receipt with id ${id}`);
+  return receipt;
+}
+
+export async function editNote(device: Device, id: string, note: string): Promise<void> {
+  await saveReceipt(device.services, { openedReceipt: getReceipt(device, id), values: { note } });
+}
+
+/** Equal `printedText` gives an equal file. */
+export async function addReceiptWithFile(
+  { services }: Device,
+  printedText: string,
+): Promise<Receipt & { fileHash: string }> {
+  const bytes = createJpegBytes(printedText);
+  const fileHash = await services.crypto.computeSha256(bytes);
+  const receipt = { ...createNewReceipt(services, 'camera'), fileHash, fileType: 'jpeg' as const };
+  await services.mediaStore.put(fileHash, bytes);
+  await services.database.saveChanges(() => ({ receipts: [receipt] }));
+  return receipt;
+}
