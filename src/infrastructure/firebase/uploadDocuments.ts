@@ -15,7 +15,7 @@ import { convertToFirestore } from './documentConversion';
 import { runRequest } from './runRequest';
 
 /** Keeps a batch of receipts with the longest text below Firestore's request limit of 10 MiB. */
-const MAX_BATCH_SIZE = 100;
+const MAX_BATCH_SIZE = 50;
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 
 export async function uploadDocuments(
