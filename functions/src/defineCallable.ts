@@ -1,9 +1,9 @@
 import { logger } from 'firebase-functions';
 import {
+  type CallableFunction,
   type CallableOptions,
   type CallableRequest,
   HttpsError,
-  type HttpsFunction,
   onCall,
 } from 'firebase-functions/https';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import { z } from 'zod';
 export function defineCallable<TData>(
   { schema, ...options }: CallableOptions<unknown> & { schema: z.ZodType<TData> },
   handleRequest: (request: CallableRequest<TData>) => Promise<unknown>,
-): HttpsFunction {
+): CallableFunction<unknown, Promise<unknown>> {
   return onCall(options, async (request) => {
     const parseResult = schema.safeParse(request.data);
     if (!parseResult.success) {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { calculateSha256 } from '../calculateSha256';
 
 /** The iOS bundle identifier and the Android package name. */
-export const APPLICATION_ID = 'app.bonfolio';
+export const APPLICATION_ID = 'com.bonfolio.app';
 export const PRO_PRODUCT_ID = 'bonfolio_pro';
 export const STORE_TIMEOUT_MS = 10_000;
 
