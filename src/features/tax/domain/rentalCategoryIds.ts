@@ -2,13 +2,17 @@ import type { TaxCountry } from '@/core/records/fields';
 
 import type { CategoryId } from './categories';
 
+const INCOME_CATEGORY_IDS: CategoryId[] = [
+  'rent',
+  'serviceCharges',
+  'otherIncome',
+  'depositReceived',
+];
+
 /** Follows Anlage V, Modelo 100 and Schedule E. */
 export const RENTAL_CATEGORY_IDS: Record<TaxCountry, CategoryId[]> = {
   DE: [
-    'rent',
-    'serviceCharges',
-    'otherIncome',
-    'depositReceived',
+    ...INCOME_CATEGORY_IDS,
     'repairs',
     'operatingCosts',
     'propertyTax',
@@ -24,10 +28,7 @@ export const RENTAL_CATEGORY_IDS: Record<TaxCountry, CategoryId[]> = {
     'otherExpense',
   ],
   ES: [
-    'rent',
-    'serviceCharges',
-    'otherIncome',
-    'depositReceived',
+    ...INCOME_CATEGORY_IDS,
     'repairs',
     'operatingCosts',
     'propertyTax',
@@ -68,10 +69,7 @@ export const RENTAL_CATEGORY_IDS: Record<TaxCountry, CategoryId[]> = {
     'otherExpense',
   ],
   RU: [
-    'rent',
-    'serviceCharges',
-    'otherIncome',
-    'depositReceived',
+    ...INCOME_CATEGORY_IDS,
     'repairs',
     'cleaning',
     'utilities',
