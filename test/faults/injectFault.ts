@@ -1,5 +1,5 @@
-import { createMemoryArchiver } from '../fakes/createMemoryArchiver';
 import type { FakeServices } from '../fakes/createFakeServices';
+import { createMemoryArchiver } from '../fakes/createMemoryArchiver';
 
 /** `fail` rejects one write. `kill` also rejects every later write, as if the process had ended. */
 export const FAULT_MODES = ['fail', 'kill'] as const;
