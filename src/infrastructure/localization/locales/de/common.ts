@@ -1,1 +1,55 @@
-export const common = {};
+export const common = {
+  appName: 'Bonfolio',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  done: 'Fertig',
+  openSettings: 'Einstellungen öffnen',
+  retry: 'Wiederholen',
+  save: 'Speichern',
+  undo: 'Rückgängig',
+  loading: 'Wird geladen',
+  checkThis: 'Bitte prüfen',
+  clearSearch: 'Suche leeren',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
+  chooseDate: 'Datum wählen',
+  clearDate: 'Datum entfernen',
+  taxYear: 'Steuerjahr',
+  areas: {
+    business: 'Geschäftlich',
+    private: 'Privat',
+    rental: 'Vermietung',
+  },
+  directions: {
+    expense: 'Ausgabe',
+    income: 'Einnahme',
+  },
+  countries: {
+    DE: 'Deutschland',
+    ES: 'Spanien',
+    US: 'USA',
+    RU: 'Russland',
+  },
+  receiptCount: {
+    one: '%{count} Beleg',
+    other: '%{count} Belege',
+  },
+  currency: {
+    title: 'Währung',
+    search: 'Name oder Code suchen',
+    noMatches: 'Keine Währung gefunden. Versuch es mit dem Code, etwa USD.',
+  },
+  errors: {
+    saveFailed: 'Speichern fehlgeschlagen. Bitte versuch es noch einmal.',
+    diskFull: 'Der Speicher deines Geräts ist voll. Gib Platz frei und versuch es noch einmal.',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirm: 'Verwerfen',
+    keepEditing: 'Weiter bearbeiten',
+  },
+};

@@ -1,1 +1,55 @@
-export const common = {};
+export const common = {
+  appName: 'Bonfolio',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  openSettings: 'Open settings',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  loading: 'Loading',
+  checkThis: 'Check this',
+  clearSearch: 'Clear search',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  chooseDate: 'Choose a date',
+  clearDate: 'Clear date',
+  taxYear: 'Tax year',
+  areas: {
+    business: 'Business',
+    private: 'Private',
+    rental: 'Rental',
+  },
+  directions: {
+    expense: 'Expense',
+    income: 'Income',
+  },
+  countries: {
+    DE: 'Germany',
+    ES: 'Spain',
+    US: 'United States',
+    RU: 'Russia',
+  },
+  receiptCount: {
+    one: '%{count} receipt',
+    other: '%{count} receipts',
+  },
+  currency: {
+    title: 'Currency',
+    search: 'Search by name or code',
+    noMatches: 'No currency matches. Try its code, such as USD.',
+  },
+  errors: {
+    saveFailed: 'Couldn’t save. Please try again.',
+    diskFull: 'Your device’s storage is full. Free up some space and try again.',
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you entered hasn’t been saved yet.',
+    confirm: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+};

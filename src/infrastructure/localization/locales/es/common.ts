@@ -1,1 +1,55 @@
-export const common = {};
+export const common = {
+  appName: 'Bonfolio',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  delete: 'Eliminar',
+  done: 'Listo',
+  openSettings: 'Abrir ajustes',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  loading: 'Cargando',
+  checkThis: 'Revísalo',
+  clearSearch: 'Borrar búsqueda',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
+  chooseDate: 'Elige una fecha',
+  clearDate: 'Borrar fecha',
+  taxYear: 'Año fiscal',
+  areas: {
+    business: 'Negocio',
+    private: 'Personal',
+    rental: 'Alquiler',
+  },
+  directions: {
+    expense: 'Gasto',
+    income: 'Ingreso',
+  },
+  countries: {
+    DE: 'Alemania',
+    ES: 'España',
+    US: 'Estados Unidos',
+    RU: 'Rusia',
+  },
+  receiptCount: {
+    one: '%{count} recibo',
+    other: '%{count} recibos',
+  },
+  currency: {
+    title: 'Moneda',
+    search: 'Buscar por nombre o código',
+    noMatches: 'Ninguna moneda coincide. Prueba con su código, como USD.',
+  },
+  errors: {
+    saveFailed: 'No se pudo guardar. Inténtalo de nuevo.',
+    diskFull: 'El almacenamiento está lleno. Libera espacio e inténtalo de nuevo.',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito aún no se ha guardado.',
+    confirm: 'Descartar',
+    keepEditing: 'Seguir editando',
+  },
+};

@@ -1,1 +1,57 @@
-export const common = {};
+export const common = {
+  appName: 'Bonfolio',
+  back: 'Назад',
+  cancel: 'Отмена',
+  close: 'Закрыть',
+  continue: 'Продолжить',
+  delete: 'Удалить',
+  done: 'Готово',
+  openSettings: 'Открыть настройки',
+  retry: 'Повторить',
+  save: 'Сохранить',
+  undo: 'Отменить',
+  loading: 'Загрузка',
+  checkThis: 'Проверьте',
+  clearSearch: 'Очистить поиск',
+  showPassword: 'Показать пароль',
+  hidePassword: 'Скрыть пароль',
+  chooseDate: 'Выберите дату',
+  clearDate: 'Убрать дату',
+  taxYear: 'Налоговый год',
+  areas: {
+    business: 'Работа',
+    private: 'Личное',
+    rental: 'Аренда',
+  },
+  directions: {
+    expense: 'Расход',
+    income: 'Доход',
+  },
+  countries: {
+    DE: 'Германия',
+    ES: 'Испания',
+    US: 'США',
+    RU: 'Россия',
+  },
+  receiptCount: {
+    one: '%{count} чек',
+    few: '%{count} чека',
+    many: '%{count} чеков',
+    other: '%{count} чека',
+  },
+  currency: {
+    title: 'Валюта',
+    search: 'Название или код',
+    noMatches: 'Валюта не найдена. Введите её код, например USD.',
+  },
+  errors: {
+    saveFailed: 'Не удалось сохранить. Попробуйте ещё раз.',
+    diskFull: 'Память устройства заполнена. Освободите место и повторите.',
+  },
+  discard: {
+    title: 'Не сохранять изменения?',
+    message: 'Введённые данные ещё не сохранены.',
+    confirm: 'Не сохранять',
+    keepEditing: 'Продолжить ввод',
+  },
+};

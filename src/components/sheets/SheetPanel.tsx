@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import styled from 'styled-components/native';
+
+import { RADIUS, SPACING } from '@/infrastructure/theme/metrics';
+import { selectColor } from '@/infrastructure/theme/selectColor';
+import { useLayout } from '@/infrastructure/theme/useLayout';
+
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetOverlay } from './SheetOverlay';
+import { useSheetDrag } from './useSheetDrag';
+import { useFooterPadding } from '../layout/useFooterPadding';
+import { useSheetStack } from '../overlays/useSheetStack';
+import { useBackButton } from '../screen/useBackButton';
+
+const BODY_STYLE: ViewStyle = { gap: SPACING.cardGap, paddingHorizontal: SPACING.screenMargin };
+
+export interface SheetPanelProps extends SheetHeaderProps {
+  isVisible: boolean;
+  /** The name for screen readers of a sheet without `title`. */
+  accessibilityLabel?: string;
+  /** Stays in place below the scrolling body. */
+  footer?: ReactNode;
+  /** Uses the maximum height and no scroll view, for a body that contains a virtualized list. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+export function SheetPanel({
+  sheetId,
+  isVisible,
+  accessibilityLabel,
+  footer,
+  isFullHeight = false,
+  children,
+  ...headerProps
+}: SheetPanelProps & { sheetId: string }): ReactElement {
+  const { title, onClose } = headerProps;
+  const { isTablet } = useLayout();
+  const { height: windowHeight } = useWindowDimensions();
+  const footerPadding = useFooterPadding();
+  const { sheetIds } = useSheetStack();
+  const { dragGesture, dragOffset } = useSheetDrag(onClose);
+  const isTopmost = sheetIds.at(-1) === sheetId;
+  useBackButton(isTopmost, () => onClose?.());
+
+  return (
+    <SheetOverlay
+      isVisible={isVisible}
+      isTopmost={isTopmost}
+      dragOffset={dragOffset}
+      onClose={onClose}
+    >
+      <Surface
+        role="dialog"
+        aria-label={accessibilityLabel ?? title}
+        $isTablet={isTablet}
+        style={{ paddingBottom: isTablet ? SPACING.screenMargin : footerPadding }}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <SheetHeader {...headerProps} />
+          </View>
+        </GestureDetector>
+        {isFullHeight ? (
+          <View style={[BODY_STYLE, { height: windowHeight, flexShrink: 1 }]}>{children}</View>
+        ) : (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={{ flexGrow: 0 }}
+            contentContainerStyle={BODY_STYLE}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {Boolean(footer) && (
+          <View style={[BODY_STYLE, { paddingTop: SPACING.rowGap }]}>{footer}</View>
+        )}
+      </Surface>
+    </SheetOverlay>
+  );
+}
+
+const Surface = styled.View<{ $isTablet: boolean }>`
+  flex-shrink: 1;
+  border-radius: ${({ $isTablet }) => ($isTablet ? RADIUS.sheet : 0)}px;
+  border-top-left-radius: ${RADIUS.sheet}px;
+  border-top-right-radius: ${RADIUS.sheet}px;
+  background-color: ${selectColor('surface')};
+`;

@@ -1,0 +1,45 @@
+import clamp from 'lodash/clamp';
+import type { ReactElement } from 'react';
+
+import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
+
+import { AppText, type AppTextProps } from './AppText';
+
+const MIN_FONT_SCALE = 0.75;
+
+export interface AmountTextProps extends AppTextProps {
+  children: string;
+  /** Gives every digit the same width, for table columns. */
+  isTabular?: boolean;
+  /** The character count that fits at full size. Longer text starts at a smaller size. */
+  fullSizeLength?: number;
+}
+
+export function AmountText({
+  children,
+  variant = 'body',
+  isTabular = false,
+  fullSizeLength = 14,
+  style,
+  ...textProps
+}: AmountTextProps): ReactElement {
+  const fontScale = clamp(fullSizeLength / children.length, MIN_FONT_SCALE, 1);
+
+  return (
+    <AppText
+      variant={variant}
+      weight={600}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      minimumFontScale={MIN_FONT_SCALE}
+      style={[
+        { fontSize: TEXT_VARIANTS[variant].fontSize * fontScale },
+        isTabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+      {...textProps}
+    >
+      {children}
+    </AppText>
+  );
+}
