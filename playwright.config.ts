@@ -21,7 +21,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
     url: `${DEV_SERVER_ORIGIN}/status`,
-    env: { BROWSER: 'none' },
+    // Headless mode skips the download of React Native DevTools.
+    env: { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
     reuseExistingServer: true,
     timeout: 120_000,
   },

@@ -21,7 +21,7 @@ export interface DevControls
   changeLifecycleState(state: LifecycleState): void;
   shareSample(): Promise<void>;
   shareChosenFiles(): Promise<void>;
-  /** Without `taxCountry`, it uses the current one. */
+  /** Adds to the current data. With `taxCountry`, it erases the device first. */
   loadDemoYear(taxCountry?: TaxCountry): Promise<void>;
   resetDevice(): Promise<void>;
 }
@@ -54,6 +54,7 @@ export function createDevControls(
     shareChosenFiles: async () => receiveFiles(await filePicker.pickDocuments(), 'share'),
 
     async loadDemoYear(taxCountry) {
+      if (taxCountry) await connectService('device').eraseData();
       await connectService('seeder').loadDemoYear({
         today: getLocalCalendarDate(lifecycle.clock.getTimestamp()),
         deviceLanguage: getDeviceLanguage(),

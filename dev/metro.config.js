@@ -1,8 +1,9 @@
-/* global __dirname, __filename */
+/* global __dirname */
+require('tsx/cjs');
+
 const { getDefaultConfig } = require('expo/metro-config');
 const escapeRegExp = require('lodash/escapeRegExp');
 const path = require('node:path');
-const tsx = require('tsx/cjs/api');
 
 const repositoryRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
@@ -17,7 +18,7 @@ config.resolver.blockList = [
 ].flat();
 
 config.server.enhanceMiddleware = (metroMiddleware) => {
-  const { createDevServer } = tsx.require('./server/createDevServer.ts', __filename);
+  const { createDevServer } = require('./server/createDevServer');
   const devServer = createDevServer();
   return (request, response, next) =>
     (request.url.startsWith('/devices/') ? devServer : metroMiddleware)(request, response, next);

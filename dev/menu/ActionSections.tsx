@@ -21,7 +21,10 @@ export function ActionSections({ controls, runAction }: SectionProps): ReactElem
 
   return (
     <>
-      <MenuSection title="Data" note="A demo year is added to the existing records.">
+      <MenuSection
+        title="Data"
+        note="A demo year is added to your records. Choosing a country erases them first."
+      >
         <MenuRow label="This device">
           {renderButton('Load a demo year', () => controls.loadDemoYear())}
           {renderButton('Erase all data', controls.resetDevice)}

@@ -1,43 +1,20 @@
-import { type CalendarDate, getYear } from '@/core/calendarDate';
 import type { DeviceSettings } from '@/core/records/deviceSettings';
-import type { Language } from '@/core/records/fields';
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
 import type { ReceiptText } from '@/core/records/receiptText';
-import type { Jurisdiction } from '@/core/records/taxSetting';
 import type { Trip } from '@/core/records/trip';
-import { createDefaultFolders } from '@/features/folders/domain/defaultFolders';
-import {
-  getDeviceSettings,
-  updateDeviceSettings,
-} from '@/features/settings/data/deviceSettingsStore';
-import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
-import { createTaxSettingRecords } from '@/features/settings/domain/taxSettings';
-import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
-import { createLocalizer } from '@/infrastructure/localization/createLocalizer';
+import { updateDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import type { Services } from '@/infrastructure/services/services';
 import { createDeviceMediaStore } from '@/infrastructure/storage/createDeviceMediaStore';
-import {
-  type Database,
-  type DatabaseChanges,
-  openDatabase,
-} from '@/infrastructure/storage/openDatabase';
+import { type DatabaseChanges, openDatabase } from '@/infrastructure/storage/openDatabase';
 import { nodeCrypto } from '@test/fakes/nodeCrypto';
 
 import { attachSampleFile } from './attachSampleFile';
 import { createDemoReceipts, type DemoContext } from './createDemoReceipts';
 import { createDemoTrips } from './createDemoTrips';
+import { saveOnboarding, type SeedOptions } from './saveOnboarding';
 import { COUNTRY_SAMPLES } from '../samples/countrySamples';
 import type { createSampleFile } from '../samples/createSampleFile';
-
-export interface SeedOptions {
-  today: CalendarDate;
-  /** Names the folders, unless the user has chosen a language. */
-  deviceLanguage: Language;
-  /** Defaults to the stored one. */
-  jurisdiction?: Jurisdiction;
-  chargesVat?: boolean;
-}
 
 export interface StoredRecords {
   folders: readonly Folder[];
@@ -54,27 +31,10 @@ export interface Seeder {
   saveRecords(changes: DatabaseChanges, deviceSettings: Partial<DeviceSettings>): Promise<void>;
 }
 
-async function saveOnboarding(database: Database, options: SeedOptions): Promise<DemoContext> {
-  const { today, jurisdiction = getTaxSettings(database).jurisdiction } = options;
-  const { currency, asksChargesVat } = COUNTRY_PROFILES[jurisdiction.taxCountry];
-  const chargesVat = options.chargesVat ?? asksChargesVat;
-  const language = getDeviceSettings(database).language ?? options.deviceLanguage;
-  const { translate } = createLocalizer(language, jurisdiction.taxCountry);
-  const folders = createDefaultFolders(jurisdiction, translate);
-  const taxSettings = createTaxSettingRecords({
-    jurisdiction,
-    baseCurrency: currency,
-    vatPeriods: [{ startYear: getYear(today), chargesVat }],
-    mileageRates: [],
-  });
-  await database.saveChanges(() => ({ folders, taxSettings }));
-  return { jurisdiction, chargesVat, folders, today };
-}
-
-function renameRentalFolders({ folders, jurisdiction }: DemoContext): Folder[] {
+function renameDefaultRentalFolders({ folders, jurisdiction }: DemoContext): Folder[] {
   const { propertyName } = COUNTRY_SAMPLES[jurisdiction.taxCountry];
   return folders
-    .filter((folder) => folder.area === 'rental')
+    .filter((folder) => folder.area === 'rental' && folder.updatedAt === 0)
     .map((folder) => ({ ...folder, name: propertyName, updatedAt: 1 }));
 }
 
@@ -113,7 +73,7 @@ export function createSeeder(
       const receiptChanges = await storeDemoReceipts(context);
       await database.saveChanges(() => ({
         ...receiptChanges,
-        folders: renameRentalFolders(context),
+        folders: renameDefaultRentalFolders(context),
         trips: createDemoTrips(context),
       }));
     },

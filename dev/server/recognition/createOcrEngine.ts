@@ -1,6 +1,8 @@
+import type { Canvas } from '@napi-rs/canvas';
 import { Mutex } from 'async-mutex';
 import mapValues from 'lodash/mapValues';
 import type { Page, Worker } from 'tesseract.js';
+import type { Position } from 'zxing-wasm';
 
 import type { RecognizedLine, RecognizedPage } from '@/core/recognizedPage';
 import type { Language } from '@/core/records/fields';
@@ -22,6 +24,21 @@ export interface OcrEngine {
   recognizeImage(bytes: Uint8Array, languages: readonly Language[]): Promise<RecognizedPage>;
   /** The workers keep the process alive until this is called. */
   terminateWorkers(): Promise<void>;
+}
+
+/** Tesseract would read the code's pattern as text. */
+function eraseQrCode(canvas: Canvas, position: Position, scale: number): void {
+  const { topLeft, topRight, bottomRight, bottomLeft } = position;
+  const context = canvas.getContext('2d');
+  context.beginPath();
+  for (const { x, y } of [topLeft, topRight, bottomRight, bottomLeft]) {
+    context.lineTo(x * scale, y * scale);
+  }
+  context.closePath();
+  context.fillStyle = context.strokeStyle = 'white';
+  context.lineWidth = 4 * scale;
+  context.fill();
+  context.stroke();
 }
 
 function listLines(page: Page, scale: number): RecognizedLine[] {
@@ -59,9 +76,13 @@ export function createOcrEngine(): OcrEngine {
       const image = await decodeImage(bytes);
       const { width, height } = image;
       const scale = Math.min(MAX_SCALE, Math.max(1, MIN_DIMENSION / Math.min(width, height)));
-      const preparedImage = await removeShading(drawScaledImage(image, scale)).encode('jpeg');
-      const page = await readBestPage(preparedImage, languages);
-      return { width, height, lines: listLines(page, scale), barcodes: await readQrCodes(bytes) };
+      const canvas = removeShading(drawScaledImage(image, scale));
+      const qrCodes = await readQrCodes(bytes);
+      for (const { position } of qrCodes) eraseQrCode(canvas, position, scale);
+
+      const page = await readBestPage(await canvas.encode('jpeg'), languages);
+      const barcodes = qrCodes.map((qrCode) => qrCode.text);
+      return { width, height, lines: listLines(page, scale), barcodes };
     },
 
     async terminateWorkers() {

@@ -1,6 +1,12 @@
 import once from 'lodash/once';
 import { readFileSync } from 'node:fs';
-import { type BarcodeSymbol, prepareZXingModule, readBarcodes, writeBarcode } from 'zxing-wasm';
+import {
+  type BarcodeSymbol,
+  prepareZXingModule,
+  readBarcodes,
+  type ReadResult,
+  writeBarcode,
+} from 'zxing-wasm';
 
 // By default the library downloads its WebAssembly module from a CDN.
 const prepareLocalModule = once(() => {
@@ -8,10 +14,9 @@ const prepareLocalModule = once(() => {
   prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasmFile).buffer } });
 });
 
-export async function readQrCodes(imageBytes: Uint8Array): Promise<string[]> {
+export async function readQrCodes(imageBytes: Uint8Array): Promise<ReadResult[]> {
   prepareLocalModule();
-  const results = await readBarcodes(imageBytes, { formats: ['QRCode'], tryDenoise: true });
-  return results.map((result) => result.text);
+  return readBarcodes(imageBytes, { formats: ['QRCode'], tryDenoise: true });
 }
 
 /** Resolves with one byte per module: 0 for black, 255 for white. */

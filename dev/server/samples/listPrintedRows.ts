@@ -74,12 +74,15 @@ function listAmountRows(sample: SampleDocument, hasNetPrices: boolean): PrintedR
 export function listPrintedRows(sample: SampleDocument): PrintedRow[] {
   const { labels, taxIdLine } = COUNTRY_SAMPLES[sample.printCountry];
   const isInvoice = BUSINESS_TYPES[sample.businessType].layout === 'invoice';
+  // Without a tax ID, the app suggests the private area.
+  const taxIdRows: TextRow[] =
+    sample.businessType === 'groceries' ? [] : [{ label: taxIdLine, style: 'small' }];
   return [
     ...listHeaderRows(sample, isInvoice),
     'rule',
     ...listAmountRows(sample, isInvoice || sample.printCountry === 'US'),
     'rule',
-    { label: taxIdLine, style: 'small' },
+    ...taxIdRows,
     { label: labels.thanks, style: 'small' },
   ];
 }
