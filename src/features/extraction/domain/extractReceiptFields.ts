@@ -17,7 +17,6 @@ import {
   type ReceiptText,
 } from '@/core/records/receiptText';
 
-import { applyExactSource } from './applyExactSource';
 import type { DocumentPage } from './documentPage';
 import type { EInvoice } from './e-invoice/eInvoice';
 import { formatInvoiceText } from './e-invoice/formatInvoiceText';
@@ -25,7 +24,7 @@ import { isStorableAmount } from './exactValues';
 import { findExactSource } from './findExactSource';
 import type { Row } from './layout/row';
 import { parseDocument, type RecognizedDocument } from './parseDocument';
-import { readPrintedFields } from './readPrintedFields';
+import { readFields } from './readFields';
 import { suggestArea } from './suggestArea';
 import { truncateText } from './truncateText';
 import { isVatDeductible } from './vat/isVatDeductible';
@@ -90,10 +89,7 @@ export function extractReceiptFields(input: ExtractionInput): ExtractionResult {
   const { eInvoice, pages } = input;
   const exactSource = findExactSource(eInvoice, pages);
   const printedDocument = parseDocument(input, exactSource?.values.currency);
-  const printedReadings = readPrintedFields(printedDocument, exactSource?.values ?? {});
-  const readings = exactSource
-    ? applyExactSource(printedReadings, exactSource, printedDocument)
-    : printedReadings;
+  const readings = readFields(printedDocument, exactSource);
   const { merchant, documentNumber } = readings;
   const ocrText = createOcrText(printedDocument.rows, eInvoice);
   return {

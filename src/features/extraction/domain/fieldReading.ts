@@ -11,7 +11,7 @@ export interface FieldReading<Value> extends ExtractedField {
   value: Value;
 }
 
-export interface FieldValues {
+interface FieldValues {
   date: CalendarDate;
   merchant: string;
   grossAmount: MinorUnits;

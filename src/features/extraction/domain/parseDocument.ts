@@ -54,6 +54,7 @@ export function parseDocument(
     currencyMarks: findCurrencyMarks(row),
   }));
   const printedCurrency = readCurrency(
+    rows,
     contents.flatMap(({ currencyMarks }) => currencyMarks),
     homeCurrency,
   );

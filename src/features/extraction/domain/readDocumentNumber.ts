@@ -29,6 +29,13 @@ function findIdentifierAfter(title: Term, row: Row): RowSpan | null {
   return findIdentifier(row, (numberSign ?? title).end);
 }
 
+/** Reads a title that has "No. 417" in the row below. */
+function findIdentifierInNextRow(row: Row, rows: readonly Row[]): RowSpan | null {
+  const nextRow = rows[row.index + 1];
+  const numberSign = nextRow?.terms.find(({ kind, start }) => kind === 'numberSign' && start === 0);
+  return nextRow && numberSign ? findIdentifier(nextRow, numberSign.end) : null;
+}
+
 /** Reads a table whose headings are in one row, and whose values fill the cells of the next. */
 function findIdentifierBelow(title: Term, row: Row, rows: readonly Row[]): RowSpan | null {
   const rowBelow = rows[row.index + 1];
@@ -50,7 +57,11 @@ function findNumberOf(
       row.terms
         .filter(({ kind }) => kind === titleKind)
         .flatMap(
-          (title) => findIdentifierAfter(title, row) ?? findIdentifierBelow(title, row, rows) ?? [],
+          (title) =>
+            findIdentifierAfter(title, row) ??
+            findIdentifierInNextRow(row, rows) ??
+            findIdentifierBelow(title, row, rows) ??
+            [],
         ),
     )
     .find((identifier) => !valuePositions.has(getPosition(identifier)));

@@ -29,7 +29,7 @@ function isInclusiveTotal(label: readonly Term[]): boolean {
 }
 
 function isBeforeAdjustment(label: readonly Term[]): boolean {
-  return hasTerm(label, 'excluded') && hasTerm(label, 'vat', 'discount', 'tip');
+  return hasTerm(label, 'excluded') && hasTerm(label, 'vat', 'discount', 'tip', 'withholding');
 }
 
 /** "Net total" is before VAT on an invoice, but after discounts and rounding on some tills. */

@@ -22,8 +22,8 @@ interface RowContent {
 }
 
 const GROUPED_INTEGER = String.raw`[1-9]\d{0,2}(?:[.,'’ ]\d{3}){1,3}`;
-/** Recognizers often put a space beside the decimal mark. */
-const DECIMAL_MARK = ' ?[.,] ?';
+/** Recognizers often put a space beside the mark. Spain also uses an apostrophe. */
+const DECIMAL_MARK = "(?: ?[.,] ?|['’])";
 const NO_NUMBER_BEFORE = String.raw`(?<!\d|\d[.,:/])`;
 const NO_NUMBER_OR_PERCENT_AFTER = String.raw`(?!\d|[.,:/]\d|\s?%)`;
 
@@ -40,10 +40,11 @@ const TWO_DECIMAL_AMOUNT = createAmountPattern(String.raw`\d{2}`);
 const THREE_DECIMAL_AMOUNT = createAmountPattern(String.raw`\d{2,3}`);
 
 /** A dash that is attached to a word or to other dashes is no minus sign. */
-const MINUS_BEFORE = /(?:^|[\s:=$€£])[-−–](?: ?[$€£]|[A-Z]{2,3} ?)?$/;
+const MINUS_BEFORE = /(?:^|[\s:=$€£])[-−–](?: ?[$€£]|[A-Z]{2,3} ?)?$|\t[-−–] $/;
 const MINUS_AFTER = /^[-−](?:\s|$)/;
 const ACCOUNTING_NEGATIVE = /\t\(\$?[\d.,]+\)$|\(\$[\d.,]+\)$/;
 const MAX_SIGN_LENGTH = 6;
+const DAY_OR_TIME = /^[0-3]\d\.[01]\d\.(?:\s|$)|^\d\d?\.\d\d ?(?:Uhr|[AP]M)\b/i;
 
 function hasMinusSign({ text }: Row, { start, end }: TextSpan): boolean {
   return (
@@ -65,12 +66,18 @@ function isSoleValueOfTotal({ text, terms }: Row, span: TextSpan): boolean {
   );
 }
 
+/** True for `16.08.` and for `14.30 Uhr`. */
+function isDayOrTime({ text }: Row, { start }: TextSpan): boolean {
+  return DAY_OR_TIME.test(text.slice(start));
+}
+
 function parseAmount(match: RegExpExecArray, row: Row, content: RowContent): PrintedAmount | null {
   const [, decimalInteger, fraction = '', integer = decimalInteger ?? ''] = match;
   const span = getMatchSpan(match);
   const marks = content.currencyMarks.filter((mark) => isMarkAdjacent(mark, span));
   const isMarked = marks.some(({ currencies }) => currencies.includes(content.currency));
   if (fraction === '' && !isMarked && !isSoleValueOfTotal(row, span)) return null;
+  if (!isMarked && isDayOrTime(row, span)) return null;
   if (content.dates.some((date) => areSpansOverlapping(date, span))) return null;
 
   const fractionDigitCount = getFractionDigitCount(content.currency);
@@ -90,7 +97,12 @@ function parseAmount(match: RegExpExecArray, row: Row, content: RowContent): Pri
 export function findAmounts(row: Row, content: RowContent): PrintedAmount[] {
   const pattern =
     getFractionDigitCount(content.currency) === 3 ? THREE_DECIMAL_AMOUNT : TWO_DECIMAL_AMOUNT;
-  return Array.from(row.text.matchAll(pattern), (match) => parseAmount(match, row, content))
+  const amounts = Array.from(row.text.matchAll(pattern), (match) =>
+    parseAmount(match, row, content),
+  )
     .filter((amount) => amount !== null)
     .filter(({ value }) => isStorableAmount(value));
+  // Beside a price with cents, a whole number is a quantity or a VAT class.
+  const completeAmounts = amounts.filter(({ isMissingFraction }) => !isMissingFraction);
+  return completeAmounts.length > 0 ? completeAmounts : amounts;
 }

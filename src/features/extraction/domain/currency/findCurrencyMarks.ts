@@ -46,6 +46,7 @@ const CURRENCIES_BY_NAME = new Map<string, CurrencyCode[]>(
     euro: ['EUR'],
     euros: ['EUR'],
     usd: ['USD'],
+    р: ['RUB', 'BYN'],
     руб: ['RUB', 'BYN'],
     рублей: ['RUB', 'BYN'],
     тенге: ['KZT'],

@@ -6,6 +6,7 @@ import type { CurrencyMark } from './findCurrencyMarks';
 import { CONFIDENCE } from '../confidence';
 import type { FieldReading } from '../fieldReading';
 import { createTextReading } from '../layout/createTextReading';
+import type { Row } from '../layout/row';
 import { type Evidence, rankCandidates, WEIGHT } from '../rankCandidates';
 import { hasTerm } from '../vocabulary/findTerms';
 
@@ -17,12 +18,13 @@ interface CurrencyCandidate {
 interface CurrencyContext {
   homeCurrency: CurrencyCode;
   firstTotalMark: CurrencyMark | undefined;
-  markCount: number;
+  priceRowCount: number;
 }
 
 /** Codes that are also the names of goods and units, such as "RON" (rum) on a bar's bill. */
 const AMBIGUOUS_WORD =
   /^(?:ALL|AMD|BOB|CAD|CUP|FT|GEL|KGS|MAD|MOP|PEN|PHP|RM|RON|RUB|SOS|TOP|TRY)$/i;
+const PRICE = /\d[.,]\d\d/;
 const NUMBER_BEFORE = /\d[\d.,-]\s?$/;
 const NUMBER_AFTER = /^[\s.:)-]{0,4}\d[\d.,]/;
 const MIN_SCORE = WEIGHT.moderate;
@@ -53,12 +55,20 @@ function marksFirstTotal(
   return marks.some((mark) => mark === firstTotalMark);
 }
 
-function marksMostPrices({ marks }: CurrencyCandidate, { markCount }: CurrencyContext): boolean {
-  return marks.length > markCount / 2 && marks.some(isOnPriceRow);
+/** One code or name is enough, but a single sign may be a misread digit. */
+function marksPrices({ marks }: CurrencyCandidate, { priceRowCount }: CurrencyContext): boolean {
+  const priceMarks = marks.filter(isBesidePrice);
+  return (
+    priceMarks.length > priceRowCount / 2 || priceMarks.some(({ start, end }) => end - start > 1)
+  );
 }
 
-function isOnPriceRow(mark: CurrencyMark): boolean {
-  return /\d[.,]\d\d/.test(mark.row.text) && isBesideNumber(mark);
+function isDeclared({ marks }: CurrencyCandidate): boolean {
+  return marks.some(({ row }) => hasTerm(row.terms, 'currencyNote'));
+}
+
+function isBesidePrice(mark: CurrencyMark): boolean {
+  return PRICE.test(mark.row.text) && isBesideNumber(mark);
 }
 
 function isHomeCurrency(
@@ -74,7 +84,8 @@ function headsColumn({ currency, marks }: CurrencyCandidate): boolean {
 
 const CURRENCY_EVIDENCE: readonly Evidence<CurrencyCandidate, CurrencyContext>[] = [
   { isPresent: marksFirstTotal, weight: WEIGHT.strong },
-  { isPresent: marksMostPrices, weight: WEIGHT.moderate },
+  { isPresent: isDeclared, weight: WEIGHT.moderate },
+  { isPresent: marksPrices, weight: WEIGHT.moderate },
   { isPresent: headsColumn, weight: WEIGHT.moderate },
   { isPresent: isHomeCurrency, weight: WEIGHT.moderate },
 ];
@@ -97,6 +108,7 @@ function listCandidates(marks: readonly CurrencyMark[]): CurrencyCandidate[] {
 
 /** Returns null if the document gives no reason to assume a particular currency. */
 export function readCurrency(
+  rows: readonly Row[],
   allMarks: readonly CurrencyMark[],
   homeCurrency: CurrencyCode,
 ): FieldReading<CurrencyCode> | null {
@@ -104,7 +116,7 @@ export function readCurrency(
   const context = {
     homeCurrency,
     firstTotalMark: credibleMarks.find(isOnTotalRow),
-    markCount: credibleMarks.length,
+    priceRowCount: rows.filter(({ text }) => PRICE.test(text)).length,
   };
   const [best, rival] = rankCandidates(listCandidates(credibleMarks), CURRENCY_EVIDENCE, context);
   if (!best || best.score < MIN_SCORE) return null;

@@ -24,8 +24,9 @@ const MAX_VAT_RATE = 100;
 interface InvoiceSource {
   root: XmlElement;
   syntax: InvoiceSyntax;
-  kind: EInvoice['kind'];
   currency: CurrencyCode;
+  /** True for a credit note that states the refund in positive numbers, as the standard asks. */
+  isNegated: boolean;
 }
 
 function readKind(root: XmlElement, syntax: InvoiceSyntax): EInvoice['kind'] {
@@ -33,10 +34,9 @@ function readKind(root: XmlElement, syntax: InvoiceSyntax): EInvoice['kind'] {
   return KINDS_BY_TYPE_CODE.get(findText(root, syntax.typeCode)) ?? 'invoice';
 }
 
-/** A credit note states the refunded amounts as positive numbers. */
 function parseSignedAmount(text: string | null, source: InvoiceSource): MinorUnits | null {
   const amount = parseExactAmount(text, source.currency);
-  return amount && source.kind === 'credit-note' ? -amount : amount;
+  return amount && source.isNegated ? -amount : amount;
 }
 
 function parseVatRate(text: string | null): DecimalString | null {
@@ -99,12 +99,15 @@ function readInvoice(root: XmlElement, syntax: InvoiceSyntax): EInvoice | null {
   const currency = findText(root, syntax.currency);
   if (currency === null || !CURRENCY_CODES.includes(currency)) return null;
 
-  const source = { root, syntax, currency, kind: readKind(root, syntax) };
-  const grossAmount = parseSignedAmount(findText(root, syntax.grossAmount), source);
+  const kind = readKind(root, syntax);
+  const grossText = findText(root, syntax.grossAmount);
+  const isNegated = kind === 'credit-note' && Number(grossText) > 0;
+  const source = { root, syntax, currency, isNegated };
+  const grossAmount = parseSignedAmount(grossText, source);
   if (grossAmount === null) return null;
 
   return {
-    kind: source.kind,
+    kind,
     documentNumber: findText(root, syntax.documentNumber),
     issueDate: parseExactDate(findText(root, syntax.issueDate), XML_DATE),
     dueDate: parseExactDate(findText(root, syntax.dueDate), XML_DATE),

@@ -31,7 +31,7 @@ export function locateSpan(span: RowSpan | undefined): FieldLocation | null {
   return { pageIndex, box: { x, y, width: right - x, height: bottom - y } };
 }
 
-function isPoorlyRecognized(span: RowSpan): boolean {
+export function isPoorlyRecognized(span: RowSpan): boolean {
   return filterBySpan(span.row.cells, span).some(
     ({ line }) => line.confidence < MIN_LINE_CONFIDENCE,
   );

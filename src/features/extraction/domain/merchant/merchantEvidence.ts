@@ -1,11 +1,10 @@
-import sumBy from 'lodash/sumBy';
-
 import type { NameCandidate } from './listNameCandidates';
 import { getHorizontalOverlap } from '../layout/boxGeometry';
+import { isPoorlyRecognized } from '../layout/createTextReading';
 import type { Row } from '../layout/row';
 import { filterBySpan } from '../layout/textSpan';
 import { type Evidence, WEIGHT } from '../rankCandidates';
-import { hasTerm, type Term } from '../vocabulary/findTerms';
+import { hasTerm } from '../vocabulary/findTerms';
 import type { TermKind } from '../vocabulary/vocabulary';
 
 export interface MerchantContext {
@@ -21,21 +20,10 @@ export interface MerchantContext {
   wordCounts: ReadonlyMap<string, number>;
 }
 
-const POSTAL_CODE = /(?<![\d-])\d{5,6}[ ,-]{1,3}\p{L}{1,2}|\b[A-Z]{2},? \d{5}\b/u;
-const STREET_WITH_NUMBER = /(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse) ?\d|^C\/|^No\.? ?\d/i;
 const MIN_WORD_LENGTH = 4;
-const MIN_LETTER_SHARE = 0.6;
 const MIN_LARGE_PRINT_RATIO = 1.3;
 const MAX_ROWS_ABOVE_ADDRESS = 3;
 const MAX_ROWS_BELOW_LABEL = 3;
-
-export function isAddress(text: string, terms: readonly Term[]): boolean {
-  return (
-    (hasTerm(terms, 'street') && /\d/.test(text)) ||
-    POSTAL_CODE.test(text) ||
-    STREET_WITH_NUMBER.test(text)
-  );
-}
 
 function hasLegalForm({ terms, words }: NameCandidate): boolean {
   return hasTerm(terms, 'legalForm') && words.length > 1;
@@ -43,41 +31,6 @@ function hasLegalForm({ terms, words }: NameCandidate): boolean {
 
 function hasBusinessType({ terms }: NameCandidate): boolean {
   return hasTerm(terms, 'businessType');
-}
-
-/** Logos and backgrounds are recognized as short fragments among digits and punctuation. */
-function isNoise({ name, words }: NameCandidate): boolean {
-  const letterCount = sumBy(words, ({ key }) => key.length);
-  const hasRealWord =
-    words.some(({ key }) => key.length >= MIN_WORD_LENGTH) || /^[\p{Lu}&. ()]{3,}$/u.test(name);
-  return !hasRealWord || letterCount < name.replaceAll(' ', '').length * MIN_LETTER_SHARE;
-}
-
-function isOtherText(candidate: NameCandidate): boolean {
-  const { name, terms } = candidate;
-  if (hasTerm(terms, 'bank', 'contact', 'buyer')) return true;
-  if (hasLegalForm(candidate)) return false;
-  return (
-    name.includes(':') ||
-    isAddress(name, terms) ||
-    hasTerm(
-      terms,
-      'boilerplate',
-      'invoiceTitle',
-      'receiptTitle',
-      'refund',
-      'date',
-      'issueDate',
-      'total',
-      'finalTotal',
-      'subtotal',
-      'vat',
-    )
-  );
-}
-
-export function isPlausibleName(candidate: NameCandidate): boolean {
-  return !isNoise(candidate) && !isOtherText(candidate);
 }
 
 function isLabeledAs(kind: TermKind, { row, cell }: NameCandidate, rows: readonly Row[]): boolean {
@@ -104,12 +57,12 @@ function hasSellerLabel(candidate: NameCandidate, { rows }: MerchantContext): bo
   return isLabeledAs('seller', candidate, rows);
 }
 
-function hasBuyerLabel(candidate: NameCandidate, { rows }: MerchantContext): boolean {
+export function hasBuyerLabel(candidate: NameCandidate, rows: readonly Row[]): boolean {
   return isLabeledAs('buyer', candidate, rows);
 }
 
 function isFirstName(candidate: NameCandidate, { firstName }: MerchantContext): boolean {
-  return candidate === firstName;
+  return firstName !== undefined && candidate.words[0] === firstName.words[0];
 }
 
 function precedesAddress({ row }: NameCandidate, { firstAddressRow }: MerchantContext): boolean {
@@ -124,7 +77,9 @@ function isLargePrint({ cell }: NameCandidate, { medianLineHeight }: MerchantCon
 function matchesDomain({ words }: NameCandidate, { domainKeys }: MerchantContext): boolean {
   const nameKey = words.map(({ key }) => key).join('');
   return domainKeys.some(
-    (domainKey) => nameKey.includes(domainKey) || domainKey.startsWith(nameKey),
+    (domainKey) =>
+      nameKey.includes(domainKey) ||
+      (nameKey.length >= MIN_WORD_LENGTH && domainKey.startsWith(nameKey)),
   );
 }
 
@@ -133,8 +88,16 @@ function isRepeated({ words }: NameCandidate, { wordCounts }: MerchantContext): 
   return (wordCounts.get(firstWord?.key ?? '') ?? 0) > 1;
 }
 
-function startsInLowerCase({ name }: NameCandidate): boolean {
-  return /^\p{Ll}/u.test(name);
+/** A name has capitalized words of some length. Sentences and recognition noise do not. */
+export function isWellFormed({ name, words }: NameCandidate): boolean {
+  const lowerCaseWordCount = name.match(/(?:^| )\p{Ll}/gu)?.length ?? 0;
+  return (
+    lowerCaseWordCount <= words.length / 2 && words.some(({ key }) => key.length >= MIN_WORD_LENGTH)
+  );
+}
+
+function hasSeveralWords({ words }: NameCandidate): boolean {
+  return words.filter(({ key }) => key.length >= MIN_WORD_LENGTH).length > 1;
 }
 
 function isBelowHeader({ row }: NameCandidate, { headerRowCount }: MerchantContext): boolean {
@@ -146,11 +109,12 @@ export const MERCHANT_EVIDENCE: readonly Evidence<NameCandidate, MerchantContext
   { isPresent: hasLegalForm, weight: WEIGHT.strong },
   { isPresent: matchesDomain, weight: WEIGHT.strong },
   { isPresent: hasBusinessType, weight: WEIGHT.moderate },
+  { isPresent: isWellFormed, weight: WEIGHT.moderate },
   { isPresent: isFirstName, weight: WEIGHT.moderate },
   { isPresent: precedesAddress, weight: WEIGHT.moderate },
   { isPresent: isLargePrint, weight: WEIGHT.weak },
   { isPresent: isRepeated, weight: WEIGHT.weak },
-  { isPresent: startsInLowerCase, weight: -WEIGHT.moderate },
+  { isPresent: hasSeveralWords, weight: WEIGHT.weak },
+  { isPresent: isPoorlyRecognized, weight: -WEIGHT.strong },
   { isPresent: isBelowHeader, weight: -WEIGHT.moderate },
-  { isPresent: hasBuyerLabel, weight: -WEIGHT.decisive },
 ];

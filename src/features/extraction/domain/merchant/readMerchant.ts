@@ -1,31 +1,20 @@
-import uniq from 'lodash/uniq';
+import capitalize from 'lodash/capitalize';
 
-import { listNameCandidates } from './listNameCandidates';
-import { isAddress, isPlausibleName, MERCHANT_EVIDENCE } from './merchantEvidence';
+import { findDomainNames } from './findDomainNames';
+import { isAddress, isPlausibleName } from './isPlausibleName';
+import { joinWrappedNames, listNameCandidates, type NameCandidate } from './listNameCandidates';
+import { hasBuyerLabel, isWellFormed, MERCHANT_EVIDENCE } from './merchantEvidence';
 import { CONFIDENCE } from '../confidence';
 import type { FieldReading } from '../fieldReading';
 import { getMedianHeight } from '../layout/boxGeometry';
 import { createTextReading } from '../layout/createTextReading';
 import type { Row } from '../layout/row';
 import type { PrintedDocument } from '../parseDocument';
-import { rankCandidates, WEIGHT } from '../rankCandidates';
+import { rankCandidates, type RankedCandidate, WEIGHT } from '../rankCandidates';
 import { hasTerm } from '../vocabulary/findTerms';
-import { findWords } from '../vocabulary/findWords';
 
 const MAX_HEADER_ROW_COUNT = 40;
-const MAX_DOMAIN_COUNT = 5;
-const MIN_LIKELY_SCORE = WEIGHT.strong;
-const DOMAIN_NAME = /(?:www ?\. ?|@)([a-z][a-z-]{3,40}) ?\./gi;
-
-function listDomainKeys(rows: readonly Row[]): string[] {
-  const text = rows.map((row) => row.text).join('\n');
-  const domainNames = uniq(Array.from(text.matchAll(DOMAIN_NAME), ([, name = '']) => name));
-  return domainNames.slice(0, MAX_DOMAIN_COUNT).map((name) =>
-    findWords(name)
-      .map(({ key }) => key)
-      .join(''),
-  );
-}
+const MIN_LIKELY_SCORE = WEIGHT.decisive;
 
 function countWords(rows: readonly Row[]): Map<string, number> {
   const wordCounts = new Map<string, number>();
@@ -34,23 +23,45 @@ function countWords(rows: readonly Row[]): Map<string, number> {
   return wordCounts;
 }
 
-export function readMerchant({ rows, amounts }: PrintedDocument): FieldReading<string> | null {
+function rankNames(
+  printedDocument: PrintedDocument,
+  domainKeys: readonly string[],
+): RankedCandidate<NameCandidate>[] {
+  const { rows, amounts } = printedDocument;
   const firstPrice = amounts.find(({ isMissingFraction }) => !isMissingFraction);
   const headerRowCount = Math.min(firstPrice?.row.index ?? Infinity, MAX_HEADER_ROW_COUNT);
-  const candidates = listNameCandidates(rows, headerRowCount).filter(isPlausibleName);
-  const [best] = rankCandidates(candidates, MERCHANT_EVIDENCE, {
+  const candidates = joinWrappedNames(
+    listNameCandidates(printedDocument, headerRowCount).filter(
+      (candidate) => isPlausibleName(candidate) && !hasBuyerLabel(candidate, rows),
+    ),
+  );
+  return rankCandidates(candidates, MERCHANT_EVIDENCE, {
     rows,
     headerRowCount,
-    firstName: candidates[0],
+    firstName: candidates.find(isWellFormed),
     firstAddressRow: rows
       .slice(0, headerRowCount)
       .find(({ text, terms }) => isAddress(text, terms) || hasTerm(terms, 'contact')),
     medianLineHeight: getMedianHeight(rows[0]?.page.lines.map(({ box }) => box) ?? []),
-    domainKeys: listDomainKeys(rows),
+    domainKeys,
     wordCounts: countWords(rows),
   });
-  if (!best || best.score <= 0) return null;
+}
 
-  const confidence = best.score >= MIN_LIKELY_SCORE ? CONFIDENCE.likely : CONFIDENCE.doubtful;
-  return createTextReading(best.candidate.name, confidence, best.candidate);
+/** Falls back to the web address, because many shops print their name only as a logo. */
+export function readMerchant(printedDocument: PrintedDocument): FieldReading<string> | null {
+  const domainNames = findDomainNames(printedDocument.rows);
+  const [best, rival] = rankNames(
+    printedDocument,
+    domainNames.map(({ key }) => key),
+  );
+  const isSoleHeading = best?.candidate.row.index === 0 && !rival && domainNames.length === 0;
+  if (best && (best.score >= MIN_LIKELY_SCORE || isSoleHeading)) {
+    return createTextReading(best.candidate.name, CONFIDENCE.likely, best.candidate);
+  }
+
+  const website = domainNames.find(({ isWebsite }) => isWebsite);
+  if (website) return createTextReading(capitalize(website.name), CONFIDENCE.doubtful, website);
+  if (!best || best.score <= 0) return null;
+  return createTextReading(best.candidate.name, CONFIDENCE.doubtful, best.candidate);
 }

@@ -30,22 +30,27 @@ const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
   rounding: [-1, 1],
 };
 const SUM_ROLES: readonly AmountRole[] = ['subtotal', 'net', 'amount', 'total', 'finalTotal'];
+const RESULT_ROLES: readonly AmountRole[] = [...SUM_ROLES, 'payment', 'rounding', 'item'];
 /** How many amounts after a subtotal, or before the change, belong to its calculation. */
 const MAX_ADJUSTMENT_DISTANCE = 6;
 const MAX_PAYMENT_DISTANCE = 3;
 
-/** Each adjustment is optional, because a till also lists VAT and savings that are included. */
+/**
+ * Each adjustment is optional, because a till also lists VAT and savings that are included. An
+ * amount without a label may be a charge whose label is unknown or misread.
+ */
 function findAdjustedTotal(
   subtotal: LabeledAmount,
   followingAmounts: readonly LabeledAmount[],
 ): LabeledAmount | undefined {
   let sums = [subtotal.value];
   for (const amount of followingAmounts) {
-    const signs = ADJUSTMENT_SIGNS[amount.role] ?? [];
-    const isResult =
-      amount.value !== subtotal.value && amount.role !== 'change' && sums.includes(amount.value);
-    if (isResult && amount.role !== 'tipSuggestion') return amount;
-    sums = [...sums, ...signs.flatMap((sign) => sums.map((sum) => sum + sign * amount.value))];
+    const { role, value } = amount;
+    if (RESULT_ROLES.includes(role) && value !== subtotal.value && sums.includes(value))
+      return amount;
+
+    const signs = role === 'item' ? [1] : (ADJUSTMENT_SIGNS[role] ?? []);
+    sums = [...sums, ...signs.flatMap((sign) => sums.map((sum) => sum + sign * value))];
   }
   return undefined;
 }

@@ -2,21 +2,31 @@ import max from 'lodash/max';
 
 import type { MinorUnits } from '@/core/money';
 
-import { calculateExpectedTotals } from './calculateExpectedTotals';
+import type { ExpectedTotals } from './calculateExpectedTotals';
 import { detectRefund } from './detectRefund';
-import { TOTAL_EVIDENCE, type TotalCandidate, type TotalContext } from './totalEvidence';
-import { isTotalRole } from '../amounts/classifyLabel';
+import {
+  hasRole,
+  isCorroborated,
+  TOTAL_EVIDENCE,
+  type TotalCandidate,
+  type TotalContext,
+} from './totalEvidence';
+import { type AmountRole, isTotalRole } from '../amounts/classifyLabel';
 import type { LabeledAmount } from '../amounts/labelAmounts';
 import { CONFIDENCE } from '../confidence';
 import { isStorableAmount } from '../exactValues';
 import type { FieldReading } from '../fieldReading';
 import { createTextReading } from '../layout/createTextReading';
 import type { PrintedDocument } from '../parseDocument';
-import { rankCandidates, WEIGHT } from '../rankCandidates';
+import { rankCandidates, type RankedCandidate, WEIGHT } from '../rankCandidates';
 
-/** A total's label and one more piece of evidence. */
-const MIN_LIKELY_SCORE = WEIGHT.strong + WEIGHT.weak;
-const MIN_CONFIRMED_SCORE = MIN_LIKELY_SCORE + WEIGHT.moderate;
+const NON_PRICE_ROLES: readonly AmountRole[] = [
+  'payment',
+  'change',
+  'tipSuggestion',
+  'otherFigure',
+];
+const MIN_SCORE = WEIGHT.strong;
 const MIN_LEAD = WEIGHT.moderate;
 
 function listCandidates(
@@ -38,9 +48,17 @@ function listCandidates(
   );
 }
 
-function rateConfidence(score: number, rivalScore: number): number {
-  if (score < MIN_LIKELY_SCORE || score - rivalScore < MIN_LEAD) return CONFIDENCE.doubtful;
-  return score < MIN_CONFIRMED_SCORE ? CONFIDENCE.likely : CONFIDENCE.confirmed;
+function rateConfidence(
+  { candidate, score }: RankedCandidate<TotalCandidate>,
+  rivalScore: number,
+  context: TotalContext,
+): number {
+  const isLabeled = hasRole(candidate, 'finalTotal', 'total', 'amount', 'payment');
+  if (!isLabeled || score < MIN_SCORE || score - rivalScore < MIN_LEAD) return CONFIDENCE.doubtful;
+  if (isCorroborated(candidate, context)) return CONFIDENCE.confirmed;
+
+  const isContradicted = context.fromItems !== null || context.fromAdjustments.size > 0;
+  return isContradicted ? CONFIDENCE.doubtful : CONFIDENCE.likely;
 }
 
 /** Returns the printing of a total that the editor outlines. */
@@ -53,16 +71,16 @@ export function selectOccurrence(
 /** `totalsFromVat` are the totals that the printed VAT lines imply. */
 export function readTotal(
   printedDocument: PrintedDocument,
+  expectedTotals: ExpectedTotals,
   totalsFromVat: readonly MinorUnits[],
 ): FieldReading<MinorUnits> | null {
   const { amounts } = printedDocument;
-  const prices = amounts.filter(
-    ({ role }) => !['payment', 'change', 'tipSuggestion', 'otherFigure'].includes(role),
-  );
+  const prices = amounts.filter(({ role }) => !NON_PRICE_ROLES.includes(role));
   const context = {
-    ...calculateExpectedTotals(amounts),
+    ...expectedTotals,
     fromVat: new Set(totalsFromVat),
-    largestValue: max(prices.map(({ value }) => value)) ?? 0,
+    largestPrice: max(prices.map(({ value }) => value)) ?? 0,
+    lastFinalTotal: amounts.findLast(({ role, value }) => role === 'finalTotal' && value > 0),
   };
   const [best, rival] = rankCandidates(
     listCandidates(printedDocument, context),
@@ -74,7 +92,7 @@ export function readTotal(
   const { value, occurrences } = best.candidate;
   const refund = value === 0 ? 'none' : detectRefund(occurrences, printedDocument);
   const confidence =
-    refund === 'possible' ? CONFIDENCE.doubtful : rateConfidence(best.score, rival?.score ?? 0);
+    refund === 'possible' ? CONFIDENCE.doubtful : rateConfidence(best, rival?.score ?? 0, context);
   return createTextReading(
     refund === 'none' ? value : -value,
     confidence,

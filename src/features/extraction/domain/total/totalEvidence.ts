@@ -4,6 +4,7 @@ import type { ExpectedTotals } from './calculateExpectedTotals';
 import type { AmountRole } from '../amounts/classifyLabel';
 import type { LabeledAmount } from '../amounts/labelAmounts';
 import { type Evidence, WEIGHT } from '../rankCandidates';
+import { hasTerm } from '../vocabulary/findTerms';
 
 export interface TotalCandidate {
   value: MinorUnits;
@@ -14,14 +15,16 @@ export interface TotalCandidate {
 export interface TotalContext extends ExpectedTotals {
   /** Net plus VAT over all rates, minus any withholding. */
   fromVat: Set<MinorUnits>;
-  largestValue: MinorUnits;
+  largestPrice: MinorUnits;
+  /** The last amount other than zero that is labeled as the final one. */
+  lastFinalTotal: LabeledAmount | undefined;
 }
 
-function hasRole({ occurrences }: TotalCandidate, ...roles: AmountRole[]): boolean {
+export function hasRole({ occurrences }: TotalCandidate, ...roles: AmountRole[]): boolean {
   return occurrences.some(({ role }) => roles.includes(role));
 }
 
-export function hasTotalLabel(candidate: TotalCandidate): boolean {
+function hasTotalLabel(candidate: TotalCandidate): boolean {
   return hasRole(candidate, 'finalTotal', 'total');
 }
 
@@ -29,8 +32,12 @@ function hasFinalTotalLabel(candidate: TotalCandidate): boolean {
   return hasRole(candidate, 'finalTotal');
 }
 
+/** "Total paid" counts only this much, because tills also print it for the cash handed over. */
 function hasOnlyAmountLabel(candidate: TotalCandidate): boolean {
-  return hasRole(candidate, 'amount') && !hasTotalLabel(candidate);
+  const isPaidAmount = candidate.occurrences.some(
+    ({ role, label }) => role === 'payment' && hasTerm(label, 'total', 'amount'),
+  );
+  return (isPaidAmount || hasRole(candidate, 'amount')) && !hasTotalLabel(candidate);
 }
 
 function isTendered({ value }: TotalCandidate, { tenderedAmounts }: TotalContext): boolean {
@@ -64,8 +71,16 @@ function isRepeated({ value, occurrences }: TotalCandidate): boolean {
   return value > 0 && occurrences[0]?.row !== occurrences.at(-1)?.row;
 }
 
-function isLargest({ value }: TotalCandidate, { largestValue }: TotalContext): boolean {
-  return value === largestValue;
+function isLargest({ value }: TotalCandidate, { largestPrice }: TotalContext): boolean {
+  return value >= largestPrice;
+}
+
+/** True for the total of one section or one VAT rate. */
+function precedesFinalTotal(
+  { occurrences }: TotalCandidate,
+  { lastFinalTotal }: TotalContext,
+): boolean {
+  return (occurrences.at(-1)?.row.index ?? Infinity) < (lastFinalTotal?.row.index ?? 0);
 }
 
 function isIntermediate({ value }: TotalCandidate, { intermediateTotals }: TotalContext): boolean {
@@ -87,7 +102,7 @@ function isInOtherCurrency({ occurrences }: TotalCandidate): boolean {
 
 export const TOTAL_EVIDENCE: readonly Evidence<TotalCandidate, TotalContext>[] = [
   { isPresent: hasTotalLabel, weight: WEIGHT.strong },
-  { isPresent: hasFinalTotalLabel, weight: WEIGHT.weak },
+  { isPresent: hasFinalTotalLabel, weight: WEIGHT.moderate },
   { isPresent: hasOnlyAmountLabel, weight: WEIGHT.moderate },
   { isPresent: isPaidExactly, weight: WEIGHT.moderate },
   { isPresent: equalsCashMinusChange, weight: WEIGHT.strong },
@@ -97,8 +112,20 @@ export const TOTAL_EVIDENCE: readonly Evidence<TotalCandidate, TotalContext>[] =
   { isPresent: isRepeated, weight: WEIGHT.weak },
   { isPresent: isLargest, weight: WEIGHT.weak },
   { isPresent: isMissingFraction, weight: -WEIGHT.moderate },
+  { isPresent: precedesFinalTotal, weight: -WEIGHT.moderate },
   { isPresent: isTendered, weight: -WEIGHT.moderate },
   { isPresent: isInOtherCurrency, weight: -WEIGHT.strong },
   { isPresent: isSettledBalance, weight: -WEIGHT.strong },
   { isPresent: isIntermediate, weight: -WEIGHT.decisive },
 ];
+
+/** True if a second number on the document agrees, which rules out a misread digit. */
+export function isCorroborated(candidate: TotalCandidate, context: TotalContext): boolean {
+  return [
+    isRepeated,
+    equalsCashMinusChange,
+    equalsAdjustedSubtotal,
+    equalsNetPlusVat,
+    equalsItemSum,
+  ].some((isPresent) => isPresent(candidate, context));
+}

@@ -18,3 +18,9 @@ export function findPrintedRates(row: Row): PrintedRate[] {
     return { ...getMatchSpan(match), row, value: String(Number(`${integer}.${fraction}`)) };
   }).filter(({ value }) => Number(value) <= MAX_VAT_RATE);
 }
+
+/** Returns the nearest rate before `amount`, or else the first after it. */
+export function findRateOf(amount: RowSpan): DecimalString | undefined {
+  const rates = findPrintedRates(amount.row);
+  return (rates.findLast(({ start }) => start < amount.start) ?? rates[0])?.value;
+}

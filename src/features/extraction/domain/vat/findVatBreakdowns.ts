@@ -1,12 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
+import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 
 import type { DecimalString, MinorUnits } from '@/core/money';
 import type { VatLine } from '@/core/records/receipt';
 
-import { findPrintedRates } from './findPrintedRates';
+import { findPrintedRates, findRateOf } from './findPrintedRates';
 import { isVatOfGross } from './vatArithmetic';
+import type { AmountRole } from '../amounts/classifyLabel';
 import type { LabeledAmount } from '../amounts/labelAmounts';
 import type { Row } from '../layout/row';
 import type { PrintedDocument } from '../parseDocument';
@@ -14,9 +16,18 @@ import { hasTerm } from '../vocabulary/findTerms';
 
 /** A printed VAT amount that a printed net or gross amount confirms. */
 export interface PrintedVatLine extends VatLine {
+  vatRate: DecimalString;
   source: LabeledAmount;
 }
 
+/** Other amounts that are a percentage of the amount beside them. */
+const NON_VAT_ROLES: readonly AmountRole[] = [
+  'tipSuggestion',
+  'tip',
+  'discount',
+  'withholding',
+  'otherFigure',
+];
 const MAX_TABLE_ROW_COUNT = 5;
 const MAX_TABLE_COLUMN_COUNT = 5;
 /** Each labeled VAT amount is compared with all amounts, so their count must be bounded. */
@@ -25,11 +36,11 @@ const MAX_LABELED_VAT_COUNT = 12;
 /** `baseAmounts` are amounts that may be the net or the gross amount of `source`. */
 function listFittingLines(
   source: LabeledAmount,
-  baseAmounts: readonly MinorUnits[],
+  baseAmounts: ReadonlySet<MinorUnits>,
   vatRates: readonly DecimalString[],
 ): PrintedVatLine[] {
   const vatAmount = source.value;
-  const grossAmounts = baseAmounts
+  const grossAmounts = [...baseAmounts]
     .filter((base) => base > vatAmount)
     .flatMap((base) => [base, base + vatAmount]);
   return vatRates.flatMap((vatRate) =>
@@ -41,9 +52,9 @@ function listFittingLines(
 
 function hasNetAndGross(
   { grossAmount, vatAmount }: VatLine,
-  values: readonly MinorUnits[],
+  values: ReadonlySet<MinorUnits>,
 ): boolean {
-  return values.includes(grossAmount) && values.includes(grossAmount - vatAmount);
+  return values.has(grossAmount) && values.has(grossAmount - vatAmount);
 }
 
 function isInVatTable({ index }: Row, rows: readonly Row[]): boolean {
@@ -51,44 +62,46 @@ function isInVatTable({ index }: Row, rows: readonly Row[]): boolean {
   return tableRows.some(({ terms }) => hasTerm(terms, 'vat', 'net'));
 }
 
-/** Reads a row such as `A 19% 20,00 3,80 23,80`, whatever the order of its columns. */
+/**
+ * Reads a row such as `A 19% 20,00 3,80 23,80`, whatever the order of its columns. Returns two
+ * lines if a small base fits both as the gross and as the net amount.
+ */
 function readTableRow(
   amounts: readonly LabeledAmount[],
   rows: readonly Row[],
   countryRates: readonly DecimalString[],
-): PrintedVatLine | undefined {
+): PrintedVatLine[] {
   const row = amounts[0]?.row;
-  if (!row || amounts.length < 2 || amounts.length > MAX_TABLE_COLUMN_COUNT) return undefined;
+  if (!row || amounts.length < 2 || amounts.length > MAX_TABLE_COLUMN_COUNT) return [];
 
-  const values = amounts.map(({ value }) => value);
+  const values = new Set(amounts.map(({ value }) => value));
   const printedRates = findPrintedRates(row).map(({ value }) => value);
   const lines = amounts
-    .filter(({ role }) => !['tipSuggestion', 'tip', 'discount', 'withholding'].includes(role))
-    .flatMap((amount) => listFittingLines(amount, values, [...printedRates, ...countryRates]));
-  return (
-    lines.find((line) => hasNetAndGross(line, values)) ??
-    lines.find(
-      ({ vatRate }) => printedRates.some((rate) => rate === vatRate) || isInVatTable(row, rows),
-    )
-  );
+    .filter(({ role }) => !NON_VAT_ROLES.includes(role))
+    .flatMap((amount) => listFittingLines(amount, values, union(printedRates, countryRates)));
+  const completeLine = lines.find((line) => hasNetAndGross(line, values));
+  if (completeLine) return [completeLine];
+
+  const linesWithPrintedRate = lines.filter(({ vatRate }) => printedRates.includes(vatRate));
+  return linesWithPrintedRate.length === 0 && isInVatTable(row, rows)
+    ? lines
+    : linesWithPrintedRate;
 }
 
 /** Reads a row such as `VAT 19% 3.80`, whose net or gross amount is on another row. */
 function readLabeledVat(
   amount: LabeledAmount,
-  values: readonly MinorUnits[],
+  values: ReadonlySet<MinorUnits>,
   countryRates: readonly DecimalString[],
-): PrintedVatLine | undefined {
-  const printedRates = findPrintedRates(amount.row).map(({ value }) => value);
-  const lines = listFittingLines(
-    amount,
-    values,
-    printedRates.length > 0 ? printedRates : countryRates,
-  ).slice(-MAX_TABLE_COLUMN_COUNT);
-  return lines.find((line) => hasNetAndGross(line, values)) ?? lines.at(-1);
+): PrintedVatLine[] {
+  const printedRate = findRateOf(amount);
+  const lines = listFittingLines(amount, values, printedRate ? [printedRate] : countryRates);
+  const completeLine = lines.find((line) => hasNetAndGross(line, values));
+  if (completeLine) return [completeLine];
+  return printedRate ? lines : [];
 }
 
-function keepLargestPerRate(lines: readonly PrintedVatLine[]): PrintedVatLine[] {
+export function keepLargestPerRate(lines: readonly PrintedVatLine[]): PrintedVatLine[] {
   const largestLines = Object.values(groupBy(lines, ({ vatRate }) => vatRate)).map((rateLines) =>
     maxBy(rateLines, ({ grossAmount }) => grossAmount),
   );
@@ -96,28 +109,41 @@ function keepLargestPerRate(lines: readonly PrintedVatLine[]): PrintedVatLine[] 
   return lines.filter((line) => keptLines.has(line));
 }
 
-/**
- * Returns the ways in which the printed VAT lines may make up the total, the most common first: a
- * summary with one line per rate, or one line per item with or without a repetition.
- */
-export function findVatBreakdowns(
-  { rows, amounts, amountsByValue }: PrintedDocument,
-  countryRates: readonly DecimalString[],
+/** A document has a summary with one line per rate, or one line per item, or both. */
+function combineLines(
+  tableLines: PrintedVatLine[],
+  labeledLines: PrintedVatLine[],
 ): PrintedVatLine[][] {
-  const tableLines = Object.values(groupBy(amounts, ({ row }) => row.index)).flatMap(
-    (rowAmounts) => readTableRow(rowAmounts, rows, countryRates) ?? [],
-  );
-  const tableValues = new Set(tableLines.map(({ vatAmount }) => vatAmount));
-  const values = [...amountsByValue.keys()];
-  const labeledLines = amounts
-    .filter(({ role, value }) => role === 'vat' && !tableValues.has(value))
-    .slice(-MAX_LABELED_VAT_COUNT)
-    .flatMap((amount) => readLabeledVat(amount, values, countryRates) ?? []);
   const lines = [...tableLines, ...labeledLines];
   return [
     keepLargestPerRate(lines),
     keepLargestPerRate(tableLines),
     uniqBy(lines, ({ vatAmount }) => vatAmount),
     tableLines,
-  ].filter((breakdown) => breakdown.length > 0);
+  ];
+}
+
+/** Returns the ways in which the printed VAT lines may make up the total, the most common first. */
+export function findVatBreakdowns(
+  { rows, amounts, amountsByValue }: PrintedDocument,
+  countryRates: readonly DecimalString[],
+): PrintedVatLine[][] {
+  const tableRows = Object.values(groupBy(amounts, ({ row }) => row.index)).map((rowAmounts) =>
+    readTableRow(rowAmounts, rows, countryRates),
+  );
+  const tableValues = new Set(tableRows.flat().map(({ vatAmount }) => vatAmount));
+  const values = new Set(amountsByValue.keys());
+  const labeledRows = amounts
+    .filter(({ role, value }) => role === 'vat' && !tableValues.has(value))
+    .slice(-MAX_LABELED_VAT_COUNT)
+    .map((amount) => readLabeledVat(amount, values, countryRates));
+  // All rows of a table print the same kind of base: the first alternative is gross, the last net.
+  return [0, -1]
+    .flatMap((index) =>
+      combineLines(
+        tableRows.flatMap((lines) => lines.at(index) ?? []),
+        labeledRows.flatMap((lines) => lines.at(index) ?? []),
+      ),
+    )
+    .filter((breakdown) => breakdown.length > 0);
 }

@@ -1,156 +1,130 @@
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { calculateIncludedVat, type DecimalString, type MinorUnits } from '@/core/money';
-import type { VatLine } from '@/core/records/receipt';
+import { calculateIncludedVat, type MinorUnits } from '@/core/money';
 
 import { findPrintedRates, type PrintedRate } from './findPrintedRates';
-import type { PrintedVatLine } from './findVatBreakdowns';
-import { isVatOfGross, mergeByRate, ROUNDING_TOLERANCE, sumGrossAmounts } from './vatArithmetic';
+import { readBalancedVat } from './readBalancedVat';
+import { mergeByRate, sumGrossAmounts } from './vatArithmetic';
+import type { VatContext, VatInput, VatReading } from './vatContext';
 import type { LabeledAmount } from '../amounts/labelAmounts';
 import { CONFIDENCE } from '../confidence';
-import type { FieldReading } from '../fieldReading';
 import { createTextReading } from '../layout/createTextReading';
-import type { PrintedDocument } from '../parseDocument';
 import { hasTerm } from '../vocabulary/findTerms';
 
-interface VatContext extends PrintedDocument {
-  /** The total plus any withholding, without the sign. */
-  grossAmount: MinorUnits;
-  countryRates: readonly DecimalString[];
-  vatBreakdowns: readonly PrintedVatLine[][];
-}
-
-type VatReading = FieldReading<VatLine[]> | null;
-
 /** A misread digit can double a VAT amount, but beyond this share it is not VAT at all. */
-const MAX_VAT_SHARE = 0.5;
+const MAX_LABELED_VAT_SHARE = 0.5;
+const MAX_UNLABELED_VAT_SHARE = 0.2;
+const MAX_RATE_COUNT = 5;
 
-function listVatAmounts({ amounts, grossAmount }: VatContext): LabeledAmount[] {
-  const vatAmounts = amounts.filter(
+function listVatAmounts({ amounts, grossAmount }: VatInput): LabeledAmount[] {
+  return amounts.filter(
     ({ role, value, isInOtherCurrency }) =>
-      role === 'vat' && !isInOtherCurrency && value < grossAmount * MAX_VAT_SHARE,
+      role === 'vat' && !isInOtherCurrency && value < grossAmount * MAX_LABELED_VAT_SHARE,
   );
-  return uniqBy(vatAmounts, ({ value }) => value);
 }
 
-function listLabeledRates({ rows }: VatContext): PrintedRate[] {
-  const vatRows = rows.filter(
-    ({ terms, index }) =>
-      hasTerm(terms, 'vat') || (terms.length === 0 && hasTerm(rows[index - 1]?.terms ?? [], 'vat')),
+function listVatRates({ rows }: VatInput): PrintedRate[] {
+  const vatRows = rows.filter(({ terms, index }) =>
+    hasTerm(terms.length > 0 ? terms : (rows[index - 1]?.terms ?? []), 'vat'),
   );
-  return uniqBy(vatRows.flatMap(findPrintedRates), ({ value }) => value);
+  return uniqBy(vatRows.flatMap(findPrintedRates), ({ value }) => value).slice(0, MAX_RATE_COUNT);
 }
 
-/** Assigns a rounding difference to the first line, so that the lines add up to the total. */
-function readCompleteBreakdown({ vatBreakdowns, grossAmount }: VatContext): VatReading {
-  for (const breakdown of vatBreakdowns) {
-    const [firstLine] = breakdown;
-    const difference = grossAmount - sumGrossAmounts(breakdown);
-    if (firstLine && Math.abs(difference) <= ROUNDING_TOLERANCE * (breakdown.length + 1)) {
-      const correction = { vatRate: firstLine.vatRate, grossAmount: difference, vatAmount: 0 };
-      return createTextReading(
-        mergeByRate([...breakdown, correction]),
-        CONFIDENCE.confirmed,
-        firstLine.source,
-      );
-    }
-  }
-  return null;
-}
-
-/** Finds the VAT of the whole total at one rate, even if its label is unreadable. */
-function readSingleRate(context: VatContext): VatReading {
-  const { amounts, amountsByValue, grossAmount, countryRates } = context;
-  const printedRate = listLabeledRates(context)[0]?.value;
-  for (const vatRate of printedRate ? [printedRate, ...countryRates] : countryRates) {
-    const source = amounts.find(
-      ({ value, role }) =>
-        isVatOfGross(value, grossAmount, vatRate) &&
-        (role === 'vat' ||
-          (role === 'item' &&
-            (vatRate === printedRate || amountsByValue.has(grossAmount - value)))),
+/** Finds a tax whose label is unreadable: with the net amount before it, it makes up the total. */
+function readNetDifference({ amounts, grossAmount }: VatContext): VatReading {
+  const source = amounts.find(({ value, role, row }, index) => {
+    const netAmount = amounts[index - 1];
+    const isAfterNet =
+      netAmount?.value === grossAmount - value &&
+      (netAmount.role === 'subtotal' || netAmount.row === row);
+    return (
+      isAfterNet && role === 'item' && value > 0 && value < grossAmount * MAX_UNLABELED_VAT_SHARE
     );
-    if (source)
-      return createTextReading(
-        [{ vatRate, grossAmount, vatAmount: source.value }],
-        CONFIDENCE.confirmed,
-        source,
-      );
-  }
-  return null;
-}
-
-/** The rest of the total is a printed amount without VAT, such as a tip or an exempt item. */
-function readPartlyExemptBreakdown({
-  vatBreakdowns,
-  grossAmount,
-  amountsByValue,
-}: VatContext): VatReading {
-  for (const breakdown of vatBreakdowns) {
-    const exemptAmount = grossAmount - sumGrossAmounts(breakdown);
-    if (amountsByValue.get(exemptAmount)?.some(({ role }) => role !== 'vat')) {
-      const exemptLine = { vatRate: '0', grossAmount: exemptAmount, vatAmount: 0 };
-      return createTextReading(
-        mergeByRate([...breakdown, exemptLine]),
-        CONFIDENCE.likely,
-        breakdown[0]?.source,
-      );
-    }
-  }
-  return null;
-}
-
-/** Adds up taxes that no rate explains, such as state and city sales tax, unless a sum is printed. */
-function readLabeledAmounts(context: VatContext): VatReading {
-  const { grossAmount, amountsByValue, currency } = context;
-  const vatAmounts = listVatAmounts(context);
-  const sum = sumBy(vatAmounts, ({ value }) => value);
-  const printedSum = vatAmounts.find(
-    ({ value, label }) => value * 2 === sum || hasTerm(label, 'total'),
+  });
+  if (!source) return null;
+  return createTextReading(
+    [{ vatRate: null, grossAmount, vatAmount: source.value }],
+    CONFIDENCE.doubtful,
+    source,
   );
-  const vatAmount = printedSum?.value ?? sum;
+}
+
+function isSalesTax({ currency }: VatContext): boolean {
+  return currency === 'USD';
+}
+
+/** True if a subtotal or the items, together with `vatAmount`, give the total. */
+function addsUpToTotal(vatAmount: MinorUnits, context: VatContext): boolean {
+  const { grossAmount, amountsByValue, expectedTotals } = context;
+  if (amountsByValue.has(grossAmount - vatAmount)) return true;
+  return (
+    isSalesTax(context) &&
+    (expectedTotals.fromItems === grossAmount || expectedTotals.fromAdjustments.has(grossAmount))
+  );
+}
+
+/** Equal amounts are one tax that is printed twice, unless the net amount shows otherwise. */
+function sumTaxes({ vatAmounts, amountsByValue, grossAmount }: VatContext): MinorUnits {
+  const sumOfAll = sumBy(vatAmounts, ({ value }) => value);
+  if (amountsByValue.get(grossAmount - sumOfAll)?.some(({ role }) => role === 'subtotal'))
+    return sumOfAll;
+
+  const distinctSum = sum(uniq(vatAmounts.map(({ value }) => value)));
+  const printedSum = vatAmounts.find(
+    ({ value, label }) => value * 2 === distinctSum || hasTerm(label, 'total'),
+  );
+  return printedSum?.value ?? distinctSum;
+}
+
+/** Reads taxes that no rate explains, such as state and city sales tax. */
+function readLabeledAmounts(context: VatContext): VatReading {
+  const { grossAmount, vatAmounts, vatRates } = context;
+  const vatAmount = sumTaxes(context);
   if (vatAmounts.length === 0 || vatAmount > grossAmount) return null;
 
-  const rates = listLabeledRates(context);
-  const isSalesTax = currency === 'USD';
-  const vatRate = rates.length === 1 && !isSalesTax ? (rates[0]?.value ?? null) : null;
-  const isConsistent =
-    vatAmount === 0 || (vatRate === null && amountsByValue.has(grossAmount - vatAmount));
+  // Sales tax is levied on only some of the items, so its rate does not apply to the total.
+  const vatRate =
+    vatRates.length === 1 && !isSalesTax(context) ? (vatRates[0]?.value ?? null) : null;
+  const isConsistent = vatAmount === 0 || (vatRate === null && addsUpToTotal(vatAmount, context));
   const confidence = isConsistent ? CONFIDENCE.likely : CONFIDENCE.doubtful;
-  return createTextReading(
-    [{ vatRate, grossAmount, vatAmount }],
-    confidence,
-    printedSum ?? vatAmounts[0],
-  );
+  return createTextReading([{ vatRate, grossAmount, vatAmount }], confidence, vatAmounts.at(-1));
 }
 
 function readIncompleteBreakdown({ vatBreakdowns, grossAmount }: VatContext): VatReading {
-  const breakdown = vatBreakdowns.find((lines) => sumGrossAmounts(lines) < grossAmount);
-  return breakdown
-    ? createTextReading(mergeByRate(breakdown), CONFIDENCE.doubtful, breakdown[0]?.source)
+  const lines = vatBreakdowns.find((breakdown) => sumGrossAmounts(breakdown) < grossAmount);
+  return lines
+    ? createTextReading(mergeByRate(lines), CONFIDENCE.doubtful, lines[0]?.source)
     : null;
 }
 
-function calculateFromRate(context: VatContext): VatReading {
-  const [rate, ...otherRates] = listLabeledRates(context);
+function calculateFromRate({ grossAmount, vatRates, amounts }: VatContext): VatReading {
+  const [rate, ...otherRates] = vatRates;
   if (!rate || otherRates.length > 0) return null;
 
-  const { grossAmount } = context;
   const vatLine = {
     vatRate: rate.value,
     grossAmount,
     vatAmount: calculateIncludedVat(grossAmount, rate.value),
   };
-  return createTextReading([vatLine], CONFIDENCE.likely, rate);
+  const isContradicted = amounts.some(
+    ({ row, value }) => row === rate.row && value !== grossAmount,
+  );
+  return createTextReading(
+    [vatLine],
+    isContradicted ? CONFIDENCE.doubtful : CONFIDENCE.likely,
+    rate,
+  );
 }
 
 /** Printed VAT outranks calculated VAT, even if it does not fit the total. */
-export function readVatLines(context: VatContext): VatReading {
+export function readVatLines(input: VatInput): VatReading {
+  const context = { ...input, vatAmounts: listVatAmounts(input), vatRates: listVatRates(input) };
   return (
-    readCompleteBreakdown(context) ??
-    readSingleRate(context) ??
-    readPartlyExemptBreakdown(context) ??
+    readBalancedVat(context) ??
+    readNetDifference(context) ??
     readLabeledAmounts(context) ??
     readIncompleteBreakdown(context) ??
     calculateFromRate(context)

@@ -12,7 +12,7 @@ export const en: Vocabulary = {
     vat: 'tax, taxes, VAT, GST, HST, PST, QST',
     included: 'incl, inc, including, includes, inclusive, with, w/, after',
     excluded: 'excl, ex, excluding, excluded, exclusive, before, without, exempt',
-    surcharge: 'shipping, delivery, handling, postage, service, svc, surcharge, fee, fees',
+    surcharge: 'shipping, delivery, handling, postage, service, serv, svc, surcharge, fee, fees',
     tip: 'tip, tips, gratuity',
     tipSuggestion: 'suggested, suggestion, suggestions, recommended, tip guide, gratuity guide',
     discount:
@@ -24,6 +24,7 @@ export const en: Vocabulary = {
     otherFigure: `qty, quantity, count, weight, gallons, points, previous balance, card balance,
       remaining balance, number of items, items sold`,
     refund: 'refund, refunded, return, credit note, credit memo',
+    currencyNote: 'currency, amounts in, amounts are in, prices in, prices are in',
 
     issueDate: `invoice date, issue date, date of issue, date issued, issued, receipt date,
       bill date, billing date, statement date, transaction date, purchase date, date paid, paid on`,
@@ -33,7 +34,7 @@ export const en: Vocabulary = {
       delivery, delivered, shipped, ship date, arrival, departure, check-in, check-out, renews,
       next, birth, DOB, version`,
 
-    invoiceTitle: 'invoice, tax invoice, VAT invoice, inv',
+    invoiceTitle: 'invoice, tax invoice, VAT invoice, inv, credit note',
     receiptTitle: 'receipt, tax receipt, rcpt, bill, check, chk, ticket, slip, doc, document',
     numberSign: 'no, num, number, ID',
 

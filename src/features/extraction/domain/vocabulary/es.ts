@@ -3,7 +3,8 @@ import type { Vocabulary } from './vocabulary';
 export const es: Vocabulary = {
   terms: {
     finalTotal: `a pagar, a abonar, a percibir, a ingresar, total factura, importe total,
-      total compra, total venta, total ticket, total pedido, total líquido, importe líquido`,
+      total compra, total venta, total ticket, total pedido, total líquido, importe líquido,
+      total devolución, total a devolver`,
     total: 'total, totales',
     amount: 'importe, import, precio, PVP, suma, monto, venta',
     subtotal: 'subtotal, suma y sigue, total bruto, importe bruto',
@@ -19,9 +20,11 @@ export const es: Vocabulary = {
     rounding: 'redondeo',
     payment: `efectivo, metálico, contado, entregado, entrega, pagado, pago, cobrado, tarjeta,
       tarjetas, tarj, Bizum`,
-    change: 'cambio, a devolver, vuelta, vuelto',
+    change: 'cambio, devolución, a devolver, vuelta, vuelto',
     otherFigure: 'cantidad, unidades, litros, peso, puntos, acumulado',
-    refund: 'devolución, reembolso, factura rectificativa, factura de abono, nota de crédito',
+    refund: `devolución, total devolución, total a devolver, reembolso, factura rectificativa,
+      factura de abono, nota de crédito`,
+    currencyNote: 'moneda, divisa, importes en, precios en',
 
     issueDate: `fecha factura, fecha de factura, fecha de la factura, emisión, expedición,
       fecha venta, fecha de venta, fecha compra, fecha de compra`,

@@ -26,6 +26,8 @@ interface TermLists {
   /** A label of a number that is no part of the price, such as a quantity or a point balance. */
   otherFigure: string;
   refund: string;
+  /** What precedes the currency of the whole document. */
+  currencyNote: string;
 
   issueDate: string;
   date: string;

@@ -1,0 +1,52 @@
+import sumBy from 'lodash/sumBy';
+
+import { CURRENCY_CODES } from '@/core/currencies';
+
+import type { NameCandidate } from './listNameCandidates';
+import { filterBySpan } from '../layout/textSpan';
+import { hasTerm, type Term } from '../vocabulary/findTerms';
+
+const POSTAL_CODE = /(?<![\d-])\d{5,6}[ ,-]{1,3}\p{L}[\p{L}.]|\b[A-Z]{2},? \d{5}\b/u;
+const STREET_WITH_NUMBER = /(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse) ?\d|^C\/|^No\.? ?\d/i;
+const LABEL_WITH_COLON = /\p{L}[. ]{0,2}:/u;
+const MIN_WORD_LENGTH = 3;
+const MIN_LETTER_SHARE = 0.6;
+
+export function isAddress(text: string, terms: readonly Term[]): boolean {
+  return (
+    (hasTerm(terms, 'street') && /\d/.test(text)) ||
+    POSTAL_CODE.test(text) ||
+    STREET_WITH_NUMBER.test(text)
+  );
+}
+
+/** Logos and backgrounds are recognized as short fragments among digits and punctuation. */
+function isNoise({ name, words }: NameCandidate): boolean {
+  const letterCount = sumBy(words, ({ key }) => key.length);
+  const hasWord =
+    words.some(({ key }) => key.length >= MIN_WORD_LENGTH) || /^[A-Z] ?& ?[A-Z]/.test(name);
+  return !hasWord || letterCount < name.replaceAll(' ', '').length * MIN_LETTER_SHARE;
+}
+
+/** True for a column heading or a label, such as "Cash sale". */
+function hasOnlyLabelWords({ words, terms }: NameCandidate): boolean {
+  const isLabeled = words.every((word) => filterBySpan(terms, word).length > 0);
+  return isLabeled && !hasTerm(terms, 'businessType');
+}
+
+function isOtherText(candidate: NameCandidate): boolean {
+  const { name, terms, row, start, end } = candidate;
+  if (hasTerm(terms, 'bank', 'contact', 'buyer')) return true;
+  if (hasTerm(terms, 'legalForm')) return false;
+  return (
+    LABEL_WITH_COLON.test(row.text.slice(start, end)) ||
+    CURRENCY_CODES.includes(name) ||
+    isAddress(name, terms) ||
+    hasOnlyLabelWords(candidate) ||
+    hasTerm(terms, 'boilerplate', 'invoiceTitle', 'receiptTitle', 'refund', 'issueDate', 'vat')
+  );
+}
+
+export function isPlausibleName(candidate: NameCandidate): boolean {
+  return !isNoise(candidate) && !isOtherText(candidate);
+}
