@@ -14,7 +14,7 @@ const FEATURE_TIERS = [
   ['receipt-list', 'capture', 'recurring'],
   ['summary', 'receipt-editor'],
   ['onboarding', 'dashboard', 'inbox', 'folder-browser', 'search', 'lock'],
-  ['export', 'backup', 'sync', 'data-check'],
+  ['export', 'backup', 'sync', 'data-check', 'launch'],
   ['settings-menu'],
 ];
 

@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import { ru as getRussianPluralCategory } from 'make-plural/cardinals';
+import { ru as getRussianPluralCategory } from 'make-plural';
 
 import type { Language, TaxCountry } from '@/core/records/fields';
 

@@ -1,6 +1,6 @@
 import { SyncError } from '../services/syncServices';
 
-const URL_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
+const URL_SCHEME = /^[a-z][a-z\d+.-]*:\//i;
 const IPV4_ADDRESS = /^\d+(\.\d+){3}$/;
 const LOCAL_IPV4_PREFIX = /^(10|127|169\.254|192\.168|172\.(1[6-9]|2\d|3[01]))\./;
 /** Loopback, unique local (fc00::/7) and link-local (fe80::/10) addresses. */

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CaptureSheets(): null {
+  return null;
+}

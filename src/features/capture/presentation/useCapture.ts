@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function useCapture(): { openAddSheet: (preselectedFolderId?: string) => void } {
+  return { openAddSheet: () => {} };
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function DashboardSkeleton(): null {
+  return null;
+}

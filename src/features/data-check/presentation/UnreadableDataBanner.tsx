@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function UnreadableDataBanner(): null {
+  return null;
+}

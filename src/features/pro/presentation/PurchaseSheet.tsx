@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function PurchaseSheet(): null {
+  return null;
+}

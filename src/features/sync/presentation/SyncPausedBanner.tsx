@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SyncPausedBanner(): null {
+  return null;
+}

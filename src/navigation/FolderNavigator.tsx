@@ -1,0 +1,19 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import type { FolderStackRoutes } from '@/core/routes';
+import { FolderDetailScreen } from '@/features/folder-browser/presentation/FolderDetailScreen';
+import { FolderListScreen } from '@/features/folder-browser/presentation/FolderListScreen';
+
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createNativeStackNavigator<FolderStackRoutes>();
+
+export function FolderNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions('default')}>
+      <Stack.Screen name="FolderList" component={FolderListScreen} />
+      <Stack.Screen name="FolderDetail" component={FolderDetailScreen} />
+    </Stack.Navigator>
+  );
+}
