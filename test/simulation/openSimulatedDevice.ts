@@ -1,10 +1,10 @@
 import type { SyncConnection } from '@/features/sync/data/openSyncEngine';
 
 import type { Disturbance, Step } from './schedules';
-import type { FakeServices } from '../fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { interceptRequests } from '../fakes/interceptRequests';
+import { interceptWrites } from '../faults/interceptWrites';
 import type { SeedData } from '../openTestServices';
-import { interceptWrites } from '../sync/interceptWrites';
 import { type EngineDevice, openEngineDevice } from '../sync/openEngineDevice';
 
 class InjectedFault extends Error {}
@@ -49,7 +49,7 @@ export async function openSimulatedDevice(
 
   const device = await openEngineDevice(options.connection, options.seedData, {
     ...options.overrides,
-    ...interceptWrites(disturbWrite),
+    ...interceptWrites(createFakeServices(), disturbWrite),
   });
   const reopenStorage = device.relaunchApp;
   options.onLaunch(device);

@@ -45,5 +45,6 @@ export async function downloadRecords(run: SyncRun): Promise<void> {
   const { cursor } = cache.downloadBuffer;
   if (cursor !== storedCursor) await metadata.saveCheckpoint({ dataSetId, cursor });
   cache.downloadBuffer = createDownloadBuffer();
+  await run.yieldOrAbort();
   await returnOrphanedReceiptsToInbox(run.services);
 }

@@ -1,6 +1,8 @@
+import { importFiles } from '@/features/capture/data/importFiles';
 import { deleteReceipts } from '@/features/receipts/data/deleteReceipts';
 import { purgeReceipts } from '@/features/receipts/data/purgeReceipts';
 import { type NasConnection, SyncError } from '@/infrastructure/services/syncServices';
+import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createMemoryNasServer, NAS_LOGIN } from '@test/fakes/createMemoryNasServer';
 import { addReceiptWithFile, editNote, listReceipts } from '@test/sync/deviceReceipts';
@@ -28,6 +30,17 @@ it('copies a file to another device', async () => {
   await syncInOrder(phone, tablet);
 
   expect(await tablet.services.mediaStore.get(fileHash)).toEqual(createJpegBytes('Kiosk'));
+});
+
+it('uploads a scan after the cache directory was emptied', async () => {
+  const { services } = phone;
+  await importFiles(services, await createPickedPhotos(services, ['Kiosk']), { source: 'camera' });
+  await services.fileSystem.removeDirectory(services.fileSystem.cacheDirectoryUri);
+  const bytes = createJpegBytes('Kiosk');
+
+  await phone.runSync();
+
+  expect(await nas.mediaStore.get(await services.crypto.computeSha256(bytes))).toEqual(bytes);
 });
 
 it('uploads the file of two receipts once', async () => {

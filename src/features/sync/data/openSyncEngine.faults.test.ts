@@ -4,9 +4,10 @@ import sortBy from 'lodash/sortBy';
 import { deleteReceipts } from '@/features/receipts/data/deleteReceipts';
 import { getReceiptText } from '@/features/receipts/data/receiptTexts';
 import { createReceipt, createReceiptText } from '@test/factories/records';
+import { createFakeServices } from '@test/fakes/createFakeServices';
 import { interceptRequests } from '@test/fakes/interceptRequests';
+import { interceptWrites } from '@test/faults/interceptWrites';
 import { addReceiptWithFile, editNote, listReceipts } from '@test/sync/deviceReceipts';
-import { interceptWrites } from '@test/sync/interceptWrites';
 import {
   createEmptyTarget,
   type EngineDevice,
@@ -54,7 +55,11 @@ async function openDevices(
   const deletedReceipt = createReceipt();
   const connection = createEmptyTarget(scenario.targetKind);
   const seedData = { receipts: [editedReceipt, deletedReceipt] };
-  const phone = await openEngineDevice(connection, seedData, interceptWrites(beforeWrite));
+  const phone = await openEngineDevice(
+    connection,
+    seedData,
+    interceptWrites(createFakeServices(), beforeWrite),
+  );
   const tablet = await openEngineDevice(connection);
   await deleteReceipts(phone.services, [deletedReceipt.id]);
   await syncInOrder(phone, tablet);

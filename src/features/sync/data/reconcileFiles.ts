@@ -1,16 +1,17 @@
 import chunk from 'lodash/chunk';
-import sortBy from 'lodash/sortBy';
 
 import type { Receipt } from '@/core/records/receipt';
 import type { MediaStore } from '@/infrastructure/services/storageServices';
 
 import { createFileUpdate, downloadFile, uploadFile } from './fileTransfers';
 import type { SyncRun } from './syncRun';
+import { sortById } from '../domain/sortById';
 import type { SyncedVersionUpdate } from '../domain/syncedVersion';
 
 const TRANSFERS_PER_WRITE = 50;
 
 interface FileTransfer {
+  id: string;
   receipt: Receipt;
   fileHash: string;
   isOnDevice: boolean;
@@ -29,21 +30,21 @@ async function listFileTransfers(run: SyncRun): Promise<FileTransfer[]> {
     const isOnDevice = await services.mediaStore.has(fileHash);
     const isOnNas = metadata.getVersion('receipts', id)?.fileHash === fileHash;
     if (isOnDevice && isOnNas) cache.completedFileTransfers.add(receipt);
-    else transfers.push({ receipt, fileHash, isOnDevice });
+    else transfers.push({ id, receipt, fileHash, isOnDevice });
   }
-  return sortBy(transfers, ({ receipt }) => receipt.id);
+  return sortById(transfers);
 }
 
 async function runFileTransfer(
   run: SyncRun,
   nasMediaStore: MediaStore,
-  { receipt, fileHash, isOnDevice }: FileTransfer,
+  { id, receipt, fileHash, isOnDevice }: FileTransfer,
 ): Promise<SyncedVersionUpdate> {
   const transferFile = isOnDevice ? uploadFile : downloadFile;
   const result = await transferFile(run, nasMediaStore, fileHash);
   if (result === 'stored') run.cache.completedFileTransfers.add(receipt);
   else run.cache.failedFileTransfers.add(receipt);
-  return { id: receipt.id, ...createFileUpdate(fileHash, result) };
+  return { id, ...createFileUpdate(fileHash, result) };
 }
 
 function clearProblemsOfRemovedFiles({ services, metadata }: SyncRun): Promise<void> {

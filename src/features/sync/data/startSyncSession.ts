@@ -1,7 +1,5 @@
 import type { Mutex } from 'async-mutex';
-import debounce from 'lodash/debounce';
 
-import { SYNC_COLLECTIONS } from '@/core/records/syncDocument';
 import {
   getDeviceSettings,
   updateDeviceSettings,
@@ -11,14 +9,12 @@ import { subscribeToForeground } from '@/infrastructure/services/subscribeToFore
 
 import { readRecoveryCode } from './cloudAccount';
 import { openSyncEngine, type SyncEngine } from './openSyncEngine';
+import { startSyncScheduler } from './startSyncScheduler';
 import { countPendingFiles, countPendingRecords, listReportedRecords } from './syncBacklog';
 import { getPauseCause } from './syncFailures';
 import { syncWithTarget } from './syncWithTarget';
 import { getRetryDelay } from '../domain/getRetryDelay';
 import type { SyncPauseCause, SyncState } from '../domain/syncState';
-
-const CHANGE_DELAY_MS = 2_000;
-const DEBOUNCE_OPTIONS = { maxWait: 30_000 };
 
 interface SyncSessionOptions {
   /** Held during each run, so that the last run of a stopped session overlaps with nothing. */
@@ -41,11 +37,13 @@ export function startSyncSession(
   const isNasSync = getDeviceSettings(database).syncMode === 'nas';
   const abortController = new AbortController();
   const { signal } = abortController;
+  const scheduler = startSyncScheduler(database, {
+    runMutex,
+    executeRun,
+    onTableChange: syncPendingRecords,
+  });
   let engine: SyncEngine | null = null;
-  let queuedRun: Promise<void> | null = null;
   let failureCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let unsubscribeFromTarget: (() => void) | null = null;
 
   function publishState(changes: Partial<SyncState>): void {
     if (!signal.aborted) onStateChange(changes);
@@ -60,9 +58,11 @@ export function startSyncSession(
     };
   }
 
-  async function syncAndSubscribe(): Promise<void> {
-    engine ??= await openSyncEngine(services);
-    publishState(getBacklog());
+  async function syncAndWatchTarget(): Promise<void> {
+    if (engine === null) {
+      engine = await openSyncEngine(services);
+      publishState(getBacklog());
+    }
     const target = await syncWithTarget(services, engine, {
       signal,
       onFileProgress: (fileProgress) => publishState({ fileProgress }),
@@ -72,34 +72,24 @@ export function startSyncSession(
     if (signal.aborted) return;
 
     const cursor = engine.metadata.getCheckpoint()?.cursor ?? null;
-    unsubscribeFromTarget = target.subscribeToChanges(cursor, handleTargetChange);
+    scheduler.watchTarget(target, cursor);
     await updateDeviceSettings(database, { lastSyncAt: clock.getTimestamp() });
-  }
-
-  /** Cancels what the previous run set up to trigger the next one. */
-  function cancelTriggers(): void {
-    clearTimeout(retryTimer);
-    handleTargetChange.cancel();
-    unsubscribeFromTarget?.();
-    unsubscribeFromTarget = null;
   }
 
   function pauseUntilRetry(failureCause: SyncPauseCause): void {
     failureCount += 1;
     const delayMs = getRetryDelay(failureCount);
-    retryTimer = setTimeout(() => void requestRun(), delayMs);
+    scheduler.scheduleRetry(delayMs);
     publishState({ status: 'paused', failureCause, nextRetryAt: clock.getTimestamp() + delayMs });
     if (failureCause === 'signedOut') publishState({ recoveryCode: null });
   }
 
   async function executeRun(): Promise<void> {
-    queuedRun = null;
     if (signal.aborted) return;
 
-    cancelTriggers();
     publishState({ status: 'syncing', nextRetryAt: null });
     try {
-      await syncAndSubscribe();
+      await syncAndWatchTarget();
       failureCount = 0;
       publishState({ status: 'idle', failureCause: null });
     } catch (error) {
@@ -108,15 +98,9 @@ export function startSyncSession(
     publishState({ ...getBacklog(), fileProgress: null });
   }
 
-  /** All requests that arrive during a run share one further run. */
-  function requestRun(): Promise<void> {
-    queuedRun ??= runMutex.runExclusive(executeRun);
-    return queuedRun;
-  }
-
   function syncNow(): Promise<void> {
     engine?.clearFailedTransfers();
-    return requestRun();
+    return scheduler.requestRun();
   }
 
   // Downloads change the tables too, but leave nothing pending. A paused session keeps its backoff.
@@ -124,27 +108,22 @@ export function startSyncSession(
     const backlog = getBacklog();
     publishState(backlog);
     const isWaitingForRetry = failureCount > 0 && !runMutex.isLocked();
-    if (backlog.pendingRecordCount !== 0 && !isWaitingForRetry) void requestRun();
+    if (backlog.pendingRecordCount !== 0 && !isWaitingForRetry) void scheduler.requestRun();
   }
 
-  const handleTableChange = debounce(syncPendingRecords, CHANGE_DELAY_MS, DEBOUNCE_OPTIONS);
-  const handleTargetChange = debounce(() => void requestRun(), CHANGE_DELAY_MS, DEBOUNCE_OPTIONS);
-  const unsubscribeFunctions = [
-    subscribeToForeground(services.appLifecycle, () => void syncNow()),
-    ...SYNC_COLLECTIONS.map((collection) =>
-      database[collection].store.subscribe(handleTableChange),
-    ),
-  ];
-  void requestRun();
+  const unsubscribeFromForeground = subscribeToForeground(
+    services.appLifecycle,
+    () => void syncNow(),
+  );
+  void scheduler.requestRun();
 
   return {
     syncNow,
 
     stopSession() {
       abortController.abort();
-      handleTableChange.cancel();
-      cancelTriggers();
-      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      scheduler.stopScheduler();
+      unsubscribeFromForeground();
     },
   };
 }

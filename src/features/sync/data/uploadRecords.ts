@@ -105,12 +105,14 @@ async function uploadBatch(
 export async function uploadRecords(run: SyncRun): Promise<number> {
   let recordCount = 0;
   for (const collection of TRANSFER_ORDER) {
+    await run.yieldOrAbort();
     // In id order, each batch rewrites only a few partitions of the synced versions.
     const ids = listPendingRecords(run.services.database, run.metadata, collection)
       .filter((record) => !run.cache.failedUploads.has(record))
       .map(({ id }) => id)
       .sort();
     for (const batchIds of chunk(ids, MAX_UPLOAD_BATCH_SIZE)) {
+      await run.yieldOrAbort();
       await uploadBatch(run, collection, batchIds);
     }
     recordCount += ids.length;

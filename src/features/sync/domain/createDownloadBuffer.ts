@@ -1,9 +1,8 @@
-import sortBy from 'lodash/sortBy';
-
 import type { SyncCollection } from '@/core/records/syncDocument';
 
 import { compareDocuments } from './compareDocuments';
 import type { ParsedDocument } from './parseDownloadedDocument';
+import { sortById } from './sortById';
 
 export interface Download extends ParsedDocument {
   /** True if the loser of a tie arrived later, and so may have replaced it on the target. */
@@ -47,7 +46,7 @@ export function createDownloadBuffer(): DownloadBuffer {
       const downloads = [...downloadsByPath.values()].filter(
         (download) => download.collection === collection,
       );
-      return sortBy(downloads, 'id');
+      return sortById(downloads);
     },
   };
 }
