@@ -26,6 +26,7 @@ export const tax = {
       collected: 'Umsatzsteuer',
       included: 'inkl. MwSt.',
       excluded: 'ohne MwSt.',
+      payable: 'Umsatzsteuer-Zahllast',
     },
     salesTax: {
       name: 'Sales Tax',
@@ -33,6 +34,7 @@ export const tax = {
       collected: 'Eingenommene Sales Tax',
       included: 'inkl. Sales Tax',
       excluded: 'ohne eingenommene Sales Tax',
+      payable: 'Abzuführende Sales Tax',
     },
   },
   inputVat: 'Vorsteuer',
@@ -70,6 +72,47 @@ export const tax = {
     professionalIncome: 'Berufseinkünfte',
     nonDeductibleExpenses: 'Ausgaben, nicht abziehbar',
     remainder: 'Restbetrag',
+  },
+  report: {
+    interimTotals: 'Zwischenübersicht',
+    quarter: '%{quarter}. Quartal %{year}',
+    yearToDate: 'Bis %{quarter}. Quartal %{year}',
+    folders: 'Nach Ordner',
+    categories: { income: 'Einnahmen nach Kategorie', expense: 'Ausgaben nach Kategorie' },
+    rate: 'Satz',
+    noRate: 'Ohne Satz',
+    net: 'Netto',
+    gross: 'Brutto',
+    total: 'Summe',
+    beforePayments: 'Vor Abzug geleisteter Zahlungen',
+    withholding: {
+      title: 'Steuereinbehalt (IRPF)',
+      income: 'Von Einnahmen einbehalten',
+      expense: 'Von Ausgaben einbehalten',
+    },
+    outsideResult: {
+      title: 'Nicht im Ergebnis',
+      income: 'Erhaltene Kautionen und Darlehen',
+      expense: 'Gezahlte Kautionen, Tilgung und Rücklagen',
+    },
+    mileage: {
+      title: 'Fahrten',
+      allowance: 'Kilometerpauschale',
+      property: 'Davon %{name}',
+      km: '%{distance} km, nicht im Ergebnis',
+      mi: '%{distance} mi, nicht im Ergebnis',
+    },
+    notices: {
+      excluded: {
+        one: '%{count} Beleg zählt nicht mit: Datum, Betrag oder Wechselkurs fehlt.',
+        other: '%{count} Belege zählen nicht mit: Datum, Betrag oder Wechselkurs fehlt.',
+      },
+      vatInOtherPeriod: {
+        one: '%{count} Beleg wurde in verschiedenen Zeiträumen ausgestellt und bezahlt. Der Betrag zählt zum Zahlungsdatum, die Steuer zum Belegdatum.',
+        other:
+          '%{count} Belege wurden in verschiedenen Zeiträumen ausgestellt und bezahlt. Beträge zählen zum Zahlungsdatum, die Steuer zum Belegdatum.',
+      },
+    },
   },
   folderPresets: {
     deIncome: 'Betriebseinnahmen (EÜR)',

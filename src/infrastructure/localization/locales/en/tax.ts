@@ -26,6 +26,7 @@ export const tax = {
       collected: 'VAT collected',
       included: 'incl. VAT',
       excluded: 'without VAT',
+      payable: 'VAT payable',
     },
     salesTax: {
       name: 'Sales tax',
@@ -33,6 +34,7 @@ export const tax = {
       collected: 'Sales tax collected',
       included: 'incl. sales tax',
       excluded: 'without sales tax collected',
+      payable: 'Sales tax payable',
     },
   },
   inputVat: 'Input VAT',
@@ -70,6 +72,47 @@ export const tax = {
     professionalIncome: 'Professional income',
     nonDeductibleExpenses: 'Expenses, not deductible',
     remainder: 'Remainder',
+  },
+  report: {
+    interimTotals: 'Interim totals',
+    quarter: 'Q%{quarter} %{year}',
+    yearToDate: 'Through Q%{quarter} %{year}',
+    folders: 'By folder',
+    categories: { income: 'Income by category', expense: 'Expenses by category' },
+    rate: 'Rate',
+    noRate: 'No rate',
+    net: 'Net',
+    gross: 'Gross',
+    total: 'Total',
+    beforePayments: 'Before payments already made',
+    withholding: {
+      title: 'Withheld tax (IRPF)',
+      income: 'Withheld from income',
+      expense: 'Withheld from expenses',
+    },
+    outsideResult: {
+      title: 'Outside the result',
+      income: 'Deposits and loans received',
+      expense: 'Deposits, principal and reserves paid',
+    },
+    mileage: {
+      title: 'Trips',
+      allowance: 'Mileage allowance',
+      property: 'Of which %{name}',
+      km: '%{distance} km, not in the result',
+      mi: '%{distance} mi, not in the result',
+    },
+    notices: {
+      excluded: {
+        one: '%{count} receipt isn’t counted: its date, amount or exchange rate is missing.',
+        other: '%{count} receipts aren’t counted: a date, amount or exchange rate is missing.',
+      },
+      vatInOtherPeriod: {
+        one: '%{count} receipt was issued and paid in different periods. Its amount follows the payment date, its tax the receipt date.',
+        other:
+          '%{count} receipts were issued and paid in different periods. Amounts follow the payment date, tax the receipt date.',
+      },
+    },
   },
   folderPresets: {
     deIncome: 'Operating income (EÜR)',

@@ -26,6 +26,7 @@ export const tax = {
       collected: 'IVA repercutido',
       included: 'con IVA',
       excluded: 'sin IVA',
+      payable: 'IVA a ingresar',
     },
     salesTax: {
       name: 'Impuesto de ventas',
@@ -33,6 +34,7 @@ export const tax = {
       collected: 'Impuesto cobrado',
       included: 'con impuesto de ventas',
       excluded: 'sin el impuesto cobrado',
+      payable: 'Impuesto a ingresar',
     },
   },
   inputVat: 'IVA soportado',
@@ -70,6 +72,47 @@ export const tax = {
     professionalIncome: 'Ingresos profesionales',
     nonDeductibleExpenses: 'Gastos, no deducibles',
     remainder: 'Remanente',
+  },
+  report: {
+    interimTotals: 'Resumen del periodo',
+    quarter: '%{quarter}T %{year}',
+    yearToDate: 'Hasta el %{quarter}T %{year}',
+    folders: 'Por carpeta',
+    categories: { income: 'Ingresos por categoría', expense: 'Gastos por categoría' },
+    rate: 'Tipo',
+    noRate: 'Sin tipo',
+    net: 'Base',
+    gross: 'Importe',
+    total: 'Total',
+    beforePayments: 'Sin restar los pagos ya realizados',
+    withholding: {
+      title: 'Retenciones (IRPF)',
+      income: 'Retenciones soportadas',
+      expense: 'Retenciones practicadas',
+    },
+    outsideResult: {
+      title: 'Fuera del resultado',
+      income: 'Fianzas y préstamos recibidos',
+      expense: 'Fianzas, capital y reservas pagados',
+    },
+    mileage: {
+      title: 'Trayectos',
+      allowance: 'Kilometraje',
+      property: 'De ellos, %{name}',
+      km: '%{distance} km, fuera del resultado',
+      mi: '%{distance} mi, fuera del resultado',
+    },
+    notices: {
+      excluded: {
+        one: '%{count} recibo no se cuenta: falta la fecha, el importe o el tipo de cambio.',
+        other: '%{count} recibos no se cuentan: falta la fecha, el importe o el tipo de cambio.',
+      },
+      vatInOtherPeriod: {
+        one: '%{count} recibo se emitió y se pagó en periodos distintos. El importe cuenta en la fecha de pago y el impuesto, en la del recibo.',
+        other:
+          '%{count} recibos se emitieron y se pagaron en periodos distintos. Los importes cuentan en la fecha de pago y el impuesto, en la del recibo.',
+      },
+    },
   },
   folderPresets: {
     deIncome: 'Ingresos de la actividad (EÜR)',

@@ -1,0 +1,55 @@
+import { getTaxTerms } from '@/features/tax/domain/taxTerms';
+
+import { formatPeriod } from './formatPeriod';
+import { createCategorySection, createFolderSection } from './groupSections';
+import type { ReportContext } from './reportContext';
+import { createHeadline, listSecondResultSections } from './resultLines';
+import type { SummaryNotice, SummaryReport, SummarySection } from './summaryReport';
+import { createBalanceSection, createMileageSection } from './supplementarySections';
+import { createVatRateSection, listVatPayableSections } from './vatSections';
+
+function listNotices({ totals, scope, localizer }: ReportContext): SummaryNotice[] {
+  const receiptCounts = {
+    excluded: totals.excludedReceipts.length,
+    vatInOtherPeriod: totals.vatInOtherPeriodCount,
+  };
+  return (['excluded', 'vatInOtherPeriod'] as const)
+    .filter((id) => receiptCounts[id] > 0)
+    .map((id) => ({
+      id,
+      message: localizer.translate(`tax.report.notices.${id}`, { count: receiptCounts[id] }),
+      query: { ...scope, figure: { type: id } },
+    }));
+}
+
+function listSections(context: ReportContext): SummarySection[] {
+  return [
+    ...listSecondResultSections(context),
+    createFolderSection(context),
+    createCategorySection(context, 'expense'),
+    createCategorySection(context, 'income'),
+    createVatRateSection(context, 'collected'),
+    createVatRateSection(context, 'input'),
+    createVatRateSection(context, 'other'),
+    ...listVatPayableSections(context),
+    createBalanceSection(context, 'withholding'),
+    createBalanceSection(context, 'outsideResult'),
+    createMileageSection(context),
+  ].filter((section) => section.lines.length > 0);
+}
+
+/** Selects, orders and labels the figures of `context.totals`. It calculates no amount. */
+export function createSummaryReport(context: ReportContext): SummaryReport {
+  const { scope, taxSettings, localizer, translateTerm } = context;
+  const isYear = scope.period.type === 'year';
+
+  return {
+    title: translateTerm(
+      isYear ? getTaxTerms(taxSettings, scope).title : 'tax.report.interimTotals',
+    ),
+    periodName: formatPeriod(scope.period, localizer),
+    ...createHeadline(context),
+    notices: listNotices(context),
+    sections: listSections(context),
+  };
+}
