@@ -1,0 +1,68 @@
+import throttle from 'lodash/throttle';
+import { useEffect, useRef, useState } from 'react';
+
+import type { TaskControl } from '@/core/taskControl';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+/** `progress` is null until the first report. */
+export type TaskState<TProgress> =
+  | { kind: 'idle' }
+  | { kind: 'running'; progress: TProgress | null }
+  | { kind: 'failed'; error: unknown };
+
+interface CancellableTask<TProgress> {
+  taskState: TaskState<TProgress>;
+  /** Is ignored while a task runs. `onSuccess` is not called after a cancellation. */
+  startTask: <TResult>(
+    runTask: (control: TaskControl<TProgress>) => Promise<TResult>,
+    onSuccess: (result: TResult) => void,
+  ) => void;
+  /** Aborts a running task or dismisses a failure. The state is idle at once. */
+  cancelTask: () => void;
+}
+
+/** Runs one long operation at a time, and aborts it when the component unmounts. */
+export function useCancellableTask<TProgress>(): CancellableTask<TProgress> {
+  const [taskState, setTaskState] = useState<TaskState<TProgress>>({ kind: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function endTask(finalState: TaskState<TProgress>): void {
+    controllerRef.current = null;
+    setTaskState(finalState);
+  }
+
+  return {
+    taskState,
+
+    startTask: (runTask, onSuccess) => {
+      if (controllerRef.current) return;
+      const controller = new AbortController();
+      const { signal } = controller;
+      controllerRef.current = controller;
+      setTaskState({ kind: 'running', progress: null });
+
+      const onProgress = throttle((progress: TProgress) => {
+        if (controllerRef.current === controller) setTaskState({ kind: 'running', progress });
+      }, PROGRESS_INTERVAL_MS);
+
+      runTask({ signal, onProgress }).then(
+        (result) => {
+          if (signal.aborted) return;
+          endTask({ kind: 'idle' });
+          onSuccess(result);
+        },
+        (error: unknown) => {
+          if (!signal.aborted) endTask({ kind: 'failed', error });
+        },
+      );
+    },
+
+    cancelTask: () => {
+      controllerRef.current?.abort();
+      endTask({ kind: 'idle' });
+    },
+  };
+}
