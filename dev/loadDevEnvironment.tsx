@@ -1,5 +1,5 @@
-import type { Services } from '@/infrastructure/services/services';
 import { nativeCrypto } from '@/infrastructure/native/nativeCrypto';
+import type { Services } from '@/infrastructure/services/services';
 
 import { createDevControls, type DevControls } from './createDevControls';
 import { createBillingStandIn } from './standIns/createBillingStandIn';

@@ -1,4 +1,3 @@
-/* global __dirname */
 require('tsx/cjs');
 
 const { getDefaultConfig } = require('expo/metro-config');

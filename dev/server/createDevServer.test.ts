@@ -1,30 +1,24 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import { NAS_LOGIN } from '@test/fakes/createMemoryNasServer';
+import { type LoopbackServer, startLoopbackServer } from '@test/startLoopbackServer';
 
 import { createDevServer } from './createDevServer';
 import { type ConnectService, createServiceConnector, getDeviceUrl } from '../protocol';
 import { createTestDirectory } from './storage/createTestDirectory';
 
-let server: Server;
+let server: LoopbackServer;
 
 function createDevice(): { deviceUrl: string; connectService: ConnectService } {
-  const { port } = server.address() as AddressInfo;
-  const deviceUrl = getDeviceUrl(`http://127.0.0.1:${port}`, randomUUID());
+  const deviceUrl = getDeviceUrl(server.origin, randomUUID());
   return { deviceUrl, connectService: createServiceConnector(deviceUrl) };
 }
 
 beforeAll(async () => {
-  server = createDevServer(createTestDirectory()).listen(0, '127.0.0.1');
-  await once(server, 'listening');
+  server = await startLoopbackServer(createDevServer(createTestDirectory()));
 });
 
-afterAll(() => {
-  server.close();
-});
+afterAll(() => server.stopServer());
 
 describe('createDevServer', () => {
   it('serves a written file at its URI', async () => {

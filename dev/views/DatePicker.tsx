@@ -6,8 +6,8 @@ import { styled } from 'styled-components/native';
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/text/AppText';
 import { convertToLocalDate } from '@/core/calendarDate';
-import type { DatePickerProps } from '@/infrastructure/services/deviceServices';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import type { DatePickerProps } from '@/infrastructure/services/deviceServices';
 
 import { MonthGrid } from './MonthGrid';
 
