@@ -1,1 +1,63 @@
-export const dataCheck = {};
+export const dataCheck = {
+  title: 'Comprobar mis datos',
+  start: 'Iniciar comprobación',
+  repeat: 'Comprobar de nuevo',
+  status: {
+    unchecked: '¿Sigue todo en su sitio?',
+    intact: 'Todo está en orden',
+    problems: 'Hay datos que revisar',
+  },
+  introduction: 'La comprobación se hace en este dispositivo y no borra nada.',
+  intactFiles: {
+    one: '%{count} original está tal como lo añadiste.',
+    other: '%{count} originales están tal como los añadiste.',
+  },
+  checks: {
+    title: 'Qué se comprueba',
+    files: {
+      title: 'Archivos originales',
+      unchecked: 'Se comparan con su suma de verificación',
+      passed: 'Ninguno falta ni está dañado',
+      found: {
+        one: 'Falta o está dañado en %{count} recibo',
+        other: 'Faltan o están dañados en %{count} recibos',
+      },
+    },
+    records: {
+      title: 'Registros',
+      unchecked: 'Recibos, carpetas y trayectos se pueden leer',
+      passed: 'Todos se pueden leer',
+      found: {
+        one: '%{count} parte de los datos no se puede leer',
+        other: '%{count} partes de los datos no se pueden leer',
+      },
+    },
+    unreferencedFiles: {
+      title: 'Archivos sin recibo',
+      unchecked: 'Vuelven a tu Bandeja',
+      passed: 'No hay ninguno',
+      found: {
+        one: '%{count} archivo ha vuelto a tu Bandeja',
+        other: '%{count} archivos han vuelto a tu Bandeja',
+      },
+    },
+  },
+  progressTitle: 'Comprobando tus datos',
+  progressCount: 'Archivo %{checked} de %{total}',
+  failureTitle: 'La comprobación no terminó',
+  failureMessage: 'No se ha perdido nada. Inténtalo de nuevo.',
+  problems: {
+    title: 'Recibos afectados',
+    advice:
+      'Sus datos y tus totales están a salvo. Al restaurar una copia vuelven los originales. Si sincronizas, el archivo puede estar en tu otro dispositivo.',
+    missing: 'Falta',
+    damaged: 'Dañado',
+  },
+  unreadable: {
+    title: 'Algunos datos no se pueden leer',
+    message: 'Las listas y los totales pueden estar incompletos.',
+    action: 'Detalles',
+    advice:
+      'Se conservan sin cambios. Reinicia primero el dispositivo. Si no basta, restaura tus copias en otro. No desinstales la app sin tener una copia.',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Receipt } from '@/core/records/receipt';
+import { isActiveRecord } from '@/core/records/syncedRecord';
+import { sortReceiptsByDate } from '@/features/receipts/domain/receiptLists';
+
+const PROBLEM_CONDITIONS = ['damaged', 'missing'] as const;
+type ProblemCondition = (typeof PROBLEM_CONDITIONS)[number];
+
+export interface FileProblem {
+  receipt: Receipt;
+  condition: ProblemCondition;
+}
+
+/** Returns the active receipts with a damaged file, then those with a missing one; newest first. */
+export function listFileProblems(
+  receipts: readonly Receipt[],
+  fileHashes: Record<ProblemCondition, readonly string[]>,
+): FileProblem[] {
+  return PROBLEM_CONDITIONS.flatMap((condition) => {
+    const affectedHashes = new Set<string | null>(fileHashes[condition]);
+    const affectedReceipts = receipts.filter(
+      (receipt) => isActiveRecord(receipt) && affectedHashes.has(receipt.fileHash),
+    );
+    return sortReceiptsByDate(affectedReceipts).map((receipt) => ({ receipt, condition }));
+  });
+}
