@@ -15,6 +15,8 @@ const LAST_ROW_STYLE: ViewStyle = {
   borderBottomLeftRadius: RADIUS.card,
   borderBottomRightRadius: RADIUS.card,
 };
+/** Extends under the next row, because rounded row positions can leave a gap. */
+const OVERLAP_STYLE: ViewStyle = { paddingBottom: 1, marginBottom: -1 };
 const CLIPPED_DIVIDER_STYLE: ViewStyle = { marginBottom: -1 };
 
 interface ListRowFrameProps {
@@ -26,7 +28,7 @@ interface ListRowFrameProps {
 /** Draws one row's part of a `ListGroup`, for virtualized lists. */
 export function ListRowFrame({ isFirst, isLast, children }: ListRowFrameProps): ReactElement {
   return (
-    <Frame style={[isFirst && FIRST_ROW_STYLE, isLast && LAST_ROW_STYLE]}>
+    <Frame style={[isFirst && FIRST_ROW_STYLE, isLast ? LAST_ROW_STYLE : OVERLAP_STYLE]}>
       <View style={isLast && CLIPPED_DIVIDER_STYLE}>{children}</View>
     </Frame>
   );

@@ -1,6 +1,6 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import styled from 'styled-components/native';
 
 import { ToastHost } from './ToastHost';
 import { SHEET_HOST_NAME, SheetStackContext } from './useSheetStack';
@@ -16,16 +16,25 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   return (
     <SheetStackContext value={{ sheetIds, setSheetIds }}>
       <PortalProvider shouldAddRootHost={false}>
-        <Column flex={1} style={{ overflow: 'hidden' }}>
+        <Column flex={1}>
           <Column flex={1} collapsable={false} aria-hidden={sheetIds.length > 0}>
             {children}
           </Column>
-          <View collapsable={false} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+          <Layer>
             <PortalHost name={SHEET_HOST_NAME} />
-          </View>
-          <ToastHost />
+          </Layer>
+          <Layer>
+            <ToastHost />
+          </Layer>
         </Column>
       </PortalProvider>
     </SheetStackContext>
   );
 }
+
+const Layer = styled.View.attrs({ collapsable: false, pointerEvents: 'box-none' })`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  overflow: hidden;
+`;

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import { SIZES } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
 
+import { ScreenNoticeContext } from './ScreenNotice';
 import { IsScrolledContext } from './useScreenScroll';
 
 const MIN_TOP_PADDING = 12;
@@ -26,6 +27,7 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps & { isScrolled?: boolean }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  const notice = use(ScreenNoticeContext);
 
   return (
     <Background
@@ -33,6 +35,7 @@ export function ScreenFrame({
     >
       <Content style={!isFullWidth && { maxWidth: SIZES.readableWidth }}>
         <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
+        {notice}
         {children}
       </Content>
       {footer}
