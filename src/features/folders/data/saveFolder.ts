@@ -17,7 +17,7 @@ import {
 export type SaveFolderResult =
   { kind: 'saved'; folder: Folder } | { kind: 'invalidName'; error: FolderNameError };
 
-type RenameFolderResult = SaveFolderResult | { kind: 'folderMissing' };
+export type RenameFolderResult = SaveFolderResult | { kind: 'folderMissing' };
 
 interface NewFolder {
   name: string;

@@ -1,6 +1,6 @@
 import { createFolder } from '@test/factories/records';
 
-import { groupFoldersByArea, listMoveTargets } from './folderSections';
+import { groupFoldersByArea, listFolderSections, listTargetAreas } from './folderSections';
 
 const folders = [
   createFolder({ name: 'Lindenweg 12', area: 'rental' }),
@@ -20,12 +20,20 @@ describe('groupFoldersByArea', () => {
   });
 });
 
-describe('listMoveTargets', () => {
+describe('listFolderSections', () => {
+  it('omits an area without folders', () => {
+    const sections = listFolderSections([createFolder({ area: 'rental' })], ['private', 'rental']);
+
+    expect(sections.map(({ area }) => area)).toEqual(['rental']);
+  });
+});
+
+describe('listTargetAreas', () => {
   it.each([
     [null, ['business', 'private', 'rental']],
     ['business', ['business', 'private', 'rental']],
     ['private', ['business', 'private']],
   ] as const)('offers from %s the areas %j', (sourceArea, expectedAreas) => {
-    expect(listMoveTargets(folders, sourceArea).map(({ area }) => area)).toEqual(expectedAreas);
+    expect(listTargetAreas(sourceArea)).toEqual(expectedAreas);
   });
 });

@@ -20,15 +20,20 @@ export function groupFoldersByArea(folders: readonly Folder[]): FolderSection[] 
   return AREAS.map((area) => ({ area, folders: listAreaFolders(folders, area) }));
 }
 
-/**
- * Returns the non-empty sections that "Move to" offers. `sourceArea` is null in the Inbox. The
- * private area never offers rental folders.
- */
-export function listMoveTargets(
+/** Returns the non-empty sections of `areas`. */
+export function listFolderSections(
   folders: readonly Folder[],
-  sourceArea: Area | null,
+  areas: readonly Area[],
 ): FolderSection[] {
-  return groupFoldersByArea(folders)
-    .filter((section) => section.folders.length > 0)
-    .filter((section) => sourceArea !== 'private' || section.area !== 'rental');
+  return groupFoldersByArea(folders).filter(
+    (section) => areas.includes(section.area) && section.folders.length > 0,
+  );
+}
+
+/**
+ * Returns the areas that "Move to" offers. `sourceArea` is null in the Inbox. The private area never
+ * offers rental folders.
+ */
+export function listTargetAreas(sourceArea: Area | null): Area[] {
+  return AREAS.filter((area) => sourceArea !== 'private' || area !== 'rental');
 }

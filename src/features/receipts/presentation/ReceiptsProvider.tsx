@@ -1,6 +1,27 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
-// PLACEHOLDER
-export function ReceiptsProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { useToast } from '@/components/overlays/useToast';
+import type { TranslationKey } from '@/infrastructure/localization/translations';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import { useServices } from '@/infrastructure/services/useServices';
+
+import { PreviewCacheContext } from './usePreview';
+import { createPreviewCache } from '../data/createPreviewCache';
+import { purgeExpiredReceipts } from '../data/purgeReceipts';
+import { startRateResolver } from '../data/startRateResolver';
+
+/** Provides the preview cache, purges expired receipts and fetches missing exchange rates. */
+export function ReceiptsProvider({ children }: { children: ReactNode }): ReactElement {
+  const services = useServices();
+  const { translate } = useLocalizer();
+  const { showError } = useToast();
+  const [previewCache] = useState(() => createPreviewCache(services));
+  const reportError = useEffectEvent((key: TranslationKey) => showError(translate(key)));
+
+  useEffect(() => {
+    purgeExpiredReceipts(services).catch(() => reportError('receipts.errors.purgeFailed'));
+    return startRateResolver(services, () => reportError('receipts.errors.rateNotSaved'));
+  }, [services]);
+
+  return <PreviewCacheContext value={previewCache}>{children}</PreviewCacheContext>;
 }

@@ -146,6 +146,7 @@ export const tax = {
     health: 'Gesundheit',
     warranties: 'Garantie',
   },
+  category: 'Kategorie',
   noCategory: 'Ohne Kategorie',
   categories: {
     sales: 'Umsatzerlöse',

@@ -146,6 +146,7 @@ export const tax = {
     health: 'Health',
     warranties: 'Warranties',
   },
+  category: 'Category',
   noCategory: 'No category',
   categories: {
     sales: 'Sales & services',

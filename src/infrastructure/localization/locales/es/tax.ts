@@ -146,6 +146,7 @@ export const tax = {
     health: 'Salud',
     warranties: 'Garantías',
   },
+  category: 'Categoría',
   noCategory: 'Sin categoría',
   categories: {
     sales: 'Ventas y servicios',

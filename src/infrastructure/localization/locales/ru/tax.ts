@@ -150,6 +150,7 @@ export const tax = {
     health: 'Здоровье',
     warranties: 'Гарантия',
   },
+  category: 'Категория',
   noCategory: 'Без категории',
   categories: {
     sales: 'Выручка',
