@@ -43,6 +43,8 @@ export const common = {
     noMatches: 'Keine Währung gefunden. Versuch es mit dem Code, etwa USD.',
   },
   errors: {
+    insufficientSpace:
+      'Auf diesem Gerät fehlt Speicherplatz. Gib %{megabytes} MB frei und versuch es noch einmal.',
     saveFailed: 'Speichern fehlgeschlagen. Bitte versuch es noch einmal.',
     diskFull: 'Der Speicher deines Geräts ist voll. Gib Platz frei und versuch es noch einmal.',
   },

@@ -43,6 +43,8 @@ export const common = {
     noMatches: 'No currency matches. Try its code, such as USD.',
   },
   errors: {
+    insufficientSpace:
+      'There isn’t enough storage on this device. Free up %{megabytes} MB and try again.',
     saveFailed: 'Couldn’t save. Please try again.',
     diskFull: 'Your device’s storage is full. Free up some space and try again.',
   },

@@ -43,6 +43,8 @@ export const common = {
     noMatches: 'Ninguna moneda coincide. Prueba con su código, como USD.',
   },
   errors: {
+    insufficientSpace:
+      'No hay espacio suficiente en este dispositivo. Libera %{megabytes} MB e inténtalo de nuevo.',
     saveFailed: 'No se pudo guardar. Inténtalo de nuevo.',
     diskFull: 'El almacenamiento está lleno. Libera espacio e inténtalo de nuevo.',
   },
