@@ -8,7 +8,7 @@ function compareByCreation(first: Receipt, second: Receipt): number {
   return second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
 }
 
-function compareByDate(first: Receipt, second: Receipt): number {
+export function compareByDate(first: Receipt, second: Receipt): number {
   if (first.date === second.date) return compareByCreation(first, second);
   if (first.date === null) return -1;
   if (second.date === null) return 1;
