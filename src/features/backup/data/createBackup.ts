@@ -5,7 +5,8 @@ import { createShareableFile } from '@/infrastructure/storage/createShareableFil
 import { runInTemporaryDirectory } from '@/infrastructure/storage/temporaryFiles';
 
 import { extractBackup } from './extractBackup';
-import { type BackupOmissions, writeBackupArchive } from './writeBackupArchive';
+import { writeBackupArchive } from './writeBackupArchive';
+import type { BackupOmissions } from '../domain/backupOmissions';
 import { createStageControl, type FractionControl } from '../domain/progress';
 
 export interface CreatedBackup extends BackupOmissions {

@@ -1,3 +1,4 @@
+import { throwIfAborted } from '@/core/taskControl';
 import { removePickedFiles } from '@/features/receipts/data/pickedFiles';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
@@ -37,6 +38,7 @@ async function restoreInDirectory(
     .finally(() => removePickedFiles(services.fileSystem, [archive]));
 
   const plan = await planRestore(services, backup, createStageControl(control, 0.8, 1));
+  throwIfAborted(control.signal);
   if (isPlanEmpty(plan)) return { kind: 'upToDate' };
   if (!(await confirmPlan(plan))) return { kind: 'declined' };
 

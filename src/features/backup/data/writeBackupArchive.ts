@@ -10,14 +10,9 @@ import { measureOriginals } from './measureOriginals';
 import { writeRecordFiles } from './writeRecordFiles';
 import { encodeBackupJson } from '../domain/backupJson';
 import { BACKUP_FORMAT_VERSION } from '../domain/backupMigrations';
+import type { BackupOmissions } from '../domain/backupOmissions';
 import { type Manifest, MANIFEST_NAME } from '../domain/manifest';
 import { createStageControl, type FractionControl } from '../domain/progress';
-
-/** What a backup lacks. */
-export interface BackupOmissions {
-  omittedFileCount: number;
-  hasUnreadableRecords: boolean;
-}
 
 async function writeBackupDirectory(
   services: AppServices,

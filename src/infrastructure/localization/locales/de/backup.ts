@@ -23,6 +23,11 @@ export const backup = {
     failureTitle: 'Backup fehlgeschlagen',
     failureMessage: 'Deine Daten sind unverändert. Bitte versuche es erneut.',
   },
+  ready: {
+    title: 'Dein Backup ist fertig',
+    message: 'Wähle, wo du es aufbewahrst.',
+    save: 'Backup speichern',
+  },
   incomplete: {
     title: 'Das Backup ist unvollständig',
     message: 'Alles andere ist enthalten und geprüft.',

@@ -56,7 +56,7 @@ export const dataCheck = {
   unreadable: {
     title: 'Einige Daten sind nicht lesbar',
     message: 'Listen und Summen können unvollständig sein.',
-    action: 'Details',
+    action: 'Prüfen',
     advice:
       'Sie bleiben unangetastet. Starte zuerst dein Gerät neu. Hilft das nicht, stelle deine Backups auf einem anderen Gerät wieder her. Lösche die App nicht ohne Backup.',
   },

@@ -23,6 +23,11 @@ export const backup = {
     failureTitle: 'Couldn’t create the backup',
     failureMessage: 'Your data is unchanged. Please try again.',
   },
+  ready: {
+    title: 'Your backup is ready',
+    message: 'Choose where to keep it.',
+    save: 'Save backup',
+  },
   incomplete: {
     title: 'This backup isn’t complete',
     message: 'Everything else is in it and has been checked.',

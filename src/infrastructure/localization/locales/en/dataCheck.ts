@@ -56,7 +56,7 @@ export const dataCheck = {
   unreadable: {
     title: 'Some data can’t be read',
     message: 'Lists and totals may be incomplete.',
-    action: 'Details',
+    action: 'Check',
     advice:
       'It stays untouched. Restart your device first. If that doesn’t help, restore your backups on another device. Don’t uninstall the app before you have a backup.',
   },

@@ -23,6 +23,11 @@ export const backup = {
     failureTitle: 'No se pudo crear la copia',
     failureMessage: 'Tus datos no han cambiado. Inténtalo de nuevo.',
   },
+  ready: {
+    title: 'Tu copia está lista',
+    message: 'Elige dónde guardarla.',
+    save: 'Guardar copia',
+  },
   incomplete: {
     title: 'La copia no está completa',
     message: 'Todo lo demás está incluido y comprobado.',

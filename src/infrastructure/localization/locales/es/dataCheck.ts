@@ -56,7 +56,7 @@ export const dataCheck = {
   unreadable: {
     title: 'Algunos datos no se pueden leer',
     message: 'Las listas y los totales pueden estar incompletos.',
-    action: 'Detalles',
+    action: 'Revisar',
     advice:
       'Se conservan sin cambios. Reinicia primero el dispositivo. Si no basta, restaura tus copias en otro. No desinstales la app sin tener una copia.',
   },
