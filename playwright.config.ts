@@ -22,7 +22,7 @@ export default defineConfig({
     command: `npm run dev -- --port ${DEV_SERVER_PORT}`,
     url: `${DEV_SERVER_ORIGIN}/status`,
     // Headless mode skips the download of React Native DevTools.
-    env: { BROWSER: 'none', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
     reuseExistingServer: true,
     timeout: 120_000,
   },
