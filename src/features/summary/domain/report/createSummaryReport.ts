@@ -2,25 +2,12 @@ import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 
 import { formatPeriod } from './formatPeriod';
 import { createCategorySection, createFolderSection } from './groupSections';
+import { listNotices } from './listNotices';
 import type { ReportContext } from './reportContext';
 import { createHeadline, listSecondResultSections } from './resultLines';
-import type { SummaryNotice, SummaryReport, SummarySection } from './summaryReport';
+import type { SummaryReport, SummarySection } from './summaryReport';
 import { createBalanceSection, createMileageSection } from './supplementarySections';
 import { createVatRateSection, listVatPayableSections } from './vatSections';
-
-function listNotices({ totals, scope, localizer }: ReportContext): SummaryNotice[] {
-  const receiptCounts = {
-    excluded: totals.excludedReceipts.length,
-    vatInOtherPeriod: totals.vatInOtherPeriodCount,
-  };
-  return (['excluded', 'vatInOtherPeriod'] as const)
-    .filter((id) => receiptCounts[id] > 0)
-    .map((id) => ({
-      id,
-      message: localizer.translate(`tax.report.notices.${id}`, { count: receiptCounts[id] }),
-      query: { ...scope, figure: { type: id } },
-    }));
-}
 
 function listSections(context: ReportContext): SummarySection[] {
   return [

@@ -5,8 +5,12 @@ import type { Folder } from '@/core/records/folder';
 import { groupFoldersByArea } from '@/features/folders/domain/folderSections';
 import { getFolderIcon } from '@/features/tax/domain/folderPresets';
 
-import { createLine, createPlainLabel, type ReportContext } from './reportContext';
+import { createLine, createPlainLabel, getTaxNameKey, type ReportContext } from './reportContext';
 import type { CategorySection, FolderLine, FolderSection } from './summaryReport';
+
+function getAmountNote({ localizer, taxSettings }: ReportContext): string {
+  return localizer.translate(getTaxNameKey(taxSettings, 'included'));
+}
 
 function listFolderLines(
   { totals, scope, localizer }: ReportContext,
@@ -34,6 +38,7 @@ export function createFolderSection(context: ReportContext): FolderSection {
     kind: 'folders',
     id: 'folders',
     title: createPlainLabel(context.localizer.translate('tax.report.folders')),
+    amountNote: getAmountNote(context),
     lines: groupFoldersByArea(context.folders)
       .flatMap((section) => section.folders)
       .flatMap((folder) => listFolderLines(context, folder)),
@@ -53,6 +58,7 @@ export function createCategorySection(
     kind: 'categories',
     id: `categories.${direction}`,
     title: createPlainLabel(translate(`tax.report.categories.${direction}`)),
+    amountNote: getAmountNote(context),
     lines: categoryTotals.map(({ category, amount, receiptCount }) => ({
       ...createLine(context, {
         labelKey: category?.nameKey ?? 'tax.noCategory',

@@ -44,6 +44,8 @@ interface LineSection<TKind, TLine> {
   kind: TKind;
   id: string;
   title: SummaryLabel;
+  /** `incl. VAT`, where the title does not say what the amounts contain. */
+  amountNote?: string;
   lines: TLine[];
 }
 

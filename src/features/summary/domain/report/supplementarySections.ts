@@ -49,9 +49,11 @@ function listTripLines(
 
 export function createMileageSection(context: ReportContext): AmountSection {
   const { translate } = context.localizer;
-  const { totals, rentalFolders } = context.totals.mileage;
+  const { trips, totals, rentalFolders } = context.totals.mileage;
   const totalLabel = context.translateTerm('tax.report.mileage.allowance');
   const propertyLines = context.folders.flatMap(({ id, name }) => {
+    // The line of a property that has all trips would repeat the total.
+    if (trips.every((trip) => trip.folderId === id)) return [];
     const label = createPlainLabel(translate('tax.report.mileage.property', { name }));
     return listTripLines(context, { id, label }, rentalFolders.get(id) ?? []);
   });
