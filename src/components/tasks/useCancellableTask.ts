@@ -2,6 +2,7 @@ import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
 
 import type { TaskControl } from '@/core/taskControl';
+import { useServices } from '@/infrastructure/services/useServices';
 
 const PROGRESS_INTERVAL_MS = 100;
 
@@ -11,12 +12,17 @@ export type TaskState<TProgress> =
   | { kind: 'running'; progress: TProgress | null }
   | { kind: 'failed'; error: unknown };
 
+interface TaskCompletion {
+  /** If true, the app may have locked meanwhile, and a system sheet would open above the lock. */
+  wasInBackground: boolean;
+}
+
 interface CancellableTask<TProgress> {
   taskState: TaskState<TProgress>;
   /** Is ignored while a task runs. `onSuccess` is not called after a cancellation. */
   startTask: <TResult>(
     runTask: (control: TaskControl<TProgress>) => Promise<TResult>,
-    onSuccess: (result: TResult) => void,
+    onSuccess: (result: TResult, completion: TaskCompletion) => void,
   ) => void;
   /** Aborts a running task or dismisses a failure. The state is idle at once. */
   cancelTask: () => void;
@@ -24,6 +30,7 @@ interface CancellableTask<TProgress> {
 
 /** Runs one long operation at a time, and aborts it when the component unmounts. */
 export function useCancellableTask<TProgress>(): CancellableTask<TProgress> {
+  const { appLifecycle } = useServices();
   const [taskState, setTaskState] = useState<TaskState<TProgress>>({ kind: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
 
@@ -48,16 +55,23 @@ export function useCancellableTask<TProgress>(): CancellableTask<TProgress> {
         if (controllerRef.current === controller) setTaskState({ kind: 'running', progress });
       }, PROGRESS_INTERVAL_MS);
 
-      runTask({ signal, onProgress }).then(
-        (result) => {
-          if (signal.aborted) return;
-          endTask({ kind: 'idle' });
-          onSuccess(result);
-        },
-        (error: unknown) => {
-          if (!signal.aborted) endTask({ kind: 'failed', error });
-        },
-      );
+      let wasInBackground = false;
+      const unsubscribe = appLifecycle.subscribeToState((state) => {
+        if (state === 'background') wasInBackground = true;
+      });
+
+      runTask({ signal, onProgress })
+        .finally(unsubscribe)
+        .then(
+          (result) => {
+            if (signal.aborted) return;
+            endTask({ kind: 'idle' });
+            onSuccess(result, { wasInBackground });
+          },
+          (error: unknown) => {
+            if (!signal.aborted) endTask({ kind: 'failed', error });
+          },
+        );
     },
 
     cancelTask: () => {
