@@ -1,0 +1,52 @@
+import { getLocalCalendarDate } from '@/core/calendarDate';
+import { FILE_FORMATS } from '@/core/fileFormats';
+import { type TaskControl, throwIfAborted } from '@/core/taskControl';
+import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import type { Localizer } from '@/infrastructure/localization/createLocalizer';
+import type { AppServices } from '@/infrastructure/services/appServices';
+import { createShareableFile } from '@/infrastructure/storage/createShareableFile';
+
+import type { ExportProgress } from './exportProgress';
+import { writeArchive } from './writeArchive';
+import { writeReport } from './writeReport';
+import { createExportContent, type FileProblems } from '../domain/exportContent';
+import { type ExportOptions, getExportFileName } from '../domain/exportOptions';
+
+export interface ExportedFile {
+  uri: string;
+  mimeType: string;
+  fileProblems: FileProblems;
+}
+
+const WRITERS = { zip: writeArchive, pdf: writeReport };
+
+/** Rejects after a failed write or a cancellation, and then leaves no file behind. */
+export async function createExport(
+  services: AppServices,
+  { options, localizer }: { options: ExportOptions; localizer: Localizer },
+  control: TaskControl<ExportProgress>,
+): Promise<ExportedFile> {
+  const { database, clock } = services;
+  const source = {
+    receipts: database.receipts.getRecords(),
+    trips: database.trips.getRecords(),
+    folders: database.folders.getRecords(),
+    taxSettings: getTaxSettings(database),
+  };
+  const content = createExportContent(source, options);
+  const creationDate = getLocalCalendarDate(clock.getTimestamp());
+
+  async function writeFile(outputUri: string): Promise<FileProblems> {
+    const job = { content, options, localizer, control, creationDate, outputUri };
+    const fileProblems = await WRITERS[options.format](services, job);
+    throwIfAborted(control.signal);
+    return fileProblems;
+  }
+
+  const { uri, result } = await createShareableFile(
+    services,
+    getExportFileName(options),
+    writeFile,
+  );
+  return { uri, mimeType: FILE_FORMATS[options.format].mimeType, fileProblems: result };
+}
