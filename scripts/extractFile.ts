@@ -55,7 +55,7 @@ async function extractFiles(filePaths: readonly string[], taxCountry: TaxCountry
     fileSystem,
     documentRenderer: createDocumentRenderer(fileSystem),
     textRecognizer: createTextRecognizer(fileSystem, ocrEngine),
-    clock: { getTimestamp: Date.now },
+    clock: { getTimestamp: () => Date.now(), getMonotonicTime: () => performance.now() },
   };
   try {
     for (const filePath of filePaths) {

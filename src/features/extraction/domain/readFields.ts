@@ -1,5 +1,3 @@
-import type { MinorUnits } from '@/core/money';
-import type { VatLine } from '@/core/records/receipt';
 import { listVatRates } from '@/features/tax/domain/vatRates';
 
 import { readDate } from './dates/readDate';
@@ -16,19 +14,7 @@ import { findVatBreakdowns } from './vat/findVatBreakdowns';
 import { readVatLines } from './vat/readVatLines';
 import { readWithholding } from './vat/readWithholding';
 import { reconcileVatLines } from './vat/reconcileVatLines';
-import { sumGrossAmounts } from './vat/vatArithmetic';
-
-function applySign(amount: MinorUnits, total: MinorUnits): MinorUnits {
-  return total < 0 && amount !== 0 ? -amount : amount;
-}
-
-function applySignToLines(vatLines: readonly VatLine[], total: MinorUnits): VatLine[] {
-  return vatLines.map(({ vatRate, grossAmount, vatAmount }) => ({
-    vatRate,
-    grossAmount: applySign(grossAmount, total),
-    vatAmount: applySign(vatAmount, total),
-  }));
-}
+import { negateVatLine, sumGrossAmounts } from './vat/vatArithmetic';
 
 /** Takes each field from `source` if that states it, and from the printed text otherwise. */
 export function readFields(
@@ -55,6 +41,7 @@ export function readFields(
   });
 
   const totalValue = total?.value ?? 0;
+  const isRefund = totalValue < 0;
   const grossAmount = Math.abs(totalValue) + withheldAmount;
   const vatInput = { ...printedDocument, grossAmount, countryRates, vatBreakdowns, expectedTotals };
   const vat = totalValue === 0 ? null : readVatLines(vatInput);
@@ -65,12 +52,10 @@ export function readFields(
     currency: stated.currency ?? printedDocument.printedCurrency,
     vatLines: reconcileVatLines(
       stated.vatLines,
-      vat && { ...vat, value: applySignToLines(vat.value, totalValue) },
+      vat && isRefund ? { ...vat, value: vat.value.map(negateVatLine) } : vat,
     ),
     documentNumber: stated.documentNumber ?? readDocumentNumber(printedDocument),
-    withholdingAmount: withholding && {
-      ...withholding,
-      value: applySign(withheldAmount, totalValue),
-    },
+    withholdingAmount:
+      withholding && isRefund ? { ...withholding, value: -withheldAmount } : withholding,
   };
 }

@@ -37,8 +37,8 @@ describe('printed amounts', () => {
     },
   );
 
-  it('reads the Spanish apostrophe as a decimal mark', () => {
-    expect(extractText("Total 12'50 €", 'ES').grossAmount).toBe(1250);
+  it.each(["Total 12'50 €", 'Итого 12 руб. 50 коп.'])('reads the fraction in %s', (text) => {
+    expect(extractText(text).grossAmount).toBe(1250);
   });
 
   it.each(['Total 3 items', 'Summe 19,00 %', '16.08.26', '16. 08. 2026', '0,485 kg', '14.30 Uhr'])(

@@ -22,8 +22,8 @@ interface RowContent {
 }
 
 const GROUPED_INTEGER = String.raw`[1-9]\d{0,2}(?:[.,'’ ]\d{3}){1,3}`;
-/** Recognizers often put a space beside the mark. Spain also uses an apostrophe. */
-const DECIMAL_MARK = "(?: ?[.,] ?|['’])";
+/** As in `12,50`, the misread `12. 50`, the Spanish `12'50` and the Russian `12 руб. 50 коп.` */
+const DECIMAL_MARK = String.raw`(?: ?[.,] ?|['’]| руб\.? (?=\d\d коп))`;
 const NO_NUMBER_BEFORE = String.raw`(?<!\d|\d[.,:/])`;
 const NO_NUMBER_OR_PERCENT_AFTER = String.raw`(?!\d|[.,:/]\d|\s?%)`;
 

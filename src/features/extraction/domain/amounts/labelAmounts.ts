@@ -1,9 +1,12 @@
+import uniq from 'lodash/uniq';
+
 import { type AmountRole, classifyLabel, isTotalRole } from './classifyLabel';
 import type { PrintedAmount } from './findAmounts';
 import { findHeadingTerms } from '../layout/findHeadingTerms';
 import type { Row } from '../layout/row';
 import { filterBySpan } from '../layout/textSpan';
 import { hasTerm, type Term } from '../vocabulary/findTerms';
+import { isLongWord } from '../vocabulary/findWords';
 
 export interface LabeledAmount extends PrintedAmount {
   label: readonly Term[];
@@ -18,7 +21,7 @@ interface AmountGroup {
 
 const MAX_LABEL_WORD_COUNT = 4;
 const MAX_TIP_TABLE_ROW_COUNT = 5;
-const MIN_ITEM_WORD_LENGTH = 4;
+const MIN_SENTENCE_WORD_COUNT = 2;
 
 function groupByLabel(amounts: readonly PrintedAmount[]): AmountGroup[] {
   const groups: AmountGroup[] = [];
@@ -34,20 +37,26 @@ function groupByLabel(amounts: readonly PrintedAmount[]): AmountGroup[] {
   return groups;
 }
 
-/** A tax is printed beside its larger base. Any other label means the largest amount. */
-function classifyInGroup({ value }: PrintedAmount, { label, amounts }: AmountGroup): AmountRole {
-  const role = classifyLabel(label);
-  const values = amounts.map((amount) => amount.value);
-  if (values.every((otherValue) => otherValue === value)) return role;
-  if (role === 'vat' || role === 'withholding')
-    return value === Math.min(...values) ? role : 'item';
-  if (value < Math.max(...values)) return 'item';
-  // The sum row of a VAT table may have no gross column.
-  return isTotalRole(role) ? 'amount' : role;
+/** True in "The total contains labor costs of 357.00". */
+function isInSentence({ row, start }: PrintedAmount, label: readonly Term[]): boolean {
+  const words = filterBySpan(row.words, { start: label[0]?.end ?? start, end: start });
+  const otherWords = words.filter(
+    (word) => isLongWord(word) && filterBySpan(label, word).length === 0,
+  );
+  return otherWords.length >= MIN_SENTENCE_WORD_COUNT;
 }
 
-function hasItemName({ words }: Row): boolean {
-  return words.some(({ key }) => key.length >= MIN_ITEM_WORD_LENGTH);
+/** A tax is printed beside its larger base. Any other label means the largest amount. */
+function classifyInGroup(amount: PrintedAmount, { label, amounts }: AmountGroup): AmountRole {
+  const role = classifyLabel(label);
+  const values = uniq(amounts.map(({ value }) => value));
+  const isTax = role === 'vat' || role === 'withholding';
+  if (amount.value !== (isTax ? Math.min(...values) : Math.max(...values))) return 'item';
+
+  // Two different sums may be net and VAT, in a table without a gross column.
+  const isUncertainTotal =
+    isTotalRole(role) && (values.length === 2 || isInSentence(amount, label));
+  return isUncertainTotal ? 'amount' : role;
 }
 
 /** Returns the heading of the amount's column, or a short label that fills the row above. */
@@ -66,7 +75,10 @@ function isTipSuggestion(row: Row, rows: readonly Row[]): boolean {
   if (hasTerm(row.terms, 'tip') && hasTerm(row.terms, 'total')) return true;
 
   const tableRows = rows.slice(Math.max(0, row.index - MAX_TIP_TABLE_ROW_COUNT), row.index + 1);
-  return tableRows.some(({ terms }) => hasTerm(terms, 'tipSuggestion'));
+  const isBarePercentage = row.terms.length === 0;
+  return tableRows.some(
+    ({ terms }) => hasTerm(terms, 'tipSuggestion') || (isBarePercentage && hasTerm(terms, 'tip')),
+  );
 }
 
 function labelGroup(
@@ -77,7 +89,11 @@ function labelGroup(
   return group.amounts.map((amount) => {
     if (isTipSuggestion(amount.row, rows))
       return { ...amount, label: group.label, role: 'tipSuggestion' };
-    if (isBelowAmounts || hasItemName(amount.row) || classifyLabel(group.label) !== 'item') {
+    if (
+      isBelowAmounts ||
+      amount.row.words.some(isLongWord) ||
+      classifyLabel(group.label) !== 'item'
+    ) {
       return { ...amount, label: group.label, role: classifyInGroup(amount, group) };
     }
     const label = findLabelAbove(amount, group, rows);

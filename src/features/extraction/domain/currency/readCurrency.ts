@@ -122,8 +122,10 @@ export function readCurrency(
   if (!best || best.score < MIN_SCORE) return null;
 
   const { currency, marks } = best.candidate;
-  const isNamed = marks.some(({ currencies }) => currencies.length === 1);
-  const isSupported = currency === homeCurrency || (isNamed && best.score > MIN_SCORE);
+  // Sellers who bill in another dollar than the US one usually say so.
+  const isUnambiguous =
+    currency === 'USD' || marks.some(({ currencies }) => currencies.length === 1);
+  const isSupported = currency === homeCurrency || (isUnambiguous && best.score > MIN_SCORE);
   const confidence =
     isSupported && best.score !== rival?.score ? CONFIDENCE.likely : CONFIDENCE.doubtful;
   return createTextReading(currency, confidence, marks.find(isOnTotalRow) ?? marks[0]);

@@ -40,11 +40,11 @@ const FULL_YEAR = String.raw`(?<year>20\d\d)`;
 /** Two digits are no year if they start a time or an amount, or if the year follows them. */
 const YEAR = String.raw`(?<year>20\d\d|\d\d(?![:.,]\d|, 20\d\d))`;
 const END_OF_INTEGER = String.raw`(?!\d|[.,]\d\d\b)`;
-const GAP = String.raw`[\s.,/'’-]{0,3}`;
+const GAP = String.raw`[\s.,/'’”"-]{0,3}`;
 
 function createPattern(source: string): RegExp {
   // A date is no part of a longer number, but tills do print the time directly after it.
-  return new RegExp(String.raw`(?<!\d|\d[.,/:])${source}(?:(?!\d)|(?=\d\d:\d\d))`, 'gi');
+  return new RegExp(String.raw`(?<![\d#]|\d[.,/:])${source}(?:(?!\d)|(?=\d\d:\d\d))`, 'gi');
 }
 
 /** Where two formats match the same text, the earlier one wins. */

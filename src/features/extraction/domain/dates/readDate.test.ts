@@ -76,6 +76,7 @@ describe('choice among dates', () => {
     ['a due date in the same row', 'Vencimiento: 30/08/2026 | Fecha: 16/08/2026'],
     ['a due date in another column', 'Due date | Invoice date / 30.08.2026 | 16.08.2026'],
     ['a contract date', 'Договор № 7 от 12.01.2026 / Счёт № 41 от 16 августа 2026 г.'],
+    ['the dates of items', '13.08.26 Zimmer 90,00 / 13.08.26 Frühstück 9,00 / 16.08.26 Visa 99,00'],
     ['the dates of a stay', 'Anreise | 13.08.26 / Abreise | 15.08.26 / Datum | 16.08.26'],
   ])('prefers the issue date to %s', (_description, text) => {
     expect(extractText(text).date).toBe('2026-08-16');

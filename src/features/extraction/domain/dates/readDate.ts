@@ -1,8 +1,10 @@
 import countBy from 'lodash/countBy';
+import uniqBy from 'lodash/uniqBy';
 
 import { type CalendarDate, getYear } from '@/core/calendarDate';
 
 import type { PrintedDate } from './findDates';
+import type { AmountRole } from '../amounts/classifyLabel';
 import { CONFIDENCE } from '../confidence';
 import type { FieldReading } from '../fieldReading';
 import { createTextReading } from '../layout/createTextReading';
@@ -15,8 +17,10 @@ import { hasTerm, type Term } from '../vocabulary/findTerms';
 interface DateCandidate extends PrintedDate {
   label: Term[];
   printCount: number;
+  isInItemRow: boolean;
 }
 
+const ITEM_ROLES: readonly AmountRole[] = ['item', 'vat', 'surcharge'];
 const MAX_LABEL_LENGTH = 45;
 const MAX_AGE_YEARS = 20;
 const TIME_OF_DAY = /(?<!\d)[0-2]?\d: ?[0-5]\d/;
@@ -43,6 +47,11 @@ function isRepeated({ printCount }: DateCandidate): boolean {
   return printCount > 1;
 }
 
+/** A hotel dates each night, and a doctor each visit. */
+function datesItem({ isInItemRow }: DateCandidate): boolean {
+  return isInItemRow;
+}
+
 function isPartOfRange({ row, start, end }: DateCandidate): boolean {
   return (
     RANGE_END_AFTER.test(row.text.slice(end)) || RANGE_START_BEFORE.test(row.text.slice(0, start))
@@ -58,6 +67,7 @@ const DATE_EVIDENCE: readonly Evidence<DateCandidate, PrintedDocument>[] = [
   { isPresent: hasPlainLabel, weight: WEIGHT.moderate },
   { isPresent: hasTimeOfDay, weight: WEIGHT.moderate },
   { isPresent: isRepeated, weight: WEIGHT.weak },
+  { isPresent: datesItem, weight: -WEIGHT.moderate },
   { isPresent: isPartOfRange, weight: -WEIGHT.moderate },
   { isPresent: hasOtherDateLabel, weight: -WEIGHT.strong },
   { isPresent: isImplausible, weight: -WEIGHT.decisive },
@@ -81,12 +91,17 @@ function findLabel(
 }
 
 function listCandidates(printedDocument: PrintedDocument): DateCandidate[] {
-  const { dates } = printedDocument;
+  const { dates, amounts } = printedDocument;
+  const firstAmounts = uniqBy(amounts, ({ row }) => row);
+  const itemRows = new Set(
+    firstAmounts.filter(({ role }) => ITEM_ROLES.includes(role)).map(({ row }) => row),
+  );
   const printCounts = countBy(dates, ({ value }) => value);
   return dates.map((date, index) => ({
     ...date,
     label: findLabel(date, dates[index - 1], printedDocument),
     printCount: printCounts[date.value] ?? 0,
+    isInItemRow: itemRows.has(date.row),
   }));
 }
 

@@ -15,7 +15,7 @@ const DIGITS_BY_LETTER: Record<string, string> = {
 const MISREAD_DIGIT = /[OoIlОоЗб]|(?<=[\d.,/])[SB](?=[\d.,/])|(?<=[.,]\d)[SB]/g;
 const NUMBER_WITH_SEPARATOR =
   /(?<![^\s:=$€£-])[\dOoIlSBОоЗб]{1,7}(?:[.,/][\dOoIlSBОоЗб]{2,4}){1,3}(?![^\s€-])/g;
-const ZEROS_BEFORE_RUSSIAN_NAME = /(?<!\d ?)[0O]{3}(?= ["«“”][А-Я])/g;
+const ZEROS_BEFORE_RUSSIAN_NAME = /(?<!\d ?)[0Oо]{3}(?= ?["«“”][А-Я])|^[0O]{3}(?= [А-Я]{2})/g;
 
 function repairDigits(number: string): string {
   if (!/\d/.test(number)) return number;

@@ -2,7 +2,7 @@ import type { Row, RowSpan } from '../layout/row';
 import { getMatchSpan } from '../layout/textSpan';
 import { findWords } from '../vocabulary/findWords';
 
-interface DomainName extends RowSpan {
+export interface DomainName extends RowSpan {
   /** Without `www` and the top-level domain. */
   name: string;
   /** The joined word keys of `name`. */

@@ -8,15 +8,17 @@ import { hasTerm, type Term } from '../vocabulary/findTerms';
 
 const POSTAL_CODE = /(?<![\d-])\d{5,6}[ ,-]{1,3}\p{L}[\p{L}.]|\b[A-Z]{2},? \d{5}\b/u;
 const STREET_WITH_NUMBER = /(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse) ?\d|^C\/|^No\.? ?\d/i;
-const LABEL_WITH_COLON = /\p{L}[. ]{0,2}:/u;
+const CITY_AND_STATE = /[a-z], ?[A-Z]{2}$/;
+/** A rule of asterisks is recognized as a run of letters. */
+const REPEATED_LETTER = /(\p{L})\1{3}/iu;
+const LABEL_WITH_COLON = /\p{L}[.\s]{0,2}:/u;
 const MIN_WORD_LENGTH = 3;
 const MIN_LETTER_SHARE = 0.6;
 
 export function isAddress(text: string, terms: readonly Term[]): boolean {
   return (
     (hasTerm(terms, 'street') && /\d/.test(text)) ||
-    POSTAL_CODE.test(text) ||
-    STREET_WITH_NUMBER.test(text)
+    [POSTAL_CODE, STREET_WITH_NUMBER, CITY_AND_STATE].some((pattern) => pattern.test(text))
   );
 }
 
@@ -25,7 +27,11 @@ function isNoise({ name, words }: NameCandidate): boolean {
   const letterCount = sumBy(words, ({ key }) => key.length);
   const hasWord =
     words.some(({ key }) => key.length >= MIN_WORD_LENGTH) || /^[A-Z] ?& ?[A-Z]/.test(name);
-  return !hasWord || letterCount < name.replaceAll(' ', '').length * MIN_LETTER_SHARE;
+  return (
+    !hasWord ||
+    REPEATED_LETTER.test(name) ||
+    letterCount < name.replaceAll(' ', '').length * MIN_LETTER_SHARE
+  );
 }
 
 /** True for a column heading or a label, such as "Cash sale". */
@@ -34,12 +40,20 @@ function hasOnlyLabelWords({ words, terms }: NameCandidate): boolean {
   return isLabeled && !hasTerm(terms, 'businessType');
 }
 
+/** True for "Reference: …" and "Contract No.". The colon may be in the next cell. */
+function isLabel({ row, start, end, words, terms }: NameCandidate): boolean {
+  const endsWithNumberSign = terms.some(
+    (term) => term.kind === 'numberSign' && term.end === words.at(-1)?.end,
+  );
+  return endsWithNumberSign || LABEL_WITH_COLON.test(row.text.slice(start, end + '\t:'.length));
+}
+
 function isOtherText(candidate: NameCandidate): boolean {
-  const { name, terms, row, start, end } = candidate;
+  const { name, terms } = candidate;
   if (hasTerm(terms, 'bank', 'contact', 'buyer')) return true;
   if (hasTerm(terms, 'legalForm')) return false;
   return (
-    LABEL_WITH_COLON.test(row.text.slice(start, end)) ||
+    isLabel(candidate) ||
     CURRENCY_CODES.includes(name) ||
     isAddress(name, terms) ||
     hasOnlyLabelWords(candidate) ||

@@ -14,7 +14,7 @@ export interface NameCandidate extends RowSpan {
 
 /** What follows a name in a letterhead: the address, or a register or store number. */
 const END_OF_NAME = / [•·|] |,? \(?[A-Z#]{0,2}-?\d{4}|(?:,| -) [\p{L} .-]{4,30} \d/u;
-const LEADING_DECORATION = /^[^\p{L}\d"«“]+/u;
+const LEADING_DECORATION = /^[^\p{L}\d("«“]+/u;
 const TRAILING_DECORATION = /[^\p{L}\d.)"»”]{1,20}$/u;
 const UNOPENED_PARENTHESIS = /^[^(]*\)/;
 const CYRILLIC_LETTER = /[А-я]/;
@@ -85,16 +85,21 @@ export function listNameCandidates(
     .filter(({ words }) => words.length > 0 && words.length <= MAX_NAME_WORD_COUNT);
 }
 
-/** True for a row that cannot stand alone, such as "GmbH & Co. KG" or "Cafe & Bistro". */
-function isContinuation({ name, words, terms }: NameCandidate): boolean {
-  const isGeneric = words.every((word) =>
-    hasTerm(filterBySpan(terms, word), 'legalForm', 'businessType'),
+/** True for "GmbH & Co. KG" and "Cafe & Bistro". */
+function isGeneric({ name, words, terms }: NameCandidate): boolean {
+  return (
+    !/\d/.test(name) &&
+    words.every((word) => hasTerm(filterBySpan(terms, word), 'legalForm', 'businessType'))
   );
+}
+
+function isContinuation(candidate: NameCandidate): boolean {
+  const { name, words, terms } = candidate;
   const startsWithLegalForm = terms.some(
     ({ kind, start }) => kind === 'legalForm' && start === words[0]?.start,
   );
   return (
-    isGeneric ||
+    isGeneric(candidate) ||
     (startsWithLegalForm && !CYRILLIC_LETTER.test(name)) ||
     UNOPENED_PARENTHESIS.test(name)
   );
@@ -107,6 +112,7 @@ function isWrapped(first: NameCandidate, second: NameCandidate): boolean {
   return isDirectlyBelow && isContinuation(second);
 }
 
+/** Appends each row that cannot stand alone to the name above it. */
 export function joinWrappedNames(candidates: readonly NameCandidate[]): NameCandidate[] {
   const names: NameCandidate[] = [];
   for (const candidate of candidates) {
@@ -118,7 +124,7 @@ export function joinWrappedNames(candidates: readonly NameCandidate[]): NameCand
         words: [...previous.words, ...candidate.words],
         terms: [...previous.terms, ...candidate.terms],
       };
-    } else {
+    } else if (!isGeneric(candidate)) {
       names.push(candidate);
     }
   }

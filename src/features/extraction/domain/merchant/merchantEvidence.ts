@@ -1,3 +1,4 @@
+import type { DomainName } from './findDomainNames';
 import type { NameCandidate } from './listNameCandidates';
 import { getHorizontalOverlap } from '../layout/boxGeometry';
 import { isPoorlyRecognized } from '../layout/createTextReading';
@@ -5,22 +6,26 @@ import type { Row } from '../layout/row';
 import { filterBySpan } from '../layout/textSpan';
 import { type Evidence, WEIGHT } from '../rankCandidates';
 import { hasTerm } from '../vocabulary/findTerms';
+import { isLongWord } from '../vocabulary/findWords';
 import type { TermKind } from '../vocabulary/vocabulary';
 
 export interface MerchantContext {
   rows: readonly Row[];
   /** The number of rows above the first price. */
   headerRowCount: number;
+  /** The first well-formed name in the top row or above the address, or else anywhere. */
   firstName: NameCandidate | undefined;
   /** The first row with an address, a phone number or a tax ID. */
   firstAddressRow: Row | undefined;
   medianLineHeight: number;
-  /** The word keys of the domain names in web and mail addresses. */
-  domainKeys: readonly string[];
+  domainNames: readonly DomainName[];
   wordCounts: ReadonlyMap<string, number>;
 }
 
-const MIN_WORD_LENGTH = 4;
+const LOWER_CASE_INITIAL = /(?:^| )\p{Ll}/gu;
+/** A house number or a quantity. */
+const LEADING_NUMBER = /^\d{1,5} /;
+const MAX_USUAL_NAME_LENGTH = 50;
 const MIN_LARGE_PRINT_RATIO = 1.3;
 const MAX_ROWS_ABOVE_ADDRESS = 3;
 const MAX_ROWS_BELOW_LABEL = 3;
@@ -65,7 +70,10 @@ function isFirstName(candidate: NameCandidate, { firstName }: MerchantContext): 
   return firstName !== undefined && candidate.words[0] === firstName.words[0];
 }
 
-function precedesAddress({ row }: NameCandidate, { firstAddressRow }: MerchantContext): boolean {
+export function precedesAddress(
+  { row }: NameCandidate,
+  { firstAddressRow }: Pick<MerchantContext, 'firstAddressRow'>,
+): boolean {
   const distance = (firstAddressRow?.index ?? -1) - row.index;
   return distance >= 0 && distance <= MAX_ROWS_ABOVE_ADDRESS;
 }
@@ -74,30 +82,32 @@ function isLargePrint({ cell }: NameCandidate, { medianLineHeight }: MerchantCon
   return cell.line.box.height >= medianLineHeight * MIN_LARGE_PRINT_RATIO;
 }
 
-function matchesDomain({ words }: NameCandidate, { domainKeys }: MerchantContext): boolean {
+function matchesDomain({ words }: NameCandidate, { domainNames }: MerchantContext): boolean {
   const nameKey = words.map(({ key }) => key).join('');
-  return domainKeys.some(
-    (domainKey) =>
-      nameKey.includes(domainKey) ||
-      (nameKey.length >= MIN_WORD_LENGTH && domainKey.startsWith(nameKey)),
+  return domainNames.some(
+    ({ key }) => nameKey.includes(key) || (words.some(isLongWord) && key.startsWith(nameKey)),
   );
 }
 
 function isRepeated({ words }: NameCandidate, { wordCounts }: MerchantContext): boolean {
-  const firstWord = words.find(({ key }) => key.length >= MIN_WORD_LENGTH);
+  const firstWord = words.find(isLongWord);
   return (wordCounts.get(firstWord?.key ?? '') ?? 0) > 1;
 }
 
-/** A name has capitalized words of some length. Sentences and recognition noise do not. */
+/** A name is short, capitalized and made of real words. Sentences and recognition noise are not. */
 export function isWellFormed({ name, words }: NameCandidate): boolean {
-  const lowerCaseWordCount = name.match(/(?:^| )\p{Ll}/gu)?.length ?? 0;
+  const lowerCaseWordCount = name.match(LOWER_CASE_INITIAL)?.length ?? 0;
+  const longWordCount = words.filter(isLongWord).length;
   return (
-    lowerCaseWordCount <= words.length / 2 && words.some(({ key }) => key.length >= MIN_WORD_LENGTH)
+    name.length <= MAX_USUAL_NAME_LENGTH &&
+    !LEADING_NUMBER.test(name) &&
+    lowerCaseWordCount <= words.length / 2 &&
+    longWordCount >= words.length / 3
   );
 }
 
 function hasSeveralWords({ words }: NameCandidate): boolean {
-  return words.filter(({ key }) => key.length >= MIN_WORD_LENGTH).length > 1;
+  return words.filter(isLongWord).length > 1;
 }
 
 function isBelowHeader({ row }: NameCandidate, { headerRowCount }: MerchantContext): boolean {
@@ -118,3 +128,10 @@ export const MERCHANT_EVIDENCE: readonly Evidence<NameCandidate, MerchantContext
   { isPresent: isPoorlyRecognized, weight: -WEIGHT.strong },
   { isPresent: isBelowHeader, weight: -WEIGHT.moderate },
 ];
+
+/** True if the words show that this is a name, and not only their position. */
+export function isDistinctive(candidate: NameCandidate, context: MerchantContext): boolean {
+  return [hasSellerLabel, hasLegalForm, hasBusinessType, matchesDomain, isRepeated].some(
+    (isPresent) => isPresent(candidate, context),
+  );
+}

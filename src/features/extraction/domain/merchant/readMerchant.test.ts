@@ -35,6 +35,12 @@ describe('choice of the merchant', () => {
       'Papeterie Sommerfeld · Lindenweg 4 · 50667 Köln / Federkiel Design GmbH / Amselweg 9',
     ],
     ['the name that is not a bank', 'Papeterie Sommerfeld / Heft 2,50 / Rheinufer Bank AG'],
+    ['the row after a misread rule', 'KKKKKKXKK / Papeterie Sommerfeld'],
+    ['the row that is not a city', 'Cedar Falls, IA / Papeterie Sommerfeld'],
+    [
+      'the row that is not a label',
+      'Vertrag Referenz | : 12 / Projekt Nr. 2026 / Papeterie Sommerfeld',
+    ],
     ['the row that is not a date', '16. August 2026 / Papeterie Sommerfeld'],
   ])('takes %s', (_description, text) => {
     expect(extractText(text).merchant).toBe('Papeterie Sommerfeld');
@@ -57,10 +63,10 @@ describe('choice of the merchant', () => {
     );
   });
 
-  it('falls back to the web address', () => {
-    expect(extractText('Lindenweg 4 / Heft 2,50 / www.sommerfeld.example').merchant).toBe(
-      'Sommerfeld',
-    );
+  it('prefers the web address to an unreadable logo', () => {
+    expect(
+      extractText('5OIVIIVIER / Lindenweg 4 / Heft 2,50 / www.sommerfeld.example').merchant,
+    ).toBe('Sommerfeld');
   });
 
   it('doubts a name from the web address', () => {
@@ -85,6 +91,7 @@ describe('spelling of the merchant', () => {
     ['Welcome to Juniper Market!', 'Juniper Market'],
     ['000 "Ромашка" ИНН 1112223334', 'ООО "Ромашка"'],
     ['Sommerfeld Bürobedarf / GmbH & Co. KG', 'Sommerfeld Bürobedarf GmbH & Co. KG'],
+    ['Welcome to Blue Heron / Blue Heron Bakery', 'Blue Heron Bakery'],
     ['Blue Heron / Bakery & Cafe', 'Blue Heron Bakery & Cafe'],
   ])('reads %s as %s', (text, expectedMerchant) => {
     expect(extractText(text).merchant).toBe(expectedMerchant);

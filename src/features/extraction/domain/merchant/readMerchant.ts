@@ -3,7 +3,14 @@ import capitalize from 'lodash/capitalize';
 import { findDomainNames } from './findDomainNames';
 import { isAddress, isPlausibleName } from './isPlausibleName';
 import { joinWrappedNames, listNameCandidates, type NameCandidate } from './listNameCandidates';
-import { hasBuyerLabel, isWellFormed, MERCHANT_EVIDENCE } from './merchantEvidence';
+import {
+  hasBuyerLabel,
+  isDistinctive,
+  isWellFormed,
+  MERCHANT_EVIDENCE,
+  type MerchantContext,
+  precedesAddress,
+} from './merchantEvidence';
 import { CONFIDENCE } from '../confidence';
 import type { FieldReading } from '../fieldReading';
 import { getMedianHeight } from '../layout/boxGeometry';
@@ -14,7 +21,7 @@ import { rankCandidates, type RankedCandidate, WEIGHT } from '../rankCandidates'
 import { hasTerm } from '../vocabulary/findTerms';
 
 const MAX_HEADER_ROW_COUNT = 40;
-const MIN_LIKELY_SCORE = WEIGHT.decisive;
+const MIN_LIKELY_SCORE = WEIGHT.decisive + WEIGHT.weak;
 
 function countWords(rows: readonly Row[]): Map<string, number> {
   const wordCounts = new Map<string, number>();
@@ -23,10 +30,52 @@ function countWords(rows: readonly Row[]): Map<string, number> {
   return wordCounts;
 }
 
-function rankNames(
-  printedDocument: PrintedDocument,
-  domainKeys: readonly string[],
-): RankedCandidate<NameCandidate>[] {
+function createContext(
+  rows: readonly Row[],
+  headerRowCount: number,
+  candidates: readonly NameCandidate[],
+): MerchantContext {
+  const names = candidates.filter(isWellFormed);
+  const firstAddressRow = rows
+    .slice(0, headerRowCount)
+    .find(({ text, terms }) => isAddress(text, terms) || hasTerm(terms, 'contact'));
+  const heading = names.find(
+    (name) => name.row.index === 0 || precedesAddress(name, { firstAddressRow }),
+  );
+  return {
+    rows,
+    headerRowCount,
+    firstName: heading ?? names[0],
+    firstAddressRow,
+    medianLineHeight: getMedianHeight(rows[0]?.page.lines.map(({ box }) => box) ?? []),
+    domainNames: findDomainNames(rows),
+    wordCounts: countWords(rows),
+  };
+}
+
+/** A logo or a greeting may have only the first words of "Blue Heron Bakery". */
+function completeName(
+  shortName: NameCandidate,
+  candidates: readonly NameCandidate[],
+): NameCandidate {
+  if (hasTerm(shortName.terms, 'businessType')) return shortName;
+  return (
+    candidates.find(
+      ({ name, terms }) => name.startsWith(`${shortName.name} `) && hasTerm(terms, 'businessType'),
+    ) ?? shortName
+  );
+}
+
+function rateConfidence(
+  { candidate, score }: RankedCandidate<NameCandidate>,
+  rivalScore: number,
+): number {
+  const isClearHeading = candidate.row.index === 0 && score - rivalScore >= WEIGHT.moderate;
+  return score >= MIN_LIKELY_SCORE || isClearHeading ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+}
+
+/** Falls back to the web address, because many shops print their name only as a logo. */
+export function readMerchant(printedDocument: PrintedDocument): FieldReading<string> | null {
   const { rows, amounts } = printedDocument;
   const firstPrice = amounts.find(({ isMissingFraction }) => !isMissingFraction);
   const headerRowCount = Math.min(firstPrice?.row.index ?? Infinity, MAX_HEADER_ROW_COUNT);
@@ -35,33 +84,15 @@ function rankNames(
       (candidate) => isPlausibleName(candidate) && !hasBuyerLabel(candidate, rows),
     ),
   );
-  return rankCandidates(candidates, MERCHANT_EVIDENCE, {
-    rows,
-    headerRowCount,
-    firstName: candidates.find(isWellFormed),
-    firstAddressRow: rows
-      .slice(0, headerRowCount)
-      .find(({ text, terms }) => isAddress(text, terms) || hasTerm(terms, 'contact')),
-    medianLineHeight: getMedianHeight(rows[0]?.page.lines.map(({ box }) => box) ?? []),
-    domainKeys,
-    wordCounts: countWords(rows),
-  });
-}
+  const context = createContext(rows, headerRowCount, candidates);
+  const [best, rival] = rankCandidates(candidates, MERCHANT_EVIDENCE, context);
 
-/** Falls back to the web address, because many shops print their name only as a logo. */
-export function readMerchant(printedDocument: PrintedDocument): FieldReading<string> | null {
-  const domainNames = findDomainNames(printedDocument.rows);
-  const [best, rival] = rankNames(
-    printedDocument,
-    domainNames.map(({ key }) => key),
-  );
-  const isSoleHeading = best?.candidate.row.index === 0 && !rival && domainNames.length === 0;
-  if (best && (best.score >= MIN_LIKELY_SCORE || isSoleHeading)) {
-    return createTextReading(best.candidate.name, CONFIDENCE.likely, best.candidate);
+  const website = context.domainNames.find(({ isWebsite }) => isWebsite);
+  if (website && !(best && isDistinctive(best.candidate, context))) {
+    return createTextReading(capitalize(website.name), CONFIDENCE.doubtful, website);
   }
-
-  const website = domainNames.find(({ isWebsite }) => isWebsite);
-  if (website) return createTextReading(capitalize(website.name), CONFIDENCE.doubtful, website);
   if (!best || best.score <= 0) return null;
-  return createTextReading(best.candidate.name, CONFIDENCE.doubtful, best.candidate);
+
+  const fullName = completeName(best.candidate, candidates);
+  return createTextReading(fullName.name, rateConfidence(best, rival?.score ?? 0), fullName);
 }

@@ -30,27 +30,38 @@ const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
   rounding: [-1, 1],
 };
 const SUM_ROLES: readonly AmountRole[] = ['subtotal', 'net', 'amount', 'total', 'finalTotal'];
-const RESULT_ROLES: readonly AmountRole[] = [...SUM_ROLES, 'payment', 'rounding', 'item'];
+const TOTAL_ROLES: readonly AmountRole[] = ['total', 'finalTotal', 'payment', 'rounding'];
 /** How many amounts after a subtotal, or before the change, belong to its calculation. */
 const MAX_ADJUSTMENT_DISTANCE = 6;
 const MAX_PAYMENT_DISTANCE = 3;
+/** Russian shops round down to whole rubles. */
+const MAX_CASH_ROUNDING: MinorUnits = 99;
 
-/**
- * Each adjustment is optional, because a till also lists VAT and savings that are included. An
- * amount without a label may be a charge whose label is unknown or misread.
- */
+/** An amount without a label may be a charge or a discount whose label is unknown or misread. */
+function listPossibleSigns({ role, isNegative }: LabeledAmount): number[] {
+  if (role === 'item') return isNegative ? [-1] : [1];
+  return ADJUSTMENT_SIGNS[role] ?? [];
+}
+
+/** Each adjustment is optional, because a till also lists VAT and savings that are included. */
 function findAdjustedTotal(
   subtotal: LabeledAmount,
   followingAmounts: readonly LabeledAmount[],
 ): LabeledAmount | undefined {
+  const resultRoles = isTotalRole(subtotal.role) ? TOTAL_ROLES : [...TOTAL_ROLES, ...SUM_ROLES];
   let sums = [subtotal.value];
+  let previousRole = subtotal.role;
   for (const amount of followingAmounts) {
     const { role, value } = amount;
-    if (RESULT_ROLES.includes(role) && value !== subtotal.value && sums.includes(value))
-      return amount;
+    const mayBeTotal =
+      role === 'item' ? previousRole in ADJUSTMENT_SIGNS : resultRoles.includes(role);
+    if (mayBeTotal && value !== subtotal.value && sums.includes(value)) return amount;
 
-    const signs = role === 'item' ? [1] : (ADJUSTMENT_SIGNS[role] ?? []);
-    sums = [...sums, ...signs.flatMap((sign) => sums.map((sum) => sum + sign * value))];
+    sums = [
+      ...sums,
+      ...listPossibleSigns(amount).flatMap((sign) => sums.map((sum) => sum + sign * value)),
+    ];
+    previousRole = role;
   }
   return undefined;
 }
@@ -69,17 +80,26 @@ function addCharges(
   return sum;
 }
 
+/** True for the cash in "Total 24.00, voucher 10.00, cash 14.00". */
+function isPartialPayment(amount: LabeledAmount, total: LabeledAmount): boolean {
+  return (
+    amount.role === 'payment' &&
+    isTotalRole(total.role) &&
+    total.value - amount.value > MAX_CASH_ROUNDING
+  );
+}
+
 function applyAdjustments(
   amounts: readonly LabeledAmount[],
 ): Pick<ExpectedTotals, 'fromAdjustments' | 'intermediateTotals'> {
   const fromAdjustments = new Set<MinorUnits>();
-  const intermediateTotals = new Set<MinorUnits>();
+  const intermediateTotals = new Set(listUnroundedTotals(amounts));
   amounts.forEach((subtotal, index) => {
     if (!SUM_ROLES.includes(subtotal.role) || subtotal.value === 0) return;
 
     const followingAmounts = amounts.slice(index + 1, index + 1 + MAX_ADJUSTMENT_DISTANCE);
     const adjustedTotal = findAdjustedTotal(subtotal, followingAmounts);
-    if (adjustedTotal) {
+    if (adjustedTotal && !isPartialPayment(adjustedTotal, subtotal)) {
       fromAdjustments.add(adjustedTotal.value);
       intermediateTotals.add(subtotal.value);
     } else if (subtotal.role === 'subtotal') {
@@ -88,6 +108,17 @@ function applyAdjustments(
     }
   });
   return { fromAdjustments, intermediateTotals };
+}
+
+/** The VAT table often repeats the total as it was before cash rounding. */
+function listUnroundedTotals(amounts: readonly LabeledAmount[]): MinorUnits[] {
+  return amounts.flatMap(({ role, value }, index) => {
+    const total = amounts[index + 1];
+    const isRounding = role === 'rounding' && value > 0 && value <= MAX_CASH_ROUNDING;
+    return isRounding && total && isTotalRole(total.role)
+      ? [total.value - value, total.value + value]
+      : [];
+  });
 }
 
 function subtractChange(

@@ -45,6 +45,18 @@ describe('labels of the total', () => {
     );
   });
 
+  it('ignores a label within a sentence', () => {
+    const text = 'Summe 41,30 / Im Rechnungsbetrag sind Lohnkosten von 20,00 enthalten';
+
+    expect(extractText(text).grossAmount).toBe(4130);
+  });
+
+  it('takes the gross column of a total row', () => {
+    const text = 'Verbrauch | 100,00 | 19,00 | 119,00 / Zu zahlen | 10,00 | 1,90 | 11,90';
+
+    expect(extractText(text).grossAmount).toBe(1190);
+  });
+
   it('prefers the final total to the total of a section', () => {
     expect(
       extractText('Summe Waren 50,00 / Summe Leergut -8,70 / Endbetrag 41,30').grossAmount,
@@ -55,6 +67,7 @@ describe('labels of the total', () => {
     'Total 32.00 / Suggested tip 20%: 6.40 Total 38.40',
     'Total 32.00 / Suggested gratuity / 18% 5.76 Total 37.76 / 20% 6.40 Total 38.40',
     'Total 32.00 / 20% Tip 6.40 Total 38.40',
+    'Total 32.00 / Tip | Amount | Total / 20% | 6.40 | 38.40',
   ])('ignores the suggested tips in %s', (text) => {
     expect(extractText(text, 'US').grossAmount).toBe(3200);
   });
@@ -81,6 +94,11 @@ describe('arithmetic', () => {
     ['items', 'Praxis Lindner / Beratung 10,72 / Labor 30,58 / Zahlbetrag 41,30', 4130],
     ['a paid tip', 'Total 32.00 / Tip 6.00 / Total 38.00', 3800],
     ['rounding down', 'Total 18.42 / Rounding 0.02 / Total 18.40', 1840],
+    [
+      'rounding and an unrounded VAT table',
+      'Rundung 0,01 / Summe 11,95 / Netto | MwSt | Gesamt / 10,03 | 1,91 | 11,94',
+      1195,
+    ],
     ['a discount after the first total', 'Summe 50,00 / Rabatt -5,00 / Summe 45,00', 4500],
     ['shipping and VAT', 'Summe 90,00 / Versand 10,00 / MwSt 19,00 / Gesamt 119,00', 11900],
     ['withholding', 'Total factura 1.210,00 / Retención 15% 150,00 / Total 1.060,00', 106000],
@@ -90,6 +108,7 @@ describe('arithmetic', () => {
       'Buch 12,00 / Zwischensumme 12,00 / Gutschein -12,00 / Zu zahlen 0,00',
       0,
     ],
+    ['a voucher that pays a part', 'Summe 24,00 / Gutschein 10,00 / Bar 14,00', 2400],
     ['split payments', 'Summe 50,00 / Bar 20,00 / Karte 30,00', 5000],
     ['cash labeled as a total', 'Total 21.40 / Total paid 50.00 / Change 28.60', 2140],
     [

@@ -7,7 +7,7 @@ import type { DecimalString, MinorUnits } from '@/core/money';
 import type { VatLine } from '@/core/records/receipt';
 
 import { findPrintedRates, findRateOf } from './findPrintedRates';
-import { isVatOfGross } from './vatArithmetic';
+import { isVatOfGross, negateVatLine, sumGrossAmounts } from './vatArithmetic';
 import type { AmountRole } from '../amounts/classifyLabel';
 import type { LabeledAmount } from '../amounts/labelAmounts';
 import type { Row } from '../layout/row';
@@ -109,6 +109,12 @@ export function keepLargestPerRate(lines: readonly PrintedVatLine[]): PrintedVat
   return lines.filter((line) => keptLines.has(line));
 }
 
+/** Returned deposit bottles can make one rate negative. Only the sign relative to the sum counts. */
+function applySigns(lines: readonly PrintedVatLine[]): PrintedVatLine[] {
+  const signedLines = lines.map((line) => (line.source.isNegative ? negateVatLine(line) : line));
+  return sumGrossAmounts(signedLines) < 0 ? signedLines.map(negateVatLine) : signedLines;
+}
+
 /** A document has a summary with one line per rate, or one line per item, or both. */
 function combineLines(
   tableLines: PrintedVatLine[],
@@ -120,7 +126,7 @@ function combineLines(
     keepLargestPerRate(tableLines),
     uniqBy(lines, ({ vatAmount }) => vatAmount),
     tableLines,
-  ];
+  ].map(applySigns);
 }
 
 /** Returns the ways in which the printed VAT lines may make up the total, the most common first. */

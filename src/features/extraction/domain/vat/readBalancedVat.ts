@@ -37,17 +37,27 @@ function readCompleteBreakdown({ vatBreakdowns, grossAmount }: VatContext): VatR
   return readings.find(Boolean) ?? null;
 }
 
-/** Finds the printed VAT of `grossAmount`. Without a label, its rate or net amount must be printed. */
-function findVatLine(grossAmount: MinorUnits, context: VatContext): PrintedVatLine | null {
+/**
+ * Finds the printed VAT of what `lines` leave of the total. An amount without a VAT label counts
+ * only beside a rate, or if its net amount is printed.
+ */
+function findMissingLine(
+  lines: readonly PrintedVatLine[],
+  context: VatContext,
+): PrintedVatLine | null {
   const { amounts, amountsByValue, vatRates, countryRates } = context;
-  const isCredible = ({ label, role, value, row }: LabeledAmount): boolean =>
-    hasTerm(label, 'vat') ||
-    (role === 'item' && (row.text.includes('%') || amountsByValue.has(grossAmount - value)));
+  const grossAmount = context.grossAmount - sumGrossAmounts(lines);
+  const usedValues = new Set(lines.map(({ source }) => source.value));
+  const candidates = amounts
+    .filter(({ value }) => !usedValues.has(value))
+    .filter(
+      ({ label, role, value, row }) =>
+        hasTerm(label, 'vat') ||
+        (role === 'item' && (row.text.includes('%') || amountsByValue.has(grossAmount - value))),
+    );
 
   for (const vatRate of new Set([...vatRates.map(({ value }) => value), ...countryRates])) {
-    const source = amounts.find(
-      (amount) => isVatOfGross(amount.value, grossAmount, vatRate) && isCredible(amount),
-    );
+    const source = candidates.find(({ value }) => isVatOfGross(value, grossAmount, vatRate));
     if (source) return { vatRate, grossAmount, vatAmount: source.value, source };
   }
   return null;
@@ -57,7 +67,7 @@ function findVatLine(grossAmount: MinorUnits, context: VatContext): PrintedVatLi
 function readBreakdownWithMissingBase(context: VatContext): VatReading {
   const { vatBreakdowns, grossAmount } = context;
   for (const lines of [[], ...vatBreakdowns]) {
-    const missingLine = findVatLine(grossAmount - sumGrossAmounts(lines), context);
+    const missingLine = findMissingLine(lines, context);
     if (missingLine) return acceptIfBalanced([...lines, missingLine], grossAmount, 0);
   }
   return null;

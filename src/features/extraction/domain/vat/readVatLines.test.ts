@@ -88,6 +88,18 @@ describe('VAT at several rates', () => {
     ]);
   });
 
+  it('does not count one VAT amount for two rates', () => {
+    const text = 'Total 37,00 / IVA | Base | Cuota / 0% | 26,00 | 0,00 / 10% | 10,00 | 1,00';
+
+    expect(extractText(text, 'ES').vatLines.map(({ vatAmount }) => vatAmount)).toEqual([100, 0]);
+  });
+
+  it('keeps one rate negative for returned deposit bottles', () => {
+    const text = 'Summe 7,70 / A 19% -2,52 -0,48 -3,00 / B 7% 10,00 0,70 10,70';
+
+    expect(extractText(text).vatLines.map(({ vatAmount }) => vatAmount)).toEqual([-48, 70]);
+  });
+
   it('doubts a table that covers only a part of the total', () => {
     expect(listDoubtfulFields('Summe 34,50 / Karte 34,50 / A 7% 10,00 0,70 10,70')).toContain(
       'vatLines',
@@ -103,6 +115,11 @@ describe('sales tax', () => {
       'Subtotal 40.00 / State Tax 6.25% 2.50 / City Tax 2% 0.80 / Total 43.30',
     ],
     ['two equal rows', 'Subtotal 40.00 / State Tax 1.65 / County Tax 1.65 / Total 43.30'],
+    ['one row per night', 'Room 20.00 / Tax 1.65 / Room 20.00 / Tax 1.65 / Total 43.30'],
+    [
+      'a row per item and a summary',
+      'Lamp 40.00 / Tax 3.30 / Subtotal 40.00 / Tax 3.30 / Total 43.30',
+    ],
     ['rows and their sum', 'Tax 1 2.50 / Tax 2 0.80 / Total Tax 3.30 / Total 43.30'],
     ['a misread label', 'Subtotal 40.00 / Iax 3.30 / Total 43.30'],
   ])('reads %s without a rate', (_description, text) => {

@@ -1,5 +1,4 @@
 import sum from 'lodash/sum';
-import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
@@ -7,7 +6,7 @@ import { calculateIncludedVat, type MinorUnits } from '@/core/money';
 
 import { findPrintedRates, type PrintedRate } from './findPrintedRates';
 import { readBalancedVat } from './readBalancedVat';
-import { mergeByRate, sumGrossAmounts } from './vatArithmetic';
+import { mergeByRate, sumVatLines } from './vatArithmetic';
 import type { VatContext, VatInput, VatReading } from './vatContext';
 import type { LabeledAmount } from '../amounts/labelAmounts';
 import { CONFIDENCE } from '../confidence';
@@ -66,13 +65,17 @@ function addsUpToTotal(vatAmount: MinorUnits, context: VatContext): boolean {
   );
 }
 
-/** Equal amounts are one tax that is printed twice, unless the net amount shows otherwise. */
-function sumTaxes({ vatAmounts, amountsByValue, grossAmount }: VatContext): MinorUnits {
-  const sumOfAll = sumBy(vatAmounts, ({ value }) => value);
-  if (amountsByValue.get(grossAmount - sumOfAll)?.some(({ role }) => role === 'subtotal'))
-    return sumOfAll;
+/** Equal amounts are one tax that is printed twice, unless the total contains them all. */
+function sumTaxes(context: VatContext): MinorUnits {
+  const { vatAmounts, amountsByValue, grossAmount, expectedTotals } = context;
+  const values = vatAmounts.map(({ value }) => value);
+  const distinctSum = sum(uniq(values));
+  const taxOnSubtotal = [sum(values), distinctSum].find((tax) =>
+    amountsByValue.get(grossAmount - tax)?.some(({ role }) => role === 'subtotal'),
+  );
+  if (taxOnSubtotal !== undefined) return taxOnSubtotal;
+  if (isSalesTax(context) && expectedTotals.fromItems === grossAmount) return sum(values);
 
-  const distinctSum = sum(uniq(vatAmounts.map(({ value }) => value)));
   const printedSum = vatAmounts.find(
     ({ value, label }) => value * 2 === distinctSum || hasTerm(label, 'total'),
   );
@@ -93,8 +96,16 @@ function readLabeledAmounts(context: VatContext): VatReading {
   return createTextReading([{ vatRate, grossAmount, vatAmount }], confidence, vatAmounts.at(-1));
 }
 
-function readIncompleteBreakdown({ vatBreakdowns, grossAmount }: VatContext): VatReading {
-  const lines = vatBreakdowns.find((breakdown) => sumGrossAmounts(breakdown) < grossAmount);
+/** Keeps the rates of a table that leaves a part of the total unexplained, if it has all the VAT. */
+function readIncompleteBreakdown(context: VatContext): VatReading {
+  const labeledVatAmount = sumTaxes(context);
+  const lines = context.vatBreakdowns.find((breakdown) => {
+    const { grossAmount, vatAmount } = sumVatLines(breakdown, null);
+    return (
+      grossAmount < context.grossAmount &&
+      (labeledVatAmount === 0 || vatAmount === labeledVatAmount)
+    );
+  });
   return lines
     ? createTextReading(mergeByRate(lines), CONFIDENCE.doubtful, lines[0]?.source)
     : null;
@@ -125,8 +136,8 @@ export function readVatLines(input: VatInput): VatReading {
   return (
     readBalancedVat(context) ??
     readNetDifference(context) ??
-    readLabeledAmounts(context) ??
     readIncompleteBreakdown(context) ??
+    readLabeledAmounts(context) ??
     calculateFromRate(context)
   );
 }

@@ -1,23 +1,18 @@
-import type { VatLine } from '@/core/records/receipt';
+import isEqual from 'lodash/isEqual';
+import xorWith from 'lodash/xorWith';
 
-import { isVatOfGross } from './vatArithmetic';
 import type { VatReading } from './vatContext';
+import { CONFIDENCE } from '../confidence';
 
-/** A QR code has only gross amounts, and the till may have rounded their VAT differently. */
-function preferPrintedVat(statedLine: VatLine, printedLines: readonly VatLine[]): VatLine {
-  const printedLine = printedLines.find(
-    ({ vatRate, grossAmount, vatAmount }) =>
-      vatRate === statedLine.vatRate &&
-      grossAmount === statedLine.grossAmount &&
-      isVatOfGross(Math.abs(vatAmount), Math.abs(grossAmount), vatRate ?? '0'),
-  );
-  return printedLine ?? statedLine;
-}
-
-/** Chooses between the VAT of an e-invoice or a QR code and the printed VAT. */
+/**
+ * Chooses between the VAT of an e-invoice or a QR code and the printed VAT. A code has only gross
+ * amounts, so its VAT is calculated, and a printed table that adds up outranks it.
+ */
 export function reconcileVatLines(stated: VatReading | undefined, printed: VatReading): VatReading {
   if (!stated) return printed;
   if (stated.value.length === 0) return null;
-  if (stated.origin === 'e-invoice' || !printed) return stated;
-  return { ...stated, value: stated.value.map((line) => preferPrintedVat(line, printed.value)) };
+  if (stated.origin === 'e-invoice' || printed?.confidence !== CONFIDENCE.confirmed) return stated;
+
+  const differingLines = xorWith(stated.value, printed.value, isEqual);
+  return differingLines.length === 0 ? stated : printed;
 }

@@ -39,3 +39,8 @@ export function mergeByRate(vatLines: readonly VatLine[]): VatLine[] {
   const vatRates = uniq(vatLines.map(({ vatRate }) => vatRate));
   return vatRates.map((vatRate) => sumVatLines(linesByRate[String(vatRate)] ?? [], vatRate));
 }
+
+export function negateVatLine<Line extends VatLine>(line: Line): Line {
+  // Subtracting from zero never gives -0.
+  return { ...line, grossAmount: 0 - line.grossAmount, vatAmount: 0 - line.vatAmount };
+}

@@ -19,7 +19,7 @@ export const es: Vocabulary = {
     discount: 'descuento, descuentos, dto, cupón, vale, ahorro, ahorrado, promoción',
     rounding: 'redondeo',
     payment: `efectivo, metálico, contado, entregado, entrega, pagado, pago, cobrado, tarjeta,
-      tarjetas, tarj, Bizum`,
+      tarjetas, tarj, Bizum, anticipo, a cuenta`,
     change: 'cambio, devolución, a devolver, vuelta, vuelto',
     otherFigure: 'cantidad, unidades, litros, peso, puntos, acumulado',
     refund: `devolución, total devolución, total a devolver, reembolso, factura rectificativa,

@@ -30,6 +30,7 @@ const CANONICAL_CHARACTERS: Record<string, string> = {
 const CONFUSABLE_CHARACTER = /[ 01\]lmwмд]/g;
 /** Shorter words would turn into each other. */
 const MIN_CONFUSABLE_WORD_LENGTH = 3;
+const MIN_LONG_WORD_LENGTH = 4;
 
 function createWordKey(word: string): string {
   const normalizedWord = normalizeText(word);
@@ -45,4 +46,9 @@ export function findWords(text: string): Word[] {
     const { start, end } = getMatchSpan(match);
     return { start, end, key: createWordKey(match[0]) };
   });
+}
+
+/** Shorter words are often units, currency codes or recognition noise. */
+export function isLongWord({ key }: Word): boolean {
+  return key.length >= MIN_LONG_WORD_LENGTH;
 }
