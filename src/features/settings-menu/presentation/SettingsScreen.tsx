@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/text/AppText';
+import { LargeScreenHeader } from '@/components/screen/LargeScreenHeader';
+import { ScrollScreen } from '@/components/screen/ScrollScreen';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import { DataSection } from './DataSection';
+import { ProSection } from './ProSection';
 
 export function SettingsScreen(): ReactElement {
-  return <AppText>PLACEHOLDER SettingsScreen</AppText>;
+  const { translate } = useLocalizer();
+
+  return (
+    <ScrollScreen header={<LargeScreenHeader title={translate('navigation.tabs.Settings')} />}>
+      <ProSection />
+      <DataSection />
+    </ScrollScreen>
+  );
 }

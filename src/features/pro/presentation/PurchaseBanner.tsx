@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner } from '@/components/feedback/Banner';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import { useProStore } from './useProStore';
+
+const NOTICE_TONES = {
+  pending: 'warning',
+  cancelled: 'accent',
+  purchaseFailed: 'error',
+  nothingToRestore: 'warning',
+  restoreFailed: 'error',
+  notSaved: 'error',
+  refunded: 'warning',
+} as const;
+
+export function PurchaseBanner(): ReactElement | null {
+  const { translate } = useLocalizer();
+  const { notice, price } = useStore(useProStore());
+
+  if (notice) {
+    return (
+      <Banner
+        tone={NOTICE_TONES[notice]}
+        icon={notice === 'pending' ? 'clock-outline' : undefined}
+        title={translate(`pro.notices.${notice}.title`)}
+        message={translate(`pro.notices.${notice}.message`)}
+      />
+    );
+  }
+  if (price.kind !== 'unavailable') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="store-off-outline"
+      title={translate('pro.notices.storeUnavailable.title')}
+      message={translate('pro.notices.storeUnavailable.message')}
+    />
+  );
+}

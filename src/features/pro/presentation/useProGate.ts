@@ -1,0 +1,17 @@
+import { useStore } from 'zustand';
+
+import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
+
+import { useProStore } from './useProStore';
+
+interface ProGate {
+  isProOwned: boolean;
+  /** Without Pro, opens the purchase sheet and runs `action` if Pro is unlocked there. */
+  runProAction: (action: () => void) => void;
+}
+
+export function useProGate(): ProGate {
+  const isProOwned = useDeviceSetting('proOwned');
+  const runProAction = useStore(useProStore(), (state) => state.runProAction);
+  return { isProOwned, runProAction };
+}
