@@ -1,7 +1,8 @@
 rules_version = '2';
 
 // The record checks mirror the schemas in src/core/records, and test/emulator/rules/schemas.test.ts
-// fails if the two differ. Firestore evaluates at most 1,000 expressions per document.
+// fails if the two differ. Firestore evaluates at most 1,000 expressions per document, which is too
+// few to check list elements as well; the app validates those when it downloads a record.
 service cloud.firestore {
   match /databases/{database}/documents {
     // No rule matches `sessions` or `recoveryCodes`, so only the server can read or write them.
@@ -192,8 +193,9 @@ service cloud.firestore {
 
     // Values. Calling `matches` on anything but a string is an error, which denies the request.
 
+    // The schemas count code points. `size` counts UTF-16 code units, of which an emoji has two.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && value.size() <= 2 * maxLength;
     }
 
     function isOptionalText(value, maxLength) {

@@ -51,7 +51,7 @@ describeSyncTargetContract('Firestore', {
 describe('uploadDocuments', () => {
   it('names only the refused documents of a batch', async () => {
     const { target } = await createEntitledDevice();
-    const invalidReceipt = createReceiptDocument({ note: 'x'.repeat(2001) });
+    const invalidReceipt = createReceiptDocument({ currency: 'euro' });
     const batch = times(9, (index) => (index === 6 ? invalidReceipt : createReceiptDocument()));
 
     const { rejectedKeys } = await target.uploadDocuments(batch);

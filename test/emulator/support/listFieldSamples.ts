@@ -27,7 +27,7 @@ export function listFieldSamples(objectSchema: z.ZodObject, pathPrefix = ''): Fi
 
 function listBoundaryValues({ anyOf, enum: options, maxLength }: JsonSchema): unknown[] {
   if (anyOf) return anyOf.flatMap(listBoundaryValues);
-  // A multi-byte character shows that both sides count characters, not bytes.
-  if (maxLength) return ['€'.repeat(maxLength), '€'.repeat(maxLength + 1)];
+  // An emoji takes two UTF-16 code units, so it gives the longest text that a schema allows.
+  if (maxLength) return ['🧾'.repeat(maxLength), '🧾'.repeat(maxLength + 1)];
   return options ?? [];
 }
