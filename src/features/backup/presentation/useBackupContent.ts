@@ -1,0 +1,28 @@
+import { joinLabels } from '@/core/joinLabels';
+import { isActiveRecord } from '@/core/records/syncedRecord';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import { useServices } from '@/infrastructure/services/useServices';
+import { useRecords } from '@/infrastructure/storage/useRecords';
+
+import { useOriginalTotals } from './useOriginalTotals';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+
+/** Describes what a backup would hold now. */
+export function useBackupContent(): { description: string; isEmpty: boolean } {
+  const { database } = useServices();
+  const { translate, formatNumber } = useLocalizer();
+  const receiptCount = useRecords(database.receipts).filter(isActiveRecord).length;
+  const tripCount = useRecords(database.trips).filter(isActiveRecord).length;
+  const byteCount = useOriginalTotals(null)?.byteCount ?? 0;
+  const megabytes = formatNumber(Math.ceil(byteCount / BYTES_PER_MEGABYTE));
+
+  return {
+    description: joinLabels(
+      translate('common.receiptCount', { count: receiptCount }),
+      translate('backup.status.tripCount', { count: tripCount }),
+      byteCount > 0 ? translate('backup.status.size', { megabytes }) : null,
+    ),
+    isEmpty: receiptCount + tripCount === 0,
+  };
+}
