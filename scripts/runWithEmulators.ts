@@ -26,13 +26,18 @@ const FIREBASE_ARGUMENTS = [
 const ISOLATION_VARIABLES = {
   // Google's libraries probe the cloud metadata address for credentials.
   METADATA_SERVER_DETECTION: 'none',
-  // The CLI asks the npm registry for a newer version.
+  // The CLI asks the npm registry for newer versions of itself and of firebase-functions.
   NO_UPDATE_NOTIFIER: '1',
+  npm_config_offline: 'true',
   // Function discovery listens on every network interface, unless it writes to a file.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   // The CLI posts its status to an editor extension's port. The rate feed discards it.
   VSCODE_WEBHOOK_PORT: String(RATE_FEED_PORT),
 };
+
+function quoteForShell(text: string): string {
+  return `'${text.replaceAll("'", "'\\''")}'`;
+}
 
 async function buildEmulatorFunctions(): Promise<void> {
   await build({
@@ -56,7 +61,9 @@ async function writeCliConfig(configDirectory: string): Promise<void> {
 
 /** Resolves with the exit code once `command` and the emulators have ended. */
 function runFirebaseCli(command: string, configDirectory: string): Promise<number> {
-  const cli = spawn('firebase', [...FIREBASE_ARGUMENTS, command], {
+  // `configDirectory` is for the CLI only: a browser that `command` opens needs its usual profile.
+  const restoredVariable = `XDG_CONFIG_HOME=${quoteForShell(process.env.XDG_CONFIG_HOME ?? '')}`;
+  const cli = spawn('firebase', [...FIREBASE_ARGUMENTS, `${restoredVariable} ${command}`], {
     stdio: 'inherit',
     env: {
       ...process.env,
@@ -84,19 +91,14 @@ function runFirebaseCli(command: string, configDirectory: string): Promise<numbe
 async function runWithEmulators([mode = '', ...extraArguments]: string[]): Promise<void> {
   const command = COMMANDS_BY_MODE[mode];
   if (!command) throw new Error(`mode is "${mode}"; expected "test" or "dev"`);
-  const quotedArguments = extraArguments.map(
-    (argument) => `'${argument.replaceAll("'", "'\\''")}'`,
-  );
+  const commandLine = [command, ...extraArguments.map(quoteForShell)].join(' ');
 
   await buildEmulatorFunctions();
   const rateFeed = await startLoopbackServer(serveRateFeeds, RATE_FEED_PORT);
   const configDirectory = await mkdtemp(path.join(tmpdir(), 'bonfolio-firebase-'));
   try {
     await writeCliConfig(configDirectory);
-    process.exitCode = await runFirebaseCli(
-      [command, ...quotedArguments].join(' '),
-      configDirectory,
-    );
+    process.exitCode = await runFirebaseCli(commandLine, configDirectory);
   } finally {
     await rateFeed.stopServer();
     await rm(configDirectory, { recursive: true });

@@ -4,10 +4,11 @@ import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
-const UNITS_PER_EURO = { USD: '1.08', GBP: '0.85', CHF: '0.95', JPY: '162', PLN: '4.3' };
-const RUBLES_PER_UNIT = { USD: '80,0000', EUR: '86,4000', CNY: '11,2500' };
+import { CURRENCY_CODES } from '@/core/currencies';
 
-/** Serves invented, constant rates in the formats of the ECB and the Bank of Russia. */
+import { getStandInRate } from '../standIns/getStandInRate';
+
+/** Serves the stand-in rates in the formats of the ECB and the Bank of Russia. */
 export function serveRateFeeds(request: IncomingMessage, response: ServerResponse): void {
   const { pathname, searchParams } = new URL(request.url ?? '', 'http://127.0.0.1');
   const { startPeriod, endPeriod, date_req: dottedDate } = Object.fromEntries(searchParams);
@@ -22,19 +23,25 @@ export function serveRateFeeds(request: IncomingMessage, response: ServerRespons
 }
 
 function formatEcbRates(startDate: string, endDate: string): string {
-  const rows = eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) })
+  const workingDates = eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) })
     .filter((day) => !isWeekend(day))
-    .map((day) => format(day, 'yyyy-MM-dd'))
-    .flatMap((date) =>
-      Object.entries(UNITS_PER_EURO).map(([currency, rate]) => `${currency},${date},${rate}`),
-    );
+    .map((day) => format(day, 'yyyy-MM-dd'));
+  const rows = workingDates.flatMap((date) =>
+    CURRENCY_CODES.flatMap((currency) => {
+      const rate = getStandInRate({ date, currency, baseCurrency: 'EUR' });
+      return rate ? `${currency},${date},${rate}` : [];
+    }),
+  );
   return ['CURRENCY,TIME_PERIOD,OBS_VALUE', ...rows].join('\r\n');
 }
 
 function formatBankOfRussiaRates(dottedDate: string): string {
-  const elements = Object.entries(RUBLES_PER_UNIT).map(
-    ([currency, price]) =>
-      `<Valute><CharCode>${currency}</CharCode><Nominal>1</Nominal><Value>${price}</Value></Valute>`,
-  );
+  const date = dottedDate.split('.').reverse().join('-');
+  const elements = CURRENCY_CODES.flatMap((currency) => {
+    const rate = getStandInRate({ date, currency: 'RUB', baseCurrency: currency });
+    if (!rate) return [];
+    const price = rate.replace('.', ',');
+    return `<Valute><CharCode>${currency}</CharCode><Nominal>1</Nominal><Value>${price}</Value></Valute>`;
+  });
   return `<ValCurs Date="${dottedDate}">${elements.join('')}</ValCurs>`;
 }

@@ -4,10 +4,10 @@ import type { CallableOptions, HttpsFunction } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { deleteAccount } from './accounts/deleteAccount';
+import { grantEntitlement } from './accounts/entitlements';
 import { createCustomTokenForCode, replaceRecoveryCode } from './accounts/recoveryCodes';
 import { getCallerSession } from './accounts/sessions';
 import { defineCallable } from './defineCallable';
-import { grantEntitlement } from './accounts/entitlements';
 import {
   findPurchaseId,
   purchaseProofSchema,

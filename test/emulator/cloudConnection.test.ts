@@ -6,6 +6,7 @@ import { setUpRulesEnvironment } from './support/setUpRulesEnvironment';
 import {
   createDevice,
   createEntitledDevice,
+  createPairedDevices,
   createPurchaseProof,
   createSignedInDevice,
   shutDownDevices,
@@ -19,6 +20,12 @@ afterEach(shutDownDevices);
 async function isEntitled({ target }: TestDevice): Promise<boolean> {
   const entitlement = await environment.readAsServer(`entitlements/${await target.getDataSetId()}`);
   return entitlement !== undefined;
+}
+
+async function relaunchDevice(device: TestDevice): Promise<TestDevice> {
+  const { appId } = device.getClients().auth.app.options;
+  await shutDownDevices();
+  return createDevice(appId);
 }
 
 /** Resolves with the devices in the order of their verification. */
@@ -39,6 +46,24 @@ describe('sign-in', () => {
     await device.signIn();
 
     expect(await device.target.getDataSetId()).toBe(dataSetId);
+  });
+
+  it('keeps the uid after a relaunch', async () => {
+    const device = await createSignedInDevice();
+    const dataSetId = await device.target.getDataSetId();
+
+    const { target } = await relaunchDevice(device);
+
+    expect(await target.getDataSetId()).toBe(dataSetId);
+  });
+
+  it('reports signedOut after a relaunch if another device deleted the user', async () => {
+    const { phone, tablet } = await createPairedDevices();
+    await tablet.deleteCloudData();
+
+    const { target } = await relaunchDevice(phone);
+
+    await expect(target.getDataSetId()).rejects.toMatchObject({ failureCause: 'signedOut' });
   });
 
   it('rejects a download with signedOut instead of creating a user', async () => {

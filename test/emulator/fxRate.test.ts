@@ -2,7 +2,7 @@ import { httpsCallable } from 'firebase/functions';
 
 import { createDevice, createSignedInDevice, shutDownDevices } from './support/testDevices';
 
-const RATE_REQUEST = { date: '2025-03-18', currency: 'USD', baseCurrency: 'EUR' };
+const RATE_REQUEST = { date: '2025-01-14', currency: 'USD', baseCurrency: 'EUR' };
 
 async function callFxRate(data: unknown): Promise<unknown> {
   const reply = await httpsCallable(createDevice().getClients().functions, 'fxRate')(data);
@@ -15,16 +15,16 @@ afterEach(() => jest.restoreAllMocks());
 afterAll(shutDownDevices);
 
 it.each([
-  ['an ECB rate', {}, { date: '2025-03-18', currency: 'USD', rate: '1.08' }],
+  ['an ECB rate', {}, { date: '2025-01-14', currency: 'USD', rate: '1.12' }],
   [
     "Friday's rate for a Sunday",
-    { date: '2025-03-16' },
-    { date: '2025-03-14', currency: 'USD', rate: '1.08' },
+    { date: '2025-01-12' },
+    { date: '2025-01-10', currency: 'USD', rate: '1.12' },
   ],
   [
     'a Bank of Russia rate',
-    { baseCurrency: 'RUB' },
-    { date: '2025-03-18', currency: 'USD', rate: '0.0125' },
+    { currency: 'RUB' },
+    { date: '2025-01-14', currency: 'RUB', rate: '95' },
   ],
   ['null for a currency without a rate', { currency: 'VES' }, null],
   ['null for a future date', { date: '2999-01-01' }, null],
@@ -37,7 +37,7 @@ it.each([
 });
 
 it('defaults baseCurrency to EUR', async () => {
-  expect(await callFxRate({ date: '2025-03-18', currency: 'GBP' })).toMatchObject({ rate: '0.85' });
+  expect(await callFxRate({ date: '2025-01-14', currency: 'GBP' })).toMatchObject({ rate: '0.85' });
 });
 
 it('receives only the date and the currency codes from a signed-in device', async () => {
@@ -50,7 +50,7 @@ it('receives only the date and the currency codes from a signed-in device', asyn
     expect.stringMatching(/\/fxRate$/),
     expect.objectContaining({
       headers: { 'Content-Type': 'application/json' },
-      body: '{"data":{"date":"2025-03-18","currency":"USD","baseCurrency":"EUR"}}',
+      body: '{"data":{"date":"2025-01-14","currency":"USD","baseCurrency":"EUR"}}',
     }),
   );
 });
@@ -58,7 +58,7 @@ it('receives only the date and the currency codes from a signed-in device', asyn
 it.each([
   ['no data', null],
   ['a date that does not exist', { ...RATE_REQUEST, date: '2025-02-30' }],
-  ['a date in another format', { ...RATE_REQUEST, date: '18.03.2025' }],
+  ['a date in another format', { ...RATE_REQUEST, date: '14.01.2025' }],
   ['a malformed currency', { ...RATE_REQUEST, currency: 'US$' }],
   ['a malformed baseCurrency', { ...RATE_REQUEST, baseCurrency: 'EUR/USD' }],
   ['an additional field', { ...RATE_REQUEST, grossAmount: 2380 }],

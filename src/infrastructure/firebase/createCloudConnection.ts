@@ -2,11 +2,11 @@ import { signInAnonymously, signInWithCustomToken, signOut } from 'firebase/auth
 import { httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
 import { z } from 'zod';
 
-import { type CloudConnection, SyncError } from '../services/syncServices';
 import type { SyncClients } from './createFirebaseClientFactory';
 import { createFirestoreTarget } from './createFirestoreTarget';
 import { getSignedInUid } from './getSignedInUid';
 import { runRequest } from './runRequest';
+import { type CloudConnection, SyncError } from '../services/syncServices';
 
 const DELETION_TIMEOUT_MS = 300_000;
 

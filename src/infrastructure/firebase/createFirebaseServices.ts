@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
 
-import type { Services } from '../services/services';
-import { SyncError } from '../services/syncServices';
 import { createCloudConnection } from './createCloudConnection';
 import { createExchangeRateSource } from './createExchangeRateSource';
 import type { FirebaseClientFactory } from './createFirebaseClientFactory';
+import type { Services } from '../services/services';
+import { SyncError } from '../services/syncServices';
 
 export type FirebaseServices = Pick<Services, 'exchangeRateSource' | 'connectCloud'>;
 

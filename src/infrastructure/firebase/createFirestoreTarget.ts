@@ -9,13 +9,13 @@ import {
 
 import { SYNC_COLLECTIONS } from '@/core/records/syncDocument';
 
-import type { SyncTarget } from '../services/syncServices';
 import { createChangeQuery, parseCursor } from './changeCursor';
 import type { SyncClients } from './createFirebaseClientFactory';
 import { downloadChangePage } from './downloadChangePage';
 import { getSignedInUid } from './getSignedInUid';
 import { runRequest } from './runRequest';
 import { uploadDocuments } from './uploadDocuments';
+import type { SyncTarget } from '../services/syncServices';
 
 export function createFirestoreTarget(getClients: () => SyncClients): SyncTarget {
   function getUserReference(): Promise<DocumentReference> {

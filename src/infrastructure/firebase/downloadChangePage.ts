@@ -10,10 +10,10 @@ import {
 
 import { SYNC_COLLECTIONS } from '@/core/records/syncDocument';
 
-import type { ChangePage } from '../services/syncServices';
 import { createChangeQuery, getPosition, parseCursor } from './changeCursor';
 import { convertFromFirestore } from './documentConversion';
 import { runRequest } from './runRequest';
+import type { ChangePage } from '../services/syncServices';
 
 const PAGE_SIZE_PER_COLLECTION = 100;
 

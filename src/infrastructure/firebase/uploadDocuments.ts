@@ -10,9 +10,9 @@ import chunk from 'lodash/chunk';
 
 import type { SyncDocument } from '@/core/records/syncDocument';
 
-import { SyncError, type UploadResult } from '../services/syncServices';
 import { convertToFirestore } from './documentConversion';
 import { runRequest } from './runRequest';
+import { SyncError, type UploadResult } from '../services/syncServices';
 
 /** Keeps a batch of receipts with the longest text below Firestore's request limit of 10 MiB. */
 const MAX_BATCH_SIZE = 50;

@@ -1,5 +1,5 @@
 import { deleteApp, getApps } from 'firebase/app';
-import { inMemoryPersistence, type Persistence } from 'firebase/auth';
+import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import memoize from 'lodash/memoize';
 import { randomUUID } from 'node:crypto';
@@ -27,14 +27,11 @@ export const USER_REQUESTS: [string, (device: TestDevice) => Promise<unknown>][]
   ['deleteCloudData', (device) => device.deleteCloudData()],
 ];
 
-/** Returns the app's real Firebase services, connected to the emulators and signed out. */
-export function createDevice(
-  authPersistence: Persistence = inMemoryPersistence,
-  appId: string = randomUUID(),
-): TestDevice {
+/** Returns the app's real Firebase services. Reusing an `appId` restores its sign-in. */
+export function createDevice(appId: string = randomUUID()): TestDevice {
   // The SDK logs every denied write.
   setLogLevel('silent');
-  const clientFactory = createEmulatorClientFactory(authPersistence, appId);
+  const clientFactory = createEmulatorClientFactory(inMemoryPersistence, appId);
   const getClients = memoize(clientFactory.createSyncClients);
   const services = createFirebaseServices({ ...clientFactory, createSyncClients: getClients });
   return {
@@ -78,6 +75,7 @@ export async function createPairedDevices(): Promise<PairedDevices> {
 }
 
 export async function shutDownDevices(): Promise<void> {
+  // The apps without an appId belong to the rules environment, which deletes them itself.
   const deviceApps = getApps().filter((app) => app.options.appId !== undefined);
   await Promise.all(deviceApps.map(deleteApp));
 }
