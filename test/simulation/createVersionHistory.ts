@@ -4,7 +4,7 @@ import { SYNC_COLLECTIONS } from '@/core/records/syncDocument';
 import type { SyncedRecord } from '@/core/records/syncedRecord';
 import type { Database } from '@/infrastructure/storage/openDatabase';
 
-export interface UserChange {
+interface UserChange {
   record: SyncedRecord;
   /** True if a user changed the record again on a device that had received this change. */
   isSuperseded: boolean;

@@ -5,7 +5,7 @@ import type { SyncRun } from './syncRun';
 import type { FileProblem, SyncedVersion } from '../domain/syncedVersion';
 
 /** `missing` means that the source does not have the file; another device may supply it. */
-export type FileTransferResult = 'stored' | 'missing' | FileProblem;
+type FileTransferResult = 'stored' | 'missing' | FileProblem;
 
 export type FileUpdate = Pick<SyncedVersion, 'fileHash' | 'fileProblem'>;
 

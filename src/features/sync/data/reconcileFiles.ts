@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk';
 
 import type { Receipt } from '@/core/records/receipt';
+import { sortById } from '@/core/records/sortById';
 import type { MediaStore } from '@/infrastructure/services/storageServices';
 
 import { createFileUpdate, downloadFile, uploadFile } from './fileTransfers';
 import type { SyncRun } from './syncRun';
-import { sortById } from '../domain/sortById';
 import type { SyncedVersionUpdate } from '../domain/syncedVersion';
 
 const TRANSFERS_PER_WRITE = 50;

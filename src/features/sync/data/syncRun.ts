@@ -12,7 +12,7 @@ import type { FileProgress } from '../domain/syncState';
  * What the runs of one launch remember about a data set. The sets hold record objects, which are
  * immutable, so a record leaves them as soon as it changes.
  */
-export interface SyncCache {
+interface SyncCache {
   /** Outlives a failed run, so that the next one continues the download. */
   downloadBuffer: DownloadBuffer;
   /** Reported as not uploadable. */

@@ -1,8 +1,8 @@
+import { sortById } from '@/core/records/sortById';
 import type { SyncCollection } from '@/core/records/syncDocument';
 
 import { compareDocuments } from './compareDocuments';
 import type { ParsedDocument } from './parseDownloadedDocument';
-import { sortById } from './sortById';
 
 export interface Download extends ParsedDocument {
   /** True if the loser of a tie arrived later, and so may have replaced it on the target. */
