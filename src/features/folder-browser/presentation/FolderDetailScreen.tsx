@@ -1,7 +1,20 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 
-import { AppText } from '@/components/text/AppText';
+import type { ScreenProps } from '@/core/routes';
+import { useFolder } from '@/features/folders/presentation/useFolder';
 
-export function FolderDetailScreen(): ReactElement {
-  return <AppText>PLACEHOLDER FolderDetailScreen</AppText>;
+import { FolderReceiptList } from './FolderReceiptList';
+
+export function FolderDetailScreen({ route }: ScreenProps<'FolderDetail'>): ReactElement | null {
+  const navigation = useNavigation();
+  const folder = useFolder(route.params.folderId);
+  const isDeleted = folder === null;
+
+  // The deletion can also arrive by sync.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  return folder && <FolderReceiptList folder={folder} initialYear={route.params.year} />;
 }

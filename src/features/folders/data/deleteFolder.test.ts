@@ -19,10 +19,13 @@ describe('deleteFolder', () => {
     ['receipts', { receipts: [createFiledReceipt(folder)] }],
     ['trips', { trips: [createTrip({ folderId: folder.id })] }],
     ['recurringEntries', { recurringEntries: [entry] }],
-  ])('refuses a folder that has %s', async (content, records) => {
+  ])('refuses a folder that has %s', async (type, records) => {
     const services = await openTestServices({ folders: [folder], ...records });
 
-    expect(await deleteFolder(services, folder.id)).toEqual({ kind: 'notEmpty', content });
+    expect(await deleteFolder(services, folder.id)).toEqual({
+      kind: 'notEmpty',
+      content: { type, count: 1 },
+    });
   });
 
   it.each<[string, SeedData]>([

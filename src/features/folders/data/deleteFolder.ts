@@ -5,7 +5,10 @@ import { saveChangesWithResult } from '@/infrastructure/storage/saveChangesWithR
 
 import { getActiveFolder } from './getActiveFolder';
 
-export type FolderContent = 'receipts' | 'trips' | 'recurringEntries';
+interface FolderContent {
+  type: 'receipts' | 'trips' | 'recurringEntries';
+  count: number;
+}
 
 type DeleteFolderResult = { kind: 'deleted' } | { kind: 'notEmpty'; content: FolderContent };
 
@@ -18,15 +21,17 @@ export function findFolderContent(
     return record.folderId === folderId && isActiveRecord(record);
   }
 
-  if (database.receipts.getRecords().some(isInFolder)) return 'receipts';
-  if (database.trips.getRecords().some(isInFolder)) return 'trips';
-
   const today = getLocalCalendarDate(clock.getTimestamp());
-  const hasRunningEntry = database.recurringEntries
+  const runningEntries = database.recurringEntries
     .getRecords()
     .filter((entry) => isActiveRecord(entry) && entry.template.folderId === folderId)
-    .some(({ endDate }) => endDate === null || endDate > today);
-  return hasRunningEntry ? 'recurringEntries' : null;
+    .filter(({ endDate }) => endDate === null || endDate > today);
+  const contents: FolderContent[] = [
+    { type: 'receipts', count: database.receipts.getRecords().filter(isInFolder).length },
+    { type: 'trips', count: database.trips.getRecords().filter(isInFolder).length },
+    { type: 'recurringEntries', count: runningEntries.length },
+  ];
+  return contents.find(({ count }) => count > 0) ?? null;
 }
 
 export function deleteFolder(services: AppServices, folderId: string): Promise<DeleteFolderResult> {

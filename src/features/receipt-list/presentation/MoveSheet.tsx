@@ -16,7 +16,7 @@ import { listMoveAreas } from '../domain/listMoveAreas';
 interface MoveSheetProps extends SheetVisibilityProps {
   receipts: readonly Receipt[];
   /** Called after `onClose`. */
-  onMoved: () => void;
+  onMoved?: () => void;
 }
 
 export function MoveSheet({ isVisible, receipts, onClose, onMoved }: MoveSheetProps): ReactElement {
@@ -30,7 +30,7 @@ export function MoveSheet({ isVisible, receipts, onClose, onMoved }: MoveSheetPr
     onDuplicatesFound: onClose,
     onMoved: () => {
       onClose();
-      onMoved();
+      onMoved?.();
     },
   });
 

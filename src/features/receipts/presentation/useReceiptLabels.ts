@@ -1,9 +1,9 @@
-import { getLocalCalendarDate, getYear } from '@/core/calendarDate';
+import { getYear } from '@/core/calendarDate';
 import type { Receipt } from '@/core/records/receipt';
 import { useFolder } from '@/features/folders/presentation/useFolder';
 import { findCategory } from '@/features/tax/domain/categories';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-import { useServices } from '@/infrastructure/services/useServices';
+import { useCurrentYear } from '@/infrastructure/services/useCurrentYear';
 
 interface ReceiptLabels {
   title: string;
@@ -15,11 +15,10 @@ interface ReceiptLabels {
 }
 
 export function useReceiptLabels(receipt: Receipt): ReceiptLabels {
-  const { clock } = useServices();
   const { translate, formatDate, formatDayAndMonth } = useLocalizer();
   const folder = useFolder(receipt.folderId);
   const category = findCategory(receipt.category);
-  const currentYear = getYear(getLocalCalendarDate(clock.getTimestamp()));
+  const currentYear = useCurrentYear();
 
   function formatReceiptDate({ date }: Receipt): string {
     if (date === null) return translate('receipts.noDate');

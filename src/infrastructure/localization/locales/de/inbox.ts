@@ -1,1 +1,22 @@
-export const inbox = {};
+export const inbox = {
+  summary: {
+    one: '%{count} Beleg, noch nicht gezählt',
+    other: '%{count} Belege, noch nicht gezählt',
+  },
+  reviewAll: 'Alle prüfen',
+  moveTo: 'Nach %{folder}',
+  retryRecognition: 'Erneut lesen',
+  pdfSource: '%{source} (PDF)',
+  sources: {
+    camera: 'Gescannt',
+    import: 'Importiert',
+    share: 'Geteilt',
+    shortcut: 'Kurzbefehl',
+    manual: 'Manuell erfasst',
+    recurring: 'Wiederkehrend',
+  },
+  empty: {
+    title: 'Nichts zu prüfen',
+    message: 'Neue Scans und Dateien, die du mit Bonfolio teilst, warten hier, bis du sie ablegst.',
+  },
+};

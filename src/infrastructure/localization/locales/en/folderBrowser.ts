@@ -1,1 +1,16 @@
-export const folderBrowser = {};
+export const folderBrowser = {
+  addFolder: 'Add a folder',
+  created: 'Folder created',
+  yearTotal: 'Total in %{year}',
+  receipts: 'Receipts',
+  excluded: 'Not in total',
+  excludedCount: '%{count} not in total',
+  emptyYear: {
+    title: 'No receipts in %{year}',
+    message: 'This folder has receipts from other years. Choose a year above.',
+  },
+  empty: {
+    title: 'This folder is empty',
+    message: 'Scan a receipt into it, or move receipts here from your Inbox.',
+  },
+};

@@ -1,1 +1,16 @@
-export const folderBrowser = {};
+export const folderBrowser = {
+  addFolder: 'Añadir una carpeta',
+  created: 'Carpeta creada',
+  yearTotal: 'Total de %{year}',
+  receipts: 'Recibos',
+  excluded: 'Sin contar',
+  excludedCount: '%{count} sin contar',
+  emptyYear: {
+    title: 'Sin recibos en %{year}',
+    message: 'Esta carpeta tiene recibos de otros años. Elige un año arriba.',
+  },
+  empty: {
+    title: 'Esta carpeta está vacía',
+    message: 'Escanea un recibo o mueve aquí recibos de tu Bandeja.',
+  },
+};

@@ -1,1 +1,16 @@
-export const folderBrowser = {};
+export const folderBrowser = {
+  addFolder: 'Добавить папку',
+  created: 'Папка создана',
+  yearTotal: 'Итого за %{year}',
+  receipts: 'Чеки',
+  excluded: 'Не учтено',
+  excludedCount: 'Не учтено: %{count}',
+  emptyYear: {
+    title: 'Нет чеков за %{year} год',
+    message: 'В этой папке есть чеки за другие годы. Выберите год выше.',
+  },
+  empty: {
+    title: 'В этой папке пусто',
+    message: 'Отсканируйте чек или переместите сюда чеки из Входящих.',
+  },
+};

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/lists/ListRow';
+import { SignedAmount } from '@/components/text/SignedAmount';
+import { joinLabels } from '@/core/joinLabels';
+import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
+import { getFolderIcon } from '@/features/tax/domain/folderPresets';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import type { FolderSummary } from '../domain/summarizeFolders';
+
+interface FolderRowProps {
+  summary: FolderSummary;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function FolderRow({ summary, ...pressProps }: FolderRowProps): ReactElement {
+  const { translate } = useLocalizer();
+  const { baseCurrency } = useTaxSettings();
+  const { folder, total, receiptCount, excludedCount } = summary;
+
+  return (
+    <ListRow
+      {...pressProps}
+      isTruncated
+      icon={getFolderIcon(folder)}
+      tone={folder.area}
+      title={folder.name}
+      subtitle={joinLabels(
+        translate('common.receiptCount', { count: receiptCount }),
+        excludedCount > 0
+          ? translate('folderBrowser.excludedCount', { count: excludedCount })
+          : null,
+      )}
+      trailing={receiptCount > 0 && <SignedAmount amount={total} currency={baseCurrency} />}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+
+import { Column } from '@/components/layout/Column';
+import { Row } from '@/components/layout/Row';
+import { Chip } from '@/components/selection/Chip';
+import type { Receipt } from '@/core/records/receipt';
+import { SelectableReceiptCard } from '@/features/receipt-list/presentation/SelectableReceiptCard';
+import type { ListSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import {
+  ReceiptThumbnail,
+  THUMBNAIL_SIZES,
+} from '@/features/receipts/presentation/ReceiptThumbnail';
+import { SIZES, SPACING } from '@/infrastructure/theme/metrics';
+import { useLayout } from '@/infrastructure/theme/useLayout';
+
+import { InboxRowDetails } from './InboxRowDetails';
+import type { QuickAction } from './useQuickActions';
+import type { InboxItem } from '../domain/listInboxItems';
+
+const CHIP_HEIGHT = 32;
+const CARD_INSET = SPACING.rowGap + 1;
+const TEXT_INSET = CARD_INSET + THUMBNAIL_SIZES.large.width + SPACING.rowGap;
+
+interface InboxRowProps {
+  item: InboxItem;
+  selection: ListSelection;
+  quickAction: QuickAction | null;
+  isActive: boolean;
+  onOpen: (receipt: Receipt) => void;
+}
+
+export function InboxRow({ item, quickAction, ...cardProps }: InboxRowProps): ReactElement {
+  const { isStacked } = useLayout();
+  const thumbnailSize = cardProps.selection.isSelecting ? 'medium' : 'large';
+  const chipHeight = isStacked ? SIZES.touchTarget : CHIP_HEIGHT;
+
+  return (
+    <View>
+      <SelectableReceiptCard receipt={item.receipt} {...cardProps}>
+        <Row gap={SPACING.rowGap}>
+          {!isStacked && <ReceiptThumbnail receipt={item.receipt} size={thumbnailSize} />}
+          <Column flex={1} gap={8}>
+            <InboxRowDetails item={item} />
+            {quickAction && <View style={{ height: chipHeight }} />}
+          </Column>
+        </Row>
+      </SelectableReceiptCard>
+      {quickAction && (
+        <ChipOverlay style={{ height: chipHeight, left: isStacked ? CARD_INSET : TEXT_INSET }}>
+          <Chip {...quickAction} />
+        </ChipOverlay>
+      )}
+    </View>
+  );
+}
+
+/** The chip lies above the card, because screen readers cannot reach a button inside a button. */
+const ChipOverlay = styled.View`
+  position: absolute;
+  right: ${CARD_INSET}px;
+  bottom: ${CARD_INSET}px;
+  justify-content: center;
+  pointer-events: box-none;
+`;
