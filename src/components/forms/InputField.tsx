@@ -1,3 +1,4 @@
+import identity from 'lodash/identity';
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, type TextInput } from 'react-native';
 
@@ -17,6 +18,8 @@ export interface InputFieldProps extends FieldProps, BaseTextInputProps {
   /** A unit after the value. */
   suffix?: string;
   isPassword?: boolean;
+  /** Wraps the text input, for example to put a currency sign next to its text. */
+  renderInput?: (input: ReactElement) => ReactElement;
 }
 
 export function InputField({
@@ -33,6 +36,7 @@ export function InputField({
   exactSource,
   suffix,
   isPassword = false,
+  renderInput = identity,
   onFocus,
   onBlur,
   ...inputProps
@@ -72,26 +76,28 @@ export function InputField({
     <Column gap={6}>
       <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
         <FieldFrame {...frameProps} isFocused={isFocused} trailing={trailingContent}>
-          <BaseTextInput
-            ref={inputRef}
-            aria-label={label}
-            accessibilityHint={errorMessage}
-            style={{ minHeight: inputProps.multiline ? MULTILINE_HEIGHT : SINGLE_LINE_HEIGHT }}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
-            {...(isPassword && {
-              secureTextEntry: !isRevealed,
-              autoCapitalize: 'none',
-              autoCorrect: false,
-            })}
-            {...inputProps}
-          />
+          {renderInput(
+            <BaseTextInput
+              ref={inputRef}
+              aria-label={label}
+              accessibilityHint={errorMessage}
+              style={{ minHeight: inputProps.multiline ? MULTILINE_HEIGHT : SINGLE_LINE_HEIGHT }}
+              onFocus={(event) => {
+                setIsFocused(true);
+                onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setIsFocused(false);
+                onBlur?.(event);
+              }}
+              {...(isPassword && {
+                secureTextEntry: !isRevealed,
+                autoCapitalize: 'none',
+                autoCorrect: false,
+              })}
+              {...inputProps}
+            />,
+          )}
         </FieldFrame>
       </Pressable>
       <FieldError message={errorMessage} />
