@@ -1,12 +1,22 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, useState } from 'react';
 
-interface ReceiptEditorProps {
-  receiptId: string;
-  onDirtyChange: (isDirty: boolean) => void;
-  onDone: (nextReceiptId: string | null) => void;
-}
+import { EditorSession, type EditorSessionProps } from './EditorSession';
 
-// PLACEHOLDER
-export function ReceiptEditor(_props: ReceiptEditorProps): ReactNode {
-  return null;
+/** The editor as a pane with its own header and action bar. A new `receiptId` resets its form. */
+export function ReceiptEditor({ onDone, ...sessionProps }: EditorSessionProps): ReactElement {
+  const [completionCount, setCompletionCount] = useState(0);
+
+  function completeSession(nextReceiptId: string | null): void {
+    // An embedded editor stays mounted, and continues with an unedited form.
+    if (!sessionProps.onClose) setCompletionCount(completionCount + 1);
+    onDone(nextReceiptId);
+  }
+
+  return (
+    <EditorSession
+      key={`${sessionProps.receiptId}/${completionCount}`}
+      {...sessionProps}
+      onDone={completeSession}
+    />
+  );
 }

@@ -1,7 +1,32 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/text/AppText';
+import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
+import type { RootStackRoutes, ScreenProps } from '@/core/routes';
 
-export function ReceiptEditorScreen(): ReactElement {
-  return <AppText>PLACEHOLDER ReceiptEditorScreen</AppText>;
+import { ReceiptEditor } from './ReceiptEditor';
+
+export function ReceiptEditorScreen({ route }: ScreenProps<'ReceiptEditor'>): ReactElement {
+  const navigation = useNavigation<NativeStackNavigationProp<RootStackRoutes, 'ReceiptEditor'>>();
+  const [isDirty, setIsDirty] = useState(false);
+  const { discardSheet, bypassGuard } = useUnsavedChangesGuard(isDirty);
+
+  function leaveReceipt(nextReceiptId: string | null): void {
+    if (nextReceiptId === null) bypassGuard(() => navigation.goBack());
+    else navigation.replaceParams({ receiptId: nextReceiptId });
+  }
+
+  return (
+    <>
+      <ReceiptEditor
+        receiptId={route.params.receiptId ?? null}
+        preselectedFolderId={route.params.preselectedFolderId}
+        onDirtyChange={setIsDirty}
+        onDone={leaveReceipt}
+        onClose={navigation.goBack}
+      />
+      {discardSheet}
+    </>
+  );
 }

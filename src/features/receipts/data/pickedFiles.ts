@@ -13,16 +13,21 @@ interface StoredFile {
   fileType: FileType;
 }
 
-async function readPickedFile(
+/** Reads `file` if it has an accepted size and type. */
+export async function readPickedFile(
   fileSystem: FileSystem,
   file: PickedFile,
-): Promise<{ kind: 'read'; bytes: Uint8Array } | FileFailure> {
+): Promise<{ kind: 'read'; bytes: Uint8Array; fileType: FileType } | FileFailure> {
   try {
     const byteCount = await fileSystem.getFileSize(file.uri);
     if (byteCount === null) return { kind: 'failed', file, reason: 'unreadable' };
     if (byteCount === 0) return { kind: 'failed', file, reason: 'empty' };
     if (byteCount > MAX_FILE_SIZE_BYTES) return { kind: 'failed', file, reason: 'tooLarge' };
-    return { kind: 'read', bytes: await fileSystem.readBytes(file.uri) };
+
+    const bytes = await fileSystem.readBytes(file.uri);
+    const fileType = detectFileType(bytes);
+    if (fileType === null) return { kind: 'failed', file, reason: 'unsupported' };
+    return { kind: 'read', bytes, fileType };
   } catch {
     return { kind: 'failed', file, reason: 'unreadable' };
   }
@@ -39,13 +44,10 @@ export async function storePickedFile(
   const content = await readPickedFile(fileSystem, file);
   if (content.kind === 'failed') return content;
 
-  const fileType = detectFileType(content.bytes);
-  if (fileType === null) return { kind: 'failed', file, reason: 'unsupported' };
-
   try {
     const fileHash = await crypto.computeSha256(content.bytes);
     await mediaStore.put(fileHash, content.bytes);
-    return { kind: 'stored', fileHash, fileType };
+    return { kind: 'stored', fileHash, fileType: content.fileType };
   } catch (error) {
     return createWriteFailure(file, error);
   }
@@ -54,7 +56,7 @@ export async function storePickedFile(
 /** Never rejects: a remaining temporary copy must not turn a completed import into a failure. */
 export async function removePickedFiles(
   fileSystem: FileSystem,
-  files: readonly PickedFile[],
+  files: readonly Pick<PickedFile, 'uri'>[],
 ): Promise<void> {
   await Promise.allSettled(files.map((file) => fileSystem.removeFile(file.uri)));
 }

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { Column } from '@/components/layout/Column';
+import { IconLabel } from '@/components/text/IconLabel';
+import type { IconName } from '@/core/iconName';
+
+export function FieldHint({ icon, children }: { icon: IconName; children: string }): ReactElement {
+  return (
+    <Column style={{ paddingHorizontal: 4, paddingBottom: 4 }}>
+      <IconLabel icon={icon} iconColor="accentText">
+        {children}
+      </IconLabel>
+    </Column>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { DateField } from '@/components/forms/DateField';
+import { EqualColumns } from '@/components/layout/EqualColumns';
+import { Row } from '@/components/layout/Row';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import { AmountField } from './AmountField';
+import { DirectionAndCurrency } from './DirectionAndCurrency';
+import { MerchantField } from './MerchantField';
+import { RefundCheckbox } from './RefundCheckbox';
+import { ExchangeRateFields } from '../exchange-rate/ExchangeRateFields';
+import { RateMissingBanner } from '../exchange-rate/RateMissingBanner';
+import { useRateLookup } from '../exchange-rate/useRateLookup';
+import { useEditor } from '../form/useEditor';
+import { useFieldMarker } from '../form/useFieldMarker';
+import { useFieldValue } from '../form/useFieldValue';
+import { AddVatLineButton } from '../vat/AddVatLineButton';
+import { VatLineList } from '../vat/VatLineList';
+
+function ReceiptDateField(): ReactElement {
+  const { translate } = useLocalizer();
+  const { editValues } = useEditor();
+  const { markerProps, markVisited } = useFieldMarker('date');
+
+  return (
+    <DateField
+      {...markerProps}
+      label={translate('editor.fields.date')}
+      value={useFieldValue('date')}
+      onOpen={markVisited}
+      onChange={(date) => editValues((values) => ({ ...values, date }))}
+    />
+  );
+}
+
+export function ValueFields(): ReactElement {
+  const { rateLookup, retryLookup } = useRateLookup();
+
+  return (
+    <>
+      {rateLookup && <RateMissingBanner rateLookup={rateLookup} onRetry={retryLookup} />}
+      <DirectionAndCurrency />
+      <MerchantField />
+      <EqualColumns>
+        <ReceiptDateField />
+        <AmountField name="grossAmount" isEmphasized />
+      </EqualColumns>
+      {rateLookup && <ExchangeRateFields rateLookup={rateLookup} />}
+      <VatLineList />
+      <Row justify="space-between" isWrapping style={{ marginHorizontal: 4, marginVertical: -6 }}>
+        <AddVatLineButton />
+        <RefundCheckbox />
+      </Row>
+    </>
+  );
+}

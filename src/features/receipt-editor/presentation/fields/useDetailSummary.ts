@@ -1,0 +1,32 @@
+import { joinLabels } from '@/core/joinLabels';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import { useApplicableDetails } from './useApplicableDetails';
+import { useAmountCodec } from '../form/useAmountCodec';
+import { useFieldValue } from '../form/useFieldValue';
+
+/** Lists the details that change how the receipt counts, so that collapsing them hides none. */
+export function useDetailSummary(): string {
+  const { translate, formatDate, formatMoney, formatPercent } = useLocalizer();
+  const { hasPaymentDate, hasBusinessShare, hasVatDeduction } = useApplicableDetails();
+  const { parseAmount } = useAmountCodec();
+  const currency = useFieldValue('currency');
+  const paymentDate = useFieldValue('paymentDate');
+  const sharePercent = Number.parseInt(useFieldValue('businessSharePercent'), 10);
+  const isVatDeductible = useFieldValue('isVatDeductible');
+  const withholdingAmount = parseAmount(useFieldValue('withholdingAmount'));
+
+  const labels: string[] = [];
+  if (hasPaymentDate && paymentDate !== null) {
+    labels.push(translate('editor.detailSummary.paid', { date: formatDate(paymentDate) }));
+  }
+  if (hasBusinessShare && sharePercent < 100) {
+    labels.push(translate('editor.detailSummary.share', { percent: formatPercent(sharePercent) }));
+  }
+  if (hasVatDeduction && !isVatDeductible) labels.push(translate('tax.nonDeductibleVat'));
+  if (withholdingAmount !== null) {
+    const amount = formatMoney(withholdingAmount, currency);
+    labels.push(translate('editor.detailSummary.withheld', { amount }));
+  }
+  return joinLabels(...labels);
+}
