@@ -2,7 +2,7 @@ import range from 'lodash/range';
 
 import { createFiledReceipt, createFolder, createReceipt } from '@test/factories/records';
 
-import { listFolderReceipts, listInboxReceipts, listRecentlyAddedReceipts } from './receiptLists';
+import { listInboxReceipts, listRecentlyAddedReceipts, sortReceiptsByDate } from './receiptLists';
 
 const folder = createFolder();
 
@@ -18,14 +18,10 @@ describe('receipt lists', () => {
     expect(listInboxReceipts(receipts).map(({ createdAt }) => createdAt)).toEqual([2, 1]);
   });
 
-  it("lists a folder's undated receipts first, then the latest date", () => {
-    const receipts = ['2025-12-31', null, '2026-01-01'].map((date) =>
-      createFiledReceipt(folder, { date }),
-    );
+  it('sorts undated receipts first, then the latest date', () => {
+    const receipts = ['2025-12-31', null, '2026-01-01'].map((date) => createReceipt({ date }));
 
-    const dates = listFolderReceipts([...receipts, createReceipt()], folder.id).map(
-      ({ date }) => date,
-    );
+    const dates = sortReceiptsByDate(receipts).map(({ date }) => date);
 
     expect(dates).toEqual([null, '2026-01-01', '2025-12-31']);
   });

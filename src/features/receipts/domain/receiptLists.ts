@@ -34,12 +34,6 @@ export function listInboxReceipts(receipts: readonly Receipt[]): Receipt[] {
   return sortReceiptsByCreation(receipts.filter(isInInbox));
 }
 
-export function listFolderReceipts(receipts: readonly Receipt[], folderId: string): Receipt[] {
-  return sortReceiptsByDate(
-    receipts.filter((receipt) => receipt.folderId === folderId && isActiveRecord(receipt)),
-  );
-}
-
 export function listRecentlyAddedReceipts(receipts: readonly Receipt[]): Receipt[] {
   const activeReceipts = receipts.filter(isActiveRecord);
   // A typed array sorts natively, many times faster than a comparator without a JIT.
