@@ -4,7 +4,9 @@ import { LargeScreenHeader } from '@/components/screen/LargeScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
+import { AboutSection } from './AboutSection';
 import { DataSection } from './DataSection';
+import { GeneralSection } from './GeneralSection';
 import { ProSection } from './ProSection';
 
 export function SettingsScreen(): ReactElement {
@@ -12,8 +14,10 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <ScrollScreen header={<LargeScreenHeader title={translate('navigation.tabs.Settings')} />}>
+      <GeneralSection />
       <ProSection />
       <DataSection />
+      <AboutSection />
     </ScrollScreen>
   );
 }

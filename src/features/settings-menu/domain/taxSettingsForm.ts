@@ -1,0 +1,39 @@
+import isEqual from 'lodash/isEqual';
+import { z } from 'zod';
+
+import type { VatPeriod } from '@/core/records/taxSetting';
+import type { TaxSettings } from '@/features/settings/domain/taxSettings';
+import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
+import { jurisdictionFieldSchema } from '@/features/tax/domain/jurisdictionFieldSchema';
+
+import { isSameVatStatus } from './vatYears';
+
+export const taxSettingsFormSchema = z.object({
+  jurisdiction: jurisdictionFieldSchema,
+  vatPeriods: z.custom<VatPeriod[]>(),
+  // These two options apply only if the jurisdiction changes.
+  addsDefaultFolders: z.boolean(),
+  usesCountryCurrency: z.boolean(),
+});
+export type TaxSettingsFormValues = z.infer<typeof taxSettingsFormSchema>;
+
+export function createFormValues({ jurisdiction, vatPeriods }: TaxSettings): TaxSettingsFormValues {
+  return { jurisdiction, vatPeriods, addsDefaultFolders: true, usesCountryCurrency: false };
+}
+
+/** Omits unchanged settings, whose new version would outrank an edit on another device. */
+export function getChangedSettings(
+  initialSettings: TaxSettings,
+  { jurisdiction, vatPeriods, usesCountryCurrency }: TaxSettingsFormValues,
+): Partial<TaxSettings> {
+  const changes: Partial<TaxSettings> = {};
+  if (!isSameVatStatus(vatPeriods, initialSettings.vatPeriods)) changes.vatPeriods = vatPeriods;
+  if (isEqual(jurisdiction, initialSettings.jurisdiction)) return changes;
+
+  changes.jurisdiction = jurisdiction;
+  const { currency } = COUNTRY_PROFILES[jurisdiction.taxCountry];
+  if (usesCountryCurrency && currency !== initialSettings.baseCurrency) {
+    changes.baseCurrency = currency;
+  }
+  return changes;
+}
