@@ -22,6 +22,8 @@ function createScreenProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
+    // The preset resolves uuid to its ES module build, which it does not transform.
+    moduleNameMapper: { ...sharedOptions.moduleNameMapper, '^uuid$': require.resolve('uuid') },
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.js'],

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { LaunchGate } from '@/features/launch/presentation/LaunchGate';
+import { LockGate } from '@/features/lock/presentation/LockGate';
 import type { Services } from '@/infrastructure/services/services';
 import { ReducedMotionProvider } from '@/infrastructure/theme/ReducedMotionProvider';
 import { useAppFonts } from '@/infrastructure/theme/useAppFonts';
@@ -24,7 +25,9 @@ export function App({ services }: { services: Services }): ReactElement {
           <ReducedMotionProvider>
             {isFontLoadingDone && (
               <LaunchGate services={services}>
-                <AppShell />
+                <LockGate>
+                  <AppShell />
+                </LockGate>
               </LaunchGate>
             )}
           </ReducedMotionProvider>

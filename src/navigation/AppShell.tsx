@@ -5,7 +5,6 @@ import { useTheme } from 'styled-components/native';
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { CaptureProvider } from '@/features/capture/presentation/CaptureProvider';
 import { CaptureSheets } from '@/features/capture/presentation/CaptureSheets';
-import { LockGate } from '@/features/lock/presentation/LockGate';
 import { ProProvider } from '@/features/pro/presentation/ProProvider';
 import { PurchaseSheet } from '@/features/pro/presentation/PurchaseSheet';
 import { ReceiptsProvider } from '@/features/receipts/presentation/ReceiptsProvider';
@@ -29,21 +28,19 @@ export function AppShell(): ReactElement {
 
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <LockGate>
-        <ProProvider>
-          <ReceiptsProvider>
-            <SyncProvider>
-              <CaptureProvider>
-                <OverlayHost>
-                  <RootNavigator />
-                  <CaptureSheets />
-                  <PurchaseSheet />
-                </OverlayHost>
-              </CaptureProvider>
-            </SyncProvider>
-          </ReceiptsProvider>
-        </ProProvider>
-      </LockGate>
+      <ProProvider>
+        <ReceiptsProvider>
+          <SyncProvider>
+            <CaptureProvider>
+              <OverlayHost>
+                <RootNavigator />
+                <CaptureSheets />
+                <PurchaseSheet />
+              </OverlayHost>
+            </CaptureProvider>
+          </SyncProvider>
+        </ReceiptsProvider>
+      </ProProvider>
     </NavigationContainer>
   );
 }
