@@ -34,8 +34,9 @@ async function extractFile(
   taxCountry: TaxCountry,
 ): Promise<string> {
   const { size } = await stat(filePath);
-  if (size > MAX_FILE_SIZE_BYTES)
+  if (size > MAX_FILE_SIZE_BYTES) {
     throw new RangeError(`size is ${size} bytes; the maximum is ${MAX_FILE_SIZE_BYTES}`);
+  }
 
   const bytes = await readFile(filePath);
   const fileType = detectFileType(bytes);

@@ -1,6 +1,7 @@
 import { createPrintedPage, extractDocument } from '@test/factories/printedReceipt';
 import { UBL_INVOICE } from '@test/factories/sampleInvoices';
 
+import type { DocumentPage } from './documentPage';
 import { parseEInvoice } from './e-invoice/parseEInvoice';
 import type { ExtractionResult } from './extractReceiptFields';
 import { listLowConfidenceFields } from './listLowConfidenceFields';
@@ -13,10 +14,7 @@ function extractWithCode(printedText: string, payload: string): ExtractionResult
   return extractDocument({ pages: [createPrintedPage(printedText, { barcodes: [payload] })] });
 }
 
-function extractInvoice(
-  xmlText: string,
-  ...pages: ReturnType<typeof createPrintedPage>[]
-): ExtractionResult {
+function extractInvoice(xmlText: string, ...pages: DocumentPage[]): ExtractionResult {
   return extractDocument({ eInvoice: parseEInvoice(new TextEncoder().encode(xmlText)), pages });
 }
 

@@ -86,18 +86,16 @@ function labelGroup(
   rows: readonly Row[],
   isBelowAmounts: boolean,
 ): LabeledAmount[] {
+  const { label } = group;
   return group.amounts.map((amount) => {
-    if (isTipSuggestion(amount.row, rows))
-      return { ...amount, label: group.label, role: 'tipSuggestion' };
-    if (
-      isBelowAmounts ||
-      amount.row.words.some(isLongWord) ||
-      classifyLabel(group.label) !== 'item'
-    ) {
-      return { ...amount, label: group.label, role: classifyInGroup(amount, group) };
+    if (isTipSuggestion(amount.row, rows)) return { ...amount, label, role: 'tipSuggestion' };
+
+    const hasOwnText = classifyLabel(label) !== 'item' || amount.row.words.some(isLongWord);
+    if (hasOwnText || isBelowAmounts) {
+      return { ...amount, label, role: classifyInGroup(amount, group) };
     }
-    const label = findLabelAbove(amount, group, rows);
-    return { ...amount, label, role: classifyLabel(label) };
+    const labelAbove = findLabelAbove(amount, group, rows);
+    return { ...amount, label: labelAbove, role: classifyLabel(labelAbove) };
   });
 }
 

@@ -92,8 +92,9 @@ function listInterpretations(
 ): CalendarDate[] {
   const { year = '', month = '', day = '' } = match.groups ?? {};
   const dates = [createCalendarDate(parseYear(year), parseMonth(month), Number(day))];
-  if (format.isOrderRegional)
+  if (format.isOrderRegional) {
     dates.push(createCalendarDate(parseYear(year), Number(day), Number(month)));
+  }
   if (taxCountry === 'US') dates.reverse();
   return dates.filter((date) => date !== null);
 }

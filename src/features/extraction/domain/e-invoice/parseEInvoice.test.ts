@@ -13,6 +13,9 @@ const ZUGFERD_1_INVOICE = CII_INVOICE.replaceAll(
   .replace(/(Header|Line)Monetary/g, 'Monetary')
   .replaceAll('RateApplicablePercent', 'ApplicablePercent');
 
+const ATTACHMENT =
+  '<cbc:EmbeddedDocumentBinaryObject mimeCode="text/csv">QQ==</cbc:EmbeddedDocumentBinaryObject>';
+
 const EXPECTED_INVOICE: EInvoice = {
   kind: 'invoice',
   documentNumber: '0417',
@@ -46,6 +49,7 @@ describe('parseEInvoice', () => {
     ['a byte order mark', `\ufeff${UBL_INVOICE}`],
     ['CRLF line endings', UBL_INVOICE.replaceAll('\n', '\r\n')],
     ['a leading empty line', `\n${UBL_INVOICE}`],
+    ['an attachment', UBL_INVOICE.replace('</cbc:ID>', `$&${ATTACHMENT}`)],
     ['other namespace prefixes', UBL_INVOICE.replaceAll('cbc', 'ns2')],
   ])('reads an invoice with %s', (_description, xmlText) => {
     expect(parseText(xmlText)).toEqual(EXPECTED_INVOICE);

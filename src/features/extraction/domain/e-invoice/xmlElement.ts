@@ -16,9 +16,9 @@ const PARSER_OPTIONS = {
   parseTagValue: false,
   // Decodes numeric character references, such as `&#252;`.
   htmlEntities: true,
-  // Attachments are megabytes of Base64.
-  stopNodes: ['*.EmbeddedDocumentBinaryObject', '*.AttachmentBinaryObject'],
 };
+/** Attachments are megabytes of Base64, on which the parser would spend seconds. */
+const ATTACHMENT_CONTENT = /(BinaryObject\s[^<>]{1,500}>)[^<]+/g;
 
 /** Returns null for malformed XML, and for XML with a DTD, whose entities must never be expanded. */
 export function parseXml(xmlBytes: Uint8Array): XmlElement | null {
@@ -27,7 +27,7 @@ export function parseXml(xmlBytes: Uint8Array): XmlElement | null {
 
   const shouldValidate = true;
   const result = attempt((): XmlElement =>
-    new XMLParser(PARSER_OPTIONS).parse(xmlText, shouldValidate),
+    new XMLParser(PARSER_OPTIONS).parse(xmlText.replace(ATTACHMENT_CONTENT, '$1'), shouldValidate),
   );
   return isError(result) ? null : result;
 }

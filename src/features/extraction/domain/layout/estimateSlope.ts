@@ -8,7 +8,7 @@ import { getLeveledCenterY, getMedianHeight } from './boxGeometry';
 /** Up to about 7 degrees either way. The flattest comes first and wins a tie. */
 const SLOPES = [0, ...range(1, 13).flatMap((percent) => [percent / 100, -percent / 100])];
 /** A steep slope can pair each label with the amount of the next row, so it must align more. */
-const PENALTY_PER_SLOPE_UNIT = 3;
+const PENALTY_PER_SLOPE_UNIT = 2;
 
 /** Counts the boxes that share their height with the next box, with fractions for near misses. */
 function measureAlignment(boxes: readonly Box[], slope: number, tolerance: number): number {

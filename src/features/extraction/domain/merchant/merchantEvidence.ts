@@ -1,13 +1,11 @@
 import type { DomainName } from './findDomainNames';
+import { findLabeledParty } from './findLabeledParty';
 import type { NameCandidate } from './listNameCandidates';
-import { getHorizontalOverlap } from '../layout/boxGeometry';
 import { isPoorlyRecognized } from '../layout/createTextReading';
 import type { Row } from '../layout/row';
-import { filterBySpan } from '../layout/textSpan';
 import { type Evidence, WEIGHT } from '../rankCandidates';
 import { hasTerm } from '../vocabulary/findTerms';
 import { isLongWord } from '../vocabulary/findWords';
-import type { TermKind } from '../vocabulary/vocabulary';
 
 export interface MerchantContext {
   rows: readonly Row[];
@@ -28,7 +26,6 @@ const LEADING_NUMBER = /^\d{1,5} /;
 const MAX_USUAL_NAME_LENGTH = 50;
 const MIN_LARGE_PRINT_RATIO = 1.3;
 const MAX_ROWS_ABOVE_ADDRESS = 3;
-const MAX_ROWS_BELOW_LABEL = 3;
 
 function hasLegalForm({ terms, words }: NameCandidate): boolean {
   return hasTerm(terms, 'legalForm') && words.length > 1;
@@ -38,32 +35,8 @@ function hasBusinessType({ terms }: NameCandidate): boolean {
   return hasTerm(terms, 'businessType');
 }
 
-function isLabeledAs(kind: TermKind, { row, cell }: NameCandidate, rows: readonly Row[]): boolean {
-  const cellBefore = row.cells[row.cells.indexOf(cell) - 1];
-  const termsBefore = filterBySpan(row.terms, { start: (cellBefore ?? cell).start, end: cell.end });
-  const termsAbove = rows
-    .slice(Math.max(0, row.index - MAX_ROWS_BELOW_LABEL), row.index)
-    .filter(({ terms }) => hasTerm(terms, 'seller', 'buyer'))
-    .flatMap(({ cells, terms }) =>
-      cells
-        .filter(({ line }) => getHorizontalOverlap(line.box, cell.line.box) > 0)
-        .flatMap((heading) =>
-          filterBySpan(terms, heading).filter(({ end }) => end >= heading.end - 2),
-        ),
-    );
-  return (
-    [...termsAbove, ...termsBefore].findLast(
-      (term) => term.kind === 'seller' || term.kind === 'buyer',
-    )?.kind === kind
-  );
-}
-
 function hasSellerLabel(candidate: NameCandidate, { rows }: MerchantContext): boolean {
-  return isLabeledAs('seller', candidate, rows);
-}
-
-export function hasBuyerLabel(candidate: NameCandidate, rows: readonly Row[]): boolean {
-  return isLabeledAs('buyer', candidate, rows);
+  return findLabeledParty(candidate, rows) === 'seller';
 }
 
 function isFirstName(candidate: NameCandidate, { firstName }: MerchantContext): boolean {
@@ -115,7 +88,7 @@ function isBelowHeader({ row }: NameCandidate, { headerRowCount }: MerchantConte
 }
 
 export const MERCHANT_EVIDENCE: readonly Evidence<NameCandidate, MerchantContext>[] = [
-  { isPresent: hasSellerLabel, weight: WEIGHT.decisive },
+  { isPresent: hasSellerLabel, weight: WEIGHT.strong },
   { isPresent: hasLegalForm, weight: WEIGHT.strong },
   { isPresent: matchesDomain, weight: WEIGHT.strong },
   { isPresent: hasBusinessType, weight: WEIGHT.moderate },

@@ -24,7 +24,7 @@ describe('choice of the merchant', () => {
     ],
     [
       'the name after a seller label',
-      'Großer Marktplatz / Heft 2,50 / Verkauft von: Papeterie Sommerfeld',
+      'Großer Marktplatz / Verkauft von: Papeterie Sommerfeld / Heft 2,50',
     ],
     [
       'the name that is not the buyer',
@@ -40,6 +40,10 @@ describe('choice of the merchant', () => {
     [
       'the row that is not a label',
       'Vertrag Referenz | : 12 / Projekt Nr. 2026 / Papeterie Sommerfeld',
+    ],
+    [
+      'the shop and not its sales clerk',
+      'Papeterie Sommerfeld / Lindenweg 4 / Verkäufer: Aushilfe Nord',
     ],
     ['the row that is not a date', '16. August 2026 / Papeterie Sommerfeld'],
   ])('takes %s', (_description, text) => {

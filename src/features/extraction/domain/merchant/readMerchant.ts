@@ -1,10 +1,10 @@
 import capitalize from 'lodash/capitalize';
 
 import { findDomainNames } from './findDomainNames';
+import { findLabeledParty } from './findLabeledParty';
 import { isAddress, isPlausibleName } from './isPlausibleName';
 import { joinWrappedNames, listNameCandidates, type NameCandidate } from './listNameCandidates';
 import {
-  hasBuyerLabel,
   isDistinctive,
   isWellFormed,
   MERCHANT_EVIDENCE,
@@ -25,8 +25,9 @@ const MIN_LIKELY_SCORE = WEIGHT.decisive + WEIGHT.weak;
 
 function countWords(rows: readonly Row[]): Map<string, number> {
   const wordCounts = new Map<string, number>();
-  for (const { key } of rows.flatMap(({ words }) => words))
+  for (const { key } of rows.flatMap(({ words }) => words)) {
     wordCounts.set(key, (wordCounts.get(key) ?? 0) + 1);
+  }
   return wordCounts;
 }
 
@@ -81,7 +82,7 @@ export function readMerchant(printedDocument: PrintedDocument): FieldReading<str
   const headerRowCount = Math.min(firstPrice?.row.index ?? Infinity, MAX_HEADER_ROW_COUNT);
   const candidates = joinWrappedNames(
     listNameCandidates(printedDocument, headerRowCount).filter(
-      (candidate) => isPlausibleName(candidate) && !hasBuyerLabel(candidate, rows),
+      (candidate) => isPlausibleName(candidate) && findLabeledParty(candidate, rows) !== 'buyer',
     ),
   );
   const context = createContext(rows, headerRowCount, candidates);

@@ -4,12 +4,13 @@ import type { Row } from '../layout/row';
 import { filterBySpan } from '../layout/textSpan';
 import type { PrintedDocument } from '../parseDocument';
 import { hasTerm } from '../vocabulary/findTerms';
+import type { Word } from '../vocabulary/findWords';
 
 const MAX_CODE_LENGTH = 3;
 
 /** True for "Credit note CN-17" and "Refund total", and false for "Return policy". */
 function isRefundHeading({ words, terms }: Row): boolean {
-  const isHeadingWord = (word: Row['words'][number], index: number): boolean =>
+  const isHeadingWord = (word: Word, index: number): boolean =>
     hasTerm(
       filterBySpan(terms, word),
       'refund',

@@ -18,11 +18,13 @@ export function reconcileTotals(totals: CompetingTotals): FieldReading<MinorUnit
   if (sourceKind === 'e-invoice' || stated.value === printed.value) return stated;
 
   // Spanish codes state the total before withholding.
-  if (stated.value === printed.value + withheldAmount)
+  if (stated.value === printed.value + withheldAmount) {
     return { ...printed, confidence: CONFIDENCE.confirmed };
+  }
   // A transfer can be for an installment, or for the rest after a deposit.
-  if (sourceKind === 'payment-code' && printed.confidence >= MIN_RELIABLE_CONFIDENCE)
+  if (sourceKind === 'payment-code' && printed.confidence >= MIN_RELIABLE_CONFIDENCE) {
     return printed;
+  }
 
   const isContradicted = printed.confidence >= CONFIDENCE.confirmed && stated.location === null;
   return isContradicted ? { ...stated, confidence: CONFIDENCE.doubtful } : stated;

@@ -148,6 +148,12 @@ describe('withholding', () => {
     });
   });
 
+  it('doubts a withholding that does not lead to the total', () => {
+    const text = 'Base 1.000,00 / IVA 21% 210,00 / IRPF 750,00 / Total a pagar 1.060,00';
+
+    expect(listDoubtfulFields(text, 'ES')).toContain('withholdingAmount');
+  });
+
   it('reads no withholding from a total that excludes it', () => {
     expect(extractText('Total sin retención 1.210,00', 'ES').withholdingAmount).toBeNull();
   });

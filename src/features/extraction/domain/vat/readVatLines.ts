@@ -25,7 +25,7 @@ function listVatAmounts({ amounts, grossAmount }: VatInput): LabeledAmount[] {
   );
 }
 
-function listVatRates({ rows }: VatInput): PrintedRate[] {
+function listLabeledRates({ rows }: VatInput): PrintedRate[] {
   const vatRows = rows.filter(({ terms, index }) =>
     hasTerm(terms.length > 0 ? terms : (rows[index - 1]?.terms ?? []), 'vat'),
   );
@@ -132,7 +132,11 @@ function calculateFromRate({ grossAmount, vatRates, amounts }: VatContext): VatR
 
 /** Printed VAT outranks calculated VAT, even if it does not fit the total. */
 export function readVatLines(input: VatInput): VatReading {
-  const context = { ...input, vatAmounts: listVatAmounts(input), vatRates: listVatRates(input) };
+  const context = {
+    ...input,
+    vatAmounts: listVatAmounts(input),
+    vatRates: listLabeledRates(input),
+  };
   return (
     readBalancedVat(context) ??
     readNetDifference(context) ??
