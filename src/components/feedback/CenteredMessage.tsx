@@ -8,14 +8,23 @@ export interface CenteredMessageProps {
   message?: string;
 }
 
-export function CenteredMessage({ title, message }: CenteredMessageProps): ReactElement {
+export function CenteredMessage({
+  title,
+  message,
+  isOnGradient = false,
+}: CenteredMessageProps & { isOnGradient?: boolean }): ReactElement {
   return (
     <Column gap={6} style={{ alignSelf: 'stretch' }}>
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant="title"
+        color={isOnGradient ? 'onGradient' : 'text'}
+        align="center"
+      >
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="textSecondary" align="center">
+        <AppText color={isOnGradient ? 'onGradientSecondary' : 'textSecondary'} align="center">
           {message}
         </AppText>
       )}

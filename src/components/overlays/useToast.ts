@@ -8,6 +8,7 @@ import { playHaptic } from '@/infrastructure/theme/playHaptic';
 import { useIsMotionReduced } from '@/infrastructure/theme/useIsMotionReduced';
 
 import type { ToastContent } from './ToastMessage';
+import { useLockStatus } from './useLockStatus';
 import type { LabeledAction } from '../buttons/LinkButton';
 
 type ShowToast = (message: string, action?: LabeledAction) => void;
@@ -40,18 +41,24 @@ function showToast(content: ToastContent, isMotionReduced: boolean): void {
   });
 }
 
-/** The result keeps its identity between renders, so it can be an effect dependency. */
+/**
+ * A toast waits while the app is locked. The result keeps its identity between renders, so it can
+ * be an effect dependency.
+ */
 export function useToast(): ToastControls {
   const isMotionReduced = useIsMotionReduced();
+  const { runWhenUnlocked } = useLockStatus();
 
-  return useMemo(
-    () => ({
-      showSuccess: (message, action) =>
-        showToast({ kind: 'success', message, action }, isMotionReduced),
-      showError: (message, action) =>
-        showToast({ kind: 'error', message, action }, isMotionReduced),
-      showInfo: (message, action) => showToast({ kind: 'info', message, action }, isMotionReduced),
-    }),
-    [isMotionReduced],
-  );
+  return useMemo(() => {
+    function createShowToast(kind: ToastContent['kind']): ShowToast {
+      return (message, action) =>
+        runWhenUnlocked(() => showToast({ kind, message, action }, isMotionReduced));
+    }
+
+    return {
+      showSuccess: createShowToast('success'),
+      showError: createShowToast('error'),
+      showInfo: createShowToast('info'),
+    };
+  }, [isMotionReduced, runWhenUnlocked]);
 }

@@ -1,9 +1,17 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onBack` and does not navigate. */
+import { useLockStatus } from '../overlays/useLockStatus';
+
+/**
+ * While `isEnabled`, Android's back button does not navigate. It calls `onBack`, unless the app is
+ * locked.
+ */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const { isContentHidden } = useLockStatus();
+  const handleBack = useEffectEvent(() => {
+    if (!isContentHidden()) onBack();
+  });
 
   useEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') return;
