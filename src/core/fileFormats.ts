@@ -1,5 +1,6 @@
 import type { FileType } from './records/receipt';
 
+export const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024;
 
 interface FileFormat {

@@ -16,7 +16,10 @@ async function importPhotos(services: TestServices): ReturnType<typeof importFil
 }
 
 async function drainIncomingFiles(services: TestServices): Promise<void> {
-  const stopImport = startIncomingFileImport(services, { onResult: jest.fn(), onError: jest.fn() });
+  const { stopImport } = startIncomingFileImport(services, {
+    onResult: jest.fn(),
+    onError: jest.fn(),
+  });
   await jest.runAllTimersAsync();
   stopImport();
 }

@@ -8,11 +8,19 @@ export interface ImportResult {
   failures: FileFailure[];
 }
 
+export const EMPTY_IMPORT_RESULT: ImportResult = { receipts: [], failures: [] };
+
 export function mergeImportResults(results: readonly ImportResult[]): ImportResult {
   return {
     receipts: results.flatMap((result) => result.receipts),
     failures: results.flatMap((result) => result.failures),
   };
+}
+
+/** Merges two runs, of which the later one has retried the retryable failures of the earlier one. */
+export function appendRetryResult(earlier: ImportResult, later: ImportResult): ImportResult {
+  const failures = earlier.failures.filter((failure) => !isRetryableFailure(failure));
+  return mergeImportResults([{ ...earlier, failures }, later]);
 }
 
 /** Returns the failed files that still exist and can be imported again. */

@@ -13,6 +13,12 @@ interface IncomingFileListeners {
   onError: (error: unknown) => void;
 }
 
+export interface IncomingFileImport {
+  /** Imports the files that stayed in the queue after a failed write. */
+  retryImport: () => void;
+  stopImport: () => void;
+}
+
 /**
  * A file leaves the queue only after its receipt is saved, and that receipt has the file's id, so
  * an interruption at any step neither loses the file nor adds it twice.
@@ -41,11 +47,11 @@ function createUnreadableFailure(name: string): FileFailure {
   return { kind: 'failed', file: { name, uri: '' }, reason: 'unreadable' };
 }
 
-/** Imports queued files now, on each arrival and on foreground. Returns the function that stops it. */
+/** Imports queued files now, on each arrival and on foreground. */
 export function startIncomingFileImport(
   services: AppServices,
   { onResult, onError }: IncomingFileListeners,
-): () => void {
+): IncomingFileImport {
   // Reported with the next run's result, so that one hand-over gives one message.
   const arrivalFailures: FileFailure[] = [];
 
@@ -56,11 +62,12 @@ export function startIncomingFileImport(
 
   const task = createBackgroundTask(() => drainIncomingFiles(services, reportResult), onError);
 
-  return task.startTask([
+  const stopImport = task.startTask([
     services.incomingFileSource.subscribeToArrivals((unreadableFileNames) => {
       arrivalFailures.push(...unreadableFileNames.map(createUnreadableFailure));
       task.requestRun();
     }),
     subscribeToForeground(services.appLifecycle, task.requestRun),
   ]);
+  return { retryImport: task.requestRun, stopImport };
 }

@@ -5,6 +5,8 @@ export interface FileFailure {
   kind: 'failed';
   file: PickedFile;
   reason: 'tooLarge' | 'empty' | 'unsupported' | 'unreadable' | 'diskFull' | 'writeFailed';
+  /** The size of a file that is `tooLarge`. */
+  byteCount?: number;
 }
 
 export function createWriteFailure(file: PickedFile, error: unknown): FileFailure {

@@ -22,7 +22,9 @@ export async function readPickedFile(
     const byteCount = await fileSystem.getFileSize(file.uri);
     if (byteCount === null) return { kind: 'failed', file, reason: 'unreadable' };
     if (byteCount === 0) return { kind: 'failed', file, reason: 'empty' };
-    if (byteCount > MAX_FILE_SIZE_BYTES) return { kind: 'failed', file, reason: 'tooLarge' };
+    if (byteCount > MAX_FILE_SIZE_BYTES) {
+      return { kind: 'failed', file, reason: 'tooLarge', byteCount };
+    }
 
     const bytes = await fileSystem.readBytes(file.uri);
     const fileType = detectFileType(bytes);
