@@ -1,1 +1,27 @@
-export const search = {};
+export const search = {
+  title: 'Suchen',
+  resultCount: { one: '%{count} Treffer', other: '%{count} Treffer' },
+  sources: { note: 'Notiz', documentNumber: 'Nr.', ocrText: 'Text' },
+  empty: {
+    title: 'Keine Treffer',
+    message: 'Versuch es mit einem Händler, einem Betrag oder einem Wort vom Beleg.',
+    filteredMessage: 'Versuch ein anderes Wort oder suche ohne Filter.',
+    clearFilters: 'Filter entfernen',
+  },
+  filters: {
+    title: 'Filter',
+    reset: 'Zurücksetzen',
+    apply: 'Treffer anzeigen',
+    showResults: { one: '%{count} Treffer anzeigen', other: '%{count} Treffer anzeigen' },
+    remove: 'Filter %{filter} entfernen',
+    allYears: 'Alle Jahre',
+    area: 'Bereich',
+    allAreas: 'Alle Bereiche',
+    amount: 'Betrag',
+    minAmount: 'Von',
+    maxAmount: 'Bis',
+    minimumOnly: 'Ab %{minimum}',
+    invalidAmount: 'Gib einen Betrag ein, etwa 20,50.',
+    invalidRange: '„Bis“ darf nicht kleiner sein als „Von“.',
+  },
+};

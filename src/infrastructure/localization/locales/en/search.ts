@@ -1,1 +1,27 @@
-export const search = {};
+export const search = {
+  title: 'Search',
+  resultCount: { one: '%{count} result', other: '%{count} results' },
+  sources: { note: 'Note', documentNumber: 'No.', ocrText: 'Text' },
+  empty: {
+    title: 'No matches',
+    message: 'Try a merchant, an amount, or any word printed on the receipt.',
+    filteredMessage: 'Try another word, or search without filters.',
+    clearFilters: 'Clear filters',
+  },
+  filters: {
+    title: 'Filters',
+    reset: 'Reset',
+    apply: 'Show results',
+    showResults: { one: 'Show %{count} result', other: 'Show %{count} results' },
+    remove: 'Remove filter %{filter}',
+    allYears: 'All years',
+    area: 'Area',
+    allAreas: 'All areas',
+    amount: 'Amount',
+    minAmount: 'From',
+    maxAmount: 'To',
+    minimumOnly: 'From %{minimum}',
+    invalidAmount: 'Enter an amount, such as 20.50.',
+    invalidRange: '“To” can’t be lower than “From”.',
+  },
+};

@@ -1,1 +1,27 @@
-export const search = {};
+export const search = {
+  title: 'Buscar',
+  resultCount: { one: '%{count} resultado', other: '%{count} resultados' },
+  sources: { note: 'Nota', documentNumber: 'N.º', ocrText: 'Texto' },
+  empty: {
+    title: 'Sin resultados',
+    message: 'Prueba con un comercio, un importe o cualquier palabra del recibo.',
+    filteredMessage: 'Prueba con otra palabra o busca sin filtros.',
+    clearFilters: 'Quitar filtros',
+  },
+  filters: {
+    title: 'Filtros',
+    reset: 'Restablecer',
+    apply: 'Ver resultados',
+    showResults: { one: 'Ver %{count} resultado', other: 'Ver %{count} resultados' },
+    remove: 'Quitar el filtro %{filter}',
+    allYears: 'Todos los años',
+    area: 'Ámbito',
+    allAreas: 'Todos los ámbitos',
+    amount: 'Importe',
+    minAmount: 'Desde',
+    maxAmount: 'Hasta',
+    minimumOnly: 'Desde %{minimum}',
+    invalidAmount: 'Escribe un importe, como 20,50.',
+    invalidRange: '«Hasta» no puede ser menor que «Desde».',
+  },
+};

@@ -1,1 +1,37 @@
-export const search = {};
+export const search = {
+  title: 'Поиск',
+  resultCount: {
+    one: '%{count} результат',
+    few: '%{count} результата',
+    many: '%{count} результатов',
+    other: '%{count} результата',
+  },
+  sources: { note: 'Заметка', documentNumber: '№', ocrText: 'Текст' },
+  empty: {
+    title: 'Ничего не найдено',
+    message: 'Введите продавца, сумму или любое слово из чека.',
+    filteredMessage: 'Попробуйте другое слово или уберите фильтры.',
+    clearFilters: 'Убрать фильтры',
+  },
+  filters: {
+    title: 'Фильтры',
+    reset: 'Сбросить',
+    apply: 'Показать результаты',
+    showResults: {
+      one: 'Показать %{count} результат',
+      few: 'Показать %{count} результата',
+      many: 'Показать %{count} результатов',
+      other: 'Показать %{count} результата',
+    },
+    remove: 'Убрать фильтр %{filter}',
+    allYears: 'Все годы',
+    area: 'Раздел',
+    allAreas: 'Все разделы',
+    amount: 'Сумма',
+    minAmount: 'От',
+    maxAmount: 'До',
+    minimumOnly: 'От %{minimum}',
+    invalidAmount: 'Введите сумму, например 20,50.',
+    invalidRange: '«До» не может быть меньше, чем «От».',
+  },
+};

@@ -1,0 +1,22 @@
+import { convertToMajorUnits } from '@/core/money';
+import { normalizeText } from '@/core/normalizeText';
+import type { Receipt } from '@/core/records/receipt';
+
+export interface SearchEntry {
+  receipt: Receipt;
+  ocrText: string;
+  /** The merchant, note, document number and recognized text, normalized. */
+  searchText: string;
+  /** The unsigned total, such as `1234.50`. */
+  amountText: string;
+}
+
+export function createSearchEntry(receipt: Receipt, ocrText: string): SearchEntry {
+  const { merchant, note, documentNumber, grossAmount, currency } = receipt;
+  return {
+    receipt,
+    ocrText,
+    searchText: normalizeText([merchant, note, documentNumber, ocrText].join('\n')),
+    amountText: grossAmount === null ? '' : convertToMajorUnits(Math.abs(grossAmount), currency),
+  };
+}
