@@ -40,7 +40,7 @@ export type RootStackRoutes = {
 
   Search: undefined;
   FigureReceipts: { title: string; query: FigureQuery };
-  AttentionReceipts: { reason: AttentionReason };
+  AttentionReceipts: { reason: Exclude<AttentionReason, 'inbox'> };
   /** `tripId` edits a trip; `templateTripId` starts a new one with the same values. */
   TripEditor: { tripId?: string; templateTripId?: string };
 

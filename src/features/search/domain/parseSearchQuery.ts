@@ -17,7 +17,7 @@ function createSearchTerm(text: string): SearchTerm {
 
 export function parseSearchQuery(query: string): SearchTerm[] {
   const words = normalizeText(query)
-    .replace(IGNORED_CHARACTERS, ' ')
+    .replace(IGNORED_CHARACTERS, '')
     .split(/,?\s+|,$/);
   return words.filter(Boolean).map(createSearchTerm);
 }
