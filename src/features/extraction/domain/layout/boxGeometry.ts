@@ -1,8 +1,9 @@
+import { getCenterX, getCenterY } from '@/core/boxes';
 import type { Box } from '@/core/records/receiptText';
 
 /** Returns the y of the center of `box` after leveling a page whose rows have `slope`. */
 export function getLeveledCenterY(box: Box, slope: number): number {
-  return box.y + box.height / 2 - slope * (box.x + box.width / 2);
+  return getCenterY(box) - slope * getCenterX(box);
 }
 
 /** Negative for boxes with a horizontal gap between them. */
