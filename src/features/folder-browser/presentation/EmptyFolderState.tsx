@@ -17,7 +17,7 @@ export function EmptyFolderState({
   hasOtherYears,
 }: EmptyFolderStateProps): ReactElement {
   const { translate } = useLocalizer();
-  const { openAddSheet } = useCapture();
+  const { scanReceipt } = useCapture();
   const textKey = hasOtherYears ? 'folderBrowser.emptyYear' : 'folderBrowser.empty';
 
   return (
@@ -30,7 +30,7 @@ export function EmptyFolderState({
         variant="secondary"
         icon="line-scan"
         label={translate('receipts.scanReceipt')}
-        onPress={() => openAddSheet(folderId)}
+        onPress={() => scanReceipt(folderId)}
       />
     </EmptyState>
   );

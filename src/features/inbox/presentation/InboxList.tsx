@@ -17,7 +17,7 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { SPACING } from '@/infrastructure/theme/metrics';
 
 import { InboxRow } from './InboxRow';
-import { useQuickActions } from './useQuickActions';
+import { useQuickFiling } from './useQuickFiling';
 import type { InboxItem } from '../domain/listInboxItems';
 
 interface InboxListProps {
@@ -29,8 +29,8 @@ interface InboxListProps {
 
 export function InboxList({ items, activeReceiptId, onOpen }: InboxListProps): ReactElement {
   const { translate } = useLocalizer();
-  const { openAddSheet } = useCapture();
-  const { getQuickAction, quickActionSheets } = useQuickActions();
+  const { scanReceipt } = useCapture();
+  const { fileItem, filingSheets } = useQuickFiling();
   const selection = useReceiptSelection(items.map((item) => item.receipt));
   const [firstItem] = items;
 
@@ -57,7 +57,7 @@ export function InboxList({ items, activeReceiptId, onOpen }: InboxListProps): R
         variant="secondary"
         icon="line-scan"
         label={translate('receipts.scanReceipt')}
-        onPress={openAddSheet}
+        onPress={scanReceipt}
       />
     </EmptyState>
   );
@@ -81,13 +81,13 @@ export function InboxList({ items, activeReceiptId, onOpen }: InboxListProps): R
           <InboxRow
             item={item}
             selection={selection}
-            quickAction={selection.isSelecting ? null : getQuickAction(item)}
+            onFile={fileItem}
             isActive={item.receipt.id === activeReceiptId}
             onOpen={onOpen}
           />
         )}
       />
-      {quickActionSheets}
+      {filingSheets}
     </>
   );
 }

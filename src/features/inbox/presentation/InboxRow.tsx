@@ -16,7 +16,7 @@ import { SIZES, SPACING } from '@/infrastructure/theme/metrics';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { InboxRowDetails } from './InboxRowDetails';
-import type { QuickAction } from './useQuickActions';
+import { useQuickAction } from './useQuickAction';
 import type { InboxItem } from '../domain/listInboxItems';
 
 const CHIP_HEIGHT = 32;
@@ -26,14 +26,17 @@ const TEXT_INSET = CARD_INSET + THUMBNAIL_SIZES.large.width + SPACING.rowGap;
 interface InboxRowProps {
   item: InboxItem;
   selection: ListSelection;
-  quickAction: QuickAction | null;
   isActive: boolean;
   onOpen: (receipt: Receipt) => void;
+  onFile: (item: InboxItem) => void;
 }
 
-export function InboxRow({ item, quickAction, ...cardProps }: InboxRowProps): ReactElement {
+export function InboxRow({ item, onFile, ...cardProps }: InboxRowProps): ReactElement {
   const { isStacked } = useLayout();
-  const thumbnailSize = cardProps.selection.isSelecting ? 'medium' : 'large';
+  const quickAction = useQuickAction(item, () => onFile(item));
+  const { isSelecting } = cardProps.selection;
+  const hasChip = quickAction !== null && !isSelecting;
+  const thumbnailSize = isSelecting ? 'medium' : 'large';
   const chipHeight = isStacked ? SIZES.touchTarget : CHIP_HEIGHT;
 
   return (
@@ -43,11 +46,11 @@ export function InboxRow({ item, quickAction, ...cardProps }: InboxRowProps): Re
           {!isStacked && <ReceiptThumbnail receipt={item.receipt} size={thumbnailSize} />}
           <Column flex={1} gap={8}>
             <InboxRowDetails item={item} />
-            {quickAction && <View style={{ height: chipHeight }} />}
+            {hasChip && <View style={{ height: chipHeight }} />}
           </Column>
         </Row>
       </SelectableReceiptCard>
-      {quickAction && (
+      {hasChip && (
         <ChipOverlay style={{ height: chipHeight, left: isStacked ? CARD_INSET : TEXT_INSET }}>
           <Chip {...quickAction} />
         </ChipOverlay>

@@ -1,0 +1,32 @@
+import type { ComponentProps } from 'react';
+
+import type { Chip } from '@/components/selection/Chip';
+import { useRecognition } from '@/features/capture/presentation/useRecognition';
+import { isReadyToFile } from '@/features/receipts/domain/filing';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import type { InboxItem } from '../domain/listInboxItems';
+
+/** Returns the chip of an Inbox row, which files the receipt or retries its recognition. */
+export function useQuickAction(
+  { receipt, suggestedTarget }: InboxItem,
+  onFile: () => void,
+): ComponentProps<typeof Chip> | null {
+  const { translate } = useLocalizer();
+  const { isUnsaved, retryRecognition } = useRecognition(receipt.id);
+
+  if (suggestedTarget) {
+    const { name, area } = suggestedTarget.folder;
+    const label = translate('inbox.moveTo', { folder: name });
+    return { label, icon: 'folder-move-outline', tone: area, onPress: onFile };
+  }
+  if (isReadyToFile(receipt)) {
+    const label = translate('folders.picker.title');
+    return { label, icon: 'folder-outline', tone: 'neutral', onPress: onFile };
+  }
+  if (receipt.recognitionStatus === 'failed' || isUnsaved) {
+    const label = translate('inbox.retryRecognition');
+    return { label, icon: 'refresh', tone: 'accent', onPress: retryRecognition };
+  }
+  return null;
+}
