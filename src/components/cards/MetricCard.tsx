@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 
 import type { IconName } from '@/core/iconName';
 import type { Tone } from '@/infrastructure/theme/colors';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
-import { Card } from './Card';
+import { CARD_SHADOW_STYLE, CARD_SURFACE_CSS } from './cardStyles';
+import { Touchable } from '../buttons/Touchable';
 import { IconTile } from '../icons/IconTile';
 import { Row } from '../layout/Row';
 import { AnimatedAmount, type FormattableAmount } from '../text/AnimatedAmount';
@@ -13,7 +16,8 @@ interface MetricCardProps extends FormattableAmount {
   label: string;
   icon: IconName;
   tone: Tone;
-  /** `row` is the larger, single-line form for tablets. */
+  onPress: () => void;
+  /** `row` is the larger, single-line form for tablets and for long amounts. */
   layout?: 'tile' | 'row';
 }
 
@@ -21,25 +25,35 @@ export function MetricCard({
   label,
   icon,
   tone,
+  onPress,
   layout = 'tile',
   ...amountProps
 }: MetricCardProps): ReactElement {
+  const { isTablet } = useLayout();
+  const buttonProps = {
+    'aria-label': `${label}: ${amountProps.formatAmount(amountProps.amount)}`,
+    style: CARD_SHADOW_STYLE,
+    onPress: () => onPress(),
+  };
+
   if (layout === 'row') {
     return (
-      <Card accessible padding={12} justify="center" style={{ flexGrow: 1 }}>
-        <Row gap={12}>
-          <IconTile icon={icon} tone={tone} />
-          <AppText weight={500} color="textSecondary" style={{ flexGrow: 1 }}>
-            {label}
-          </AppText>
-          <AnimatedAmount variant="title" fullSizeLength={11} {...amountProps} />
-        </Row>
-      </Card>
+      <RowCard {...buttonProps}>
+        <IconTile icon={icon} tone={tone} />
+        <AppText weight={500} color="textSecondary" style={{ flex: 1 }}>
+          {label}
+        </AppText>
+        <AnimatedAmount
+          variant={isTablet ? 'title' : 'heading'}
+          fullSizeLength={11}
+          {...amountProps}
+        />
+      </RowCard>
     );
   }
 
   return (
-    <Card accessible padding={10} gap={6} justify="space-between" style={{ flexGrow: 1 }}>
+    <TileCard {...buttonProps}>
       <Row gap={6} style={{ marginRight: -8 }}>
         <IconTile icon={icon} tone={tone} size={20} />
         <AppText variant="fieldLabel" weight={500} color="textSecondary">
@@ -47,6 +61,23 @@ export function MetricCard({
         </AppText>
       </Row>
       <AnimatedAmount fullSizeLength={10} style={{ marginRight: -6 }} {...amountProps} />
-    </Card>
+    </TileCard>
   );
 }
+
+const RowCard = styled(Touchable)`
+  ${CARD_SURFACE_CSS}
+  flex-grow: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 12px;
+`;
+
+const TileCard = styled(Touchable)`
+  ${CARD_SURFACE_CSS}
+  flex-grow: 1;
+  justify-content: space-between;
+  gap: 6px;
+  padding: 10px;
+`;

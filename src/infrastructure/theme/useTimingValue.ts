@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { createTimingConfig } from './motion';
 import { useIsMotionReduced } from './useIsMotionReduced';
@@ -9,15 +15,22 @@ export function useTimingValue(
   targetValue: number,
   duration: number,
   initialValue = targetValue,
+  delay = 0,
 ): SharedValue<number> {
   const isMotionReduced = useIsMotionReduced();
   const value = useSharedValue(isMotionReduced ? targetValue : initialValue);
 
   useEffect(() => {
     value.set(
-      isMotionReduced ? targetValue : withTiming(targetValue, createTimingConfig(duration)),
+      isMotionReduced
+        ? targetValue
+        : withDelay(
+            delay,
+            withTiming(targetValue, createTimingConfig(duration)),
+            ReduceMotion.Never,
+          ),
     );
-  }, [duration, isMotionReduced, targetValue, value]);
+  }, [delay, duration, isMotionReduced, targetValue, value]);
 
   return value;
 }
