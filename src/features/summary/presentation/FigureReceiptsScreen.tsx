@@ -1,7 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/text/AppText';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { joinLabels } from '@/core/joinLabels';
+import type { ScreenProps } from '@/core/routes';
+import { useFolder } from '@/features/folders/presentation/useFolder';
+import { MonthlyReceiptListScreen } from '@/features/receipt-list/presentation/MonthlyReceiptListScreen';
+import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
+import { useReceiptSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
+import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-export function FigureReceiptsScreen(): ReactElement {
-  return <AppText>PLACEHOLDER FigureReceiptsScreen</AppText>;
+import { FigureTotal } from './FigureTotal';
+import { getAreaNameKey } from './getAreaNameKey';
+import { useFigureSource } from './useFigureSource';
+import { getResultDate } from '../domain/figureRules';
+import { listFigureReceipts } from '../domain/listFigureReceipts';
+import { formatPeriod } from '../domain/report/formatPeriod';
+
+export function FigureReceiptsScreen({ route }: ScreenProps<'FigureReceipts'>): ReactElement {
+  const { title, query } = route.params;
+  const navigation = useNavigation();
+  const localizer = useLocalizer();
+  const source = useFigureSource();
+  const folder = useFolder(query.folderIds?.[0] ?? null);
+  const entries = listFigureReceipts(source, query);
+  const selection = useReceiptSelection(entries.map((entry) => entry.receipt));
+
+  const { translate } = localizer;
+  const { hasPaymentDate } = COUNTRY_PROFILES[source.taxSettings.jurisdiction.taxCountry];
+  const followsPaymentDate = hasPaymentDate && query.figure.type !== 'vat';
+  const namesFolder = folder !== null && query.folderIds?.length === 1 && folder.name !== title;
+  const scopeName = namesFolder ? folder.name : translate(getAreaNameKey(query.area));
+
+  return (
+    <MonthlyReceiptListScreen
+      header={
+        <ScreenHeader
+          title={title}
+          subtitle={joinLabels(formatPeriod(query.period, localizer), scopeName)}
+          onBack={navigation.goBack}
+          actions={<SelectButton selection={selection} isCompact />}
+        />
+      }
+      selection={selection}
+      entries={entries}
+      getDate={(receipt) => getResultDate(receipt, followsPaymentDate)}
+      ListHeaderComponent={<FigureTotal source={source} query={query} entries={entries} />}
+      emptyState={
+        <EmptyState
+          illustration="folder"
+          title={translate('summary.emptyFigure.title')}
+          message={translate('summary.emptyFigure.message')}
+        />
+      }
+    />
+  );
 }

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/lists/ListGroup';
+import { SectionHeader } from '@/components/screen/SectionHeader';
+
+import { AmountRow } from './AmountRow';
+import { CategoryRow } from './CategoryRow';
+import { FolderResultRow } from './FolderResultRow';
+import { VatRates } from './VatRates';
+import type { SummarySection } from '../../domain/report/summaryReport';
+
+interface ReportSectionProps {
+  section: SummarySection;
+}
+
+function SectionContent({ section }: ReportSectionProps): ReactElement {
+  switch (section.kind) {
+    case 'amounts':
+      return (
+        <ListGroup>
+          {section.lines.map((line) => (
+            <AmountRow key={line.id} line={line} />
+          ))}
+        </ListGroup>
+      );
+    case 'folders':
+      return (
+        <ListGroup>
+          {section.lines.map((line) => (
+            <FolderResultRow key={line.id} line={line} />
+          ))}
+        </ListGroup>
+      );
+    case 'categories':
+      return (
+        <ListGroup style={{ paddingVertical: 6 }}>
+          {section.lines.map((line) => (
+            <CategoryRow key={line.id} line={line} />
+          ))}
+        </ListGroup>
+      );
+    case 'vatRates':
+      return <VatRates section={section} />;
+  }
+}
+
+export function ReportSection({ section }: ReportSectionProps): ReactElement {
+  const { title, amountNote } = section;
+
+  return (
+    <>
+      <SectionHeader variant="heading" title={title.text} detail={title.nativeText ?? amountNote} />
+      <SectionContent section={section} />
+    </>
+  );
+}
