@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
@@ -42,6 +42,9 @@ export function SheetPanel({
   const footerPadding = useFooterPadding();
   const { sheetIds } = useSheetStack();
   const { dragGesture, dragOffset } = useSheetDrag(onClose);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isBodyScrollable = contentHeight - bodyHeight > 1;
   const isTopmost = sheetIds.at(-1) === sheetId;
   useBackButton(isTopmost, () => onClose?.());
 
@@ -70,18 +73,28 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0 }}
-            contentContainerStyle={BODY_STYLE}
+            contentContainerStyle={[BODY_STYLE, Boolean(footer) && { paddingBottom: 4 }]}
+            onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             {children}
           </ScrollView>
         )}
         {Boolean(footer) && (
-          <View style={[BODY_STYLE, { paddingTop: SPACING.rowGap }]}>{footer}</View>
+          <Footer style={BODY_STYLE} $hasDivider={isBodyScrollable}>
+            {footer}
+          </Footer>
         )}
       </Surface>
     </SheetOverlay>
   );
 }
+
+const Footer = styled.View<{ $hasDivider: boolean }>`
+  padding-top: ${SPACING.cardGap}px;
+  border-top-width: 1px;
+  border-top-color: ${({ theme, $hasDivider }) => theme.colors[$hasDivider ? 'border' : 'surface']};
+`;
 
 const Surface = styled.View<{ $isTablet: boolean }>`
   flex-shrink: 1;
