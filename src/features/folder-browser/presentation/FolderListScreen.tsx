@@ -11,10 +11,9 @@ import type { Folder } from '@/core/records/folder';
 import type { FolderStackRoutes } from '@/core/routes';
 import { EditFolderSheet } from '@/features/folders/presentation/EditFolderSheet';
 import { NewFolderSheet } from '@/features/folders/presentation/NewFolderSheet';
-import { getInitialTaxYear, listTaxYears } from '@/features/summary/domain/taxYears';
 import { useFigureSource } from '@/features/summary/presentation/useFigureSource';
+import { useTaxYear } from '@/features/summary/presentation/useTaxYear';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-import { useCurrentYear } from '@/infrastructure/services/useCurrentYear';
 
 import { AreaSection } from './AreaSection';
 import { summarizeFolders } from '../domain/summarizeFolders';
@@ -24,22 +23,17 @@ export function FolderListScreen(): ReactElement {
   const { translate } = useLocalizer();
   const { showSuccess } = useToast();
   const source = useFigureSource();
-  const currentYear = useCurrentYear();
-  const [chosenYear, setChosenYear] = useState<number | null>(null);
+  const taxYear = useTaxYear(source);
   const [newFolderArea, setNewFolderArea] = useState<Area | null>(null);
   const [editedFolder, setEditedFolder] = useState<Folder | null>(null);
-  const year = chosenYear ?? getInitialTaxYear(source, currentYear);
+  const { year } = taxYear;
 
   const header = (
     <LargeScreenHeader
       title={translate('navigation.tabs.Folders')}
       actions={
         <>
-          <YearPicker
-            year={year}
-            years={listTaxYears(source, currentYear)}
-            onChange={setChosenYear}
-          />
+          <YearPicker {...taxYear} />
           <IconButton
             icon="folder-plus-outline"
             label={translate('folders.newFolder')}

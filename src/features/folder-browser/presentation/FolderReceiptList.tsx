@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Column } from '@/components/layout/Column';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { joinLabels } from '@/core/joinLabels';
 import type { Folder } from '@/core/records/folder';
 import { EditFolderSheet } from '@/features/folders/presentation/EditFolderSheet';
 import { formatFolderType } from '@/features/folders/presentation/formatFolderType';
@@ -16,6 +17,7 @@ import { EmptyFolderState } from './EmptyFolderState';
 import { FolderTotalCard } from './FolderTotalCard';
 import { useFolderYear } from './useFolderYear';
 import { YearChips } from './YearChips';
+import { splitFolderName } from '../domain/splitFolderName';
 
 interface FolderReceiptListProps {
   folder: Folder;
@@ -29,12 +31,13 @@ export function FolderReceiptList({ folder, initialYear }: FolderReceiptListProp
   const [isEditing, setIsEditing] = useState(false);
   const { folderYear, years, getDate } = useFolderYear(folder.id, year);
   const selection = useReceiptSelection(folderYear.entries.map((entry) => entry.receipt));
+  const { title, taxReference } = splitFolderName(folder);
   const yearChips = <YearChips year={year} years={years} onChange={setYear} />;
 
   const header = (
     <ScreenHeader
-      title={folder.name}
-      subtitle={formatFolderType(folder, translate)}
+      title={title}
+      subtitle={joinLabels(formatFolderType(folder, translate), taxReference)}
       onBack={navigation.goBack}
       actions={
         <>

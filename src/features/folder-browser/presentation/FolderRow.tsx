@@ -7,6 +7,7 @@ import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings'
 import { getFolderIcon } from '@/features/tax/domain/folderPresets';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
+import { splitFolderName } from '../domain/splitFolderName';
 import type { FolderSummary } from '../domain/summarizeFolders';
 
 interface FolderRowProps {
@@ -19,6 +20,7 @@ export function FolderRow({ summary, ...pressProps }: FolderRowProps): ReactElem
   const { translate } = useLocalizer();
   const { baseCurrency } = useTaxSettings();
   const { folder, total, receiptCount, excludedCount } = summary;
+  const { title, taxReference } = splitFolderName(folder);
 
   return (
     <ListRow
@@ -26,12 +28,12 @@ export function FolderRow({ summary, ...pressProps }: FolderRowProps): ReactElem
       isTruncated
       icon={getFolderIcon(folder)}
       tone={folder.area}
-      title={folder.name}
+      title={title}
       subtitle={joinLabels(
         translate('common.receiptCount', { count: receiptCount }),
         excludedCount > 0
-          ? translate('folderBrowser.excludedCount', { count: excludedCount })
-          : null,
+          ? translate('summary.excluded.count', { count: excludedCount })
+          : taxReference,
       )}
       trailing={receiptCount > 0 && <SignedAmount amount={total} currency={baseCurrency} />}
     />

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { TotalCard } from '@/components/cards/TotalCard';
 import type { Folder } from '@/core/records/folder';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
+import { useExcludedNote } from '@/features/summary/presentation/useExcludedNote';
 import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
@@ -17,29 +17,19 @@ interface FolderTotalCardProps {
 }
 
 export function FolderTotalCard({ folder, year, folderYear }: FolderTotalCardProps): ReactElement {
-  const navigation = useNavigation();
   const { translate, formatMoney, formatNumber, formatSignedMoney } = useLocalizer();
   const taxSettings = useTaxSettings();
   const { entries, total, excludedCount, vatAmounts } = folderYear;
   const scope = createFolderScope(year, [folder.id]);
   const vatTerms = getTaxTerms(taxSettings, { ...scope, area: folder.area }).vat;
-  const excludedLabel = translate('folderBrowser.excludedCount', { count: excludedCount });
-
-  function openExcludedReceipts(): void {
-    navigation.navigate('FigureReceipts', {
-      title: translate('folderBrowser.excluded'),
-      query: { ...scope, figure: { type: 'excluded' } },
-    });
-  }
+  const excludedNote = useExcludedNote(scope, excludedCount);
 
   return (
     <TotalCard
       label={translate('folderBrowser.yearTotal', { year })}
       amount={total}
       formatAmount={(amount) => formatSignedMoney(amount, taxSettings.baseCurrency)}
-      action={
-        excludedCount > 0 ? { label: excludedLabel, onPress: openExcludedReceipts } : undefined
-      }
+      note={excludedNote}
       details={[
         { label: translate('folderBrowser.receipts'), value: formatNumber(entries.length) },
         ...vatAmounts.map(({ vatType, amount }) => ({

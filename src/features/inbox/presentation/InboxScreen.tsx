@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { ScreenNoticeContext } from '@/components/screen/ScreenNotice';
+import { useLastFocusedValue } from '@/components/screen/useLastFocusedValue';
 import { ReceiptEditor } from '@/features/receipt-editor/presentation/ReceiptEditor';
 import { useOpenReceipt } from '@/features/receipts/presentation/useOpenReceipt';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -20,7 +21,8 @@ export function InboxScreen(): ReactElement {
   const { database } = useServices();
   const { isWide } = useLayout();
   const openReceipt = useOpenReceipt();
-  const items = listInboxItems(useRecords(database.receipts), useRecords(database.folders));
+  const receipts = useLastFocusedValue(useRecords(database.receipts));
+  const items = listInboxItems(receipts, useRecords(database.folders));
   const { receiptId, setReceiptId, setIsDirty, requestReceipt, discardSheet } = useEditorPane(
     items.map((item) => item.receipt.id),
   );

@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
 import type { SheetVisibilityProps } from '@/components/sheets/ModalSheet';
-import { AppText } from '@/components/text/AppText';
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
 import { FolderOptionsSheet } from '@/features/folders/presentation/FolderOptionsSheet';
-import { CategoryField } from '@/features/tax/presentation/CategoryField';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
+import { MoveTargetDetails } from './MoveTargetDetails';
 import { useReceiptMove } from './useReceiptMove';
 import { useTotalLabel } from './useTotalLabel';
 import { listMoveAreas } from '../domain/listMoveAreas';
@@ -24,7 +23,6 @@ export function MoveSheet({ isVisible, receipts, onClose, onMoved }: MoveSheetPr
   const totalLabel = useTotalLabel(receipts);
   const [target, setTarget] = useState<{ folder: Folder; category: string | null } | null>(null);
   if (!isVisible && target) setTarget(null);
-  const count = receipts.length;
 
   const { requestMove, isMoving, duplicateSheets } = useReceiptMove({
     onDuplicatesFound: onClose,
@@ -47,24 +45,13 @@ export function MoveSheet({ isVisible, receipts, onClose, onMoved }: MoveSheetPr
   const footer = (
     <>
       {target && (
-        <>
-          <CategoryField
-            area={target.folder.area}
-            direction={target.folder.defaultDirection ?? 'expense'}
-            value={target.category}
-            emptyLabel={translate('receiptList.move.keepCategory')}
-            onChange={(category) => setTarget({ ...target, category })}
-          />
-          <AppText variant="caption" color="textSecondary" align="center">
-            {translate('receiptList.move.resultingArea', {
-              count,
-              area: translate(`common.areas.${target.folder.area}`),
-            })}
-          </AppText>
-        </>
+        <MoveTargetDetails
+          {...target}
+          onCategoryChange={(category) => setTarget({ ...target, category })}
+        />
       )}
       <ActionButton
-        label={translate('receiptList.move.confirm', { count })}
+        label={translate('receiptList.move.confirm', { count: receipts.length })}
         isDisabled={!target}
         isLoading={isMoving}
         onPress={submitMove}

@@ -21,15 +21,18 @@ export function SelectableReceiptRow({
   ...rowProps
 }: SelectableReceiptRowProps): ReactElement {
   const isSelected = selection.isSelected(receipt);
+  const checkbox = (
+    <IconSlot>
+      <SelectionMark kind="checkbox" isChecked={isSelected} />
+    </IconSlot>
+  );
 
   return (
     <ListRowFrame isFirst={isFirst} isLast={isLast}>
       <Background $isSelected={isSelected}>
         <ReceiptRow
           receipt={receipt}
-          leading={
-            selection.isSelecting && <SelectionMark kind="checkbox" isChecked={isSelected} />
-          }
+          {...(selection.isSelecting && { icon: undefined, leading: checkbox })}
           {...getSelectablePressProps({ receipt, selection, onOpen })}
           {...rowProps}
         />
@@ -37,6 +40,12 @@ export function SelectableReceiptRow({
     </ListRowFrame>
   );
 }
+
+/** As wide as the icon that the checkbox replaces, so that the text does not move. */
+const IconSlot = styled.View`
+  width: 40px;
+  align-items: center;
+`;
 
 const Background = styled.View<{ $isSelected: boolean }>`
   background-color: ${({ theme, $isSelected }) =>

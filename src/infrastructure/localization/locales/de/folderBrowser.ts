@@ -3,8 +3,6 @@ export const folderBrowser = {
   created: 'Ordner angelegt',
   yearTotal: 'Summe %{year}',
   receipts: 'Belege',
-  excluded: 'Nicht gezählt',
-  excludedCount: '%{count} nicht gezählt',
   emptyYear: {
     title: 'Keine Belege für %{year}',
     message: 'Dieser Ordner enthält Belege aus anderen Jahren. Wähle oben ein Jahr.',

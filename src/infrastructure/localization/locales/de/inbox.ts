@@ -12,7 +12,7 @@ export const inbox = {
     import: 'Importiert',
     share: 'Geteilt',
     shortcut: 'Kurzbefehl',
-    manual: 'Manuell erfasst',
+    manual: 'Manuell',
     recurring: 'Wiederkehrend',
   },
   empty: {

@@ -7,7 +7,7 @@ export const receiptList = {
     other: '%{count} ausgewählt',
   },
   total: '%{total} insgesamt',
-  partialTotal: '%{total} · %{count} nicht enthalten',
+  partialTotal: '%{total} · %{count} nicht gezählt',
   move: {
     action: 'Verschieben',
     title: 'Verschieben',
@@ -16,10 +16,7 @@ export const receiptList = {
       other: '%{count} Belege verschieben',
     },
     keepCategory: 'Nicht ändern',
-    resultingArea: {
-      one: 'Der Beleg kommt in den Bereich „%{area}“.',
-      other: 'Die Belege kommen in den Bereich „%{area}“.',
-    },
+    destination: 'Ablage in %{area} › %{folder}',
     limit: 'Du kannst bis zu %{count} Belege auf einmal verschieben.',
     applyLimit: 'Erste %{count}',
     done: {

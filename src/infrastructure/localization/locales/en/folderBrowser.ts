@@ -3,8 +3,6 @@ export const folderBrowser = {
   created: 'Folder created',
   yearTotal: 'Total in %{year}',
   receipts: 'Receipts',
-  excluded: 'Not in total',
-  excludedCount: '%{count} not in total',
   emptyYear: {
     title: 'No receipts in %{year}',
     message: 'This folder has receipts from other years. Choose a year above.',

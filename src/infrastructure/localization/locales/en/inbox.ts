@@ -12,7 +12,7 @@ export const inbox = {
     import: 'Imported',
     share: 'Shared',
     shortcut: 'Shortcut',
-    manual: 'Entered manually',
+    manual: 'Manual entry',
     recurring: 'Recurring',
   },
   empty: {

@@ -7,7 +7,7 @@ export const receiptList = {
     other: '%{count} selected',
   },
   total: '%{total} in total',
-  partialTotal: '%{total} · %{count} not included',
+  partialTotal: '%{total} · %{count} not counted',
   move: {
     action: 'Move to folder',
     title: 'Move to',
@@ -16,10 +16,7 @@ export const receiptList = {
       other: 'Move %{count} receipts',
     },
     keepCategory: 'Keep as is',
-    resultingArea: {
-      one: 'This receipt will be filed in the %{area} area.',
-      other: 'These receipts will be filed in the %{area} area.',
-    },
+    destination: 'Will be filed in %{area} › %{folder}',
     limit: 'You can move up to %{count} receipts at a time.',
     applyLimit: 'Keep first %{count}',
     done: {

@@ -3,8 +3,6 @@ export const folderBrowser = {
   created: 'Carpeta creada',
   yearTotal: 'Total de %{year}',
   receipts: 'Recibos',
-  excluded: 'Sin contar',
-  excludedCount: '%{count} sin contar',
   emptyYear: {
     title: 'Sin recibos en %{year}',
     message: 'Esta carpeta tiene recibos de otros años. Elige un año arriba.',

@@ -7,7 +7,7 @@ export const receiptList = {
     other: '%{count} seleccionados',
   },
   total: '%{total} en total',
-  partialTotal: '%{total} · %{count} sin incluir',
+  partialTotal: '%{total} · %{count} sin contar',
   move: {
     action: 'Mover a carpeta',
     title: 'Mover a',
@@ -16,10 +16,7 @@ export const receiptList = {
       other: 'Mover %{count} recibos',
     },
     keepCategory: 'No cambiar',
-    resultingArea: {
-      one: 'El recibo se archivará en el ámbito «%{area}».',
-      other: 'Los recibos se archivarán en el ámbito «%{area}».',
-    },
+    destination: 'Se archivará en %{area} › %{folder}',
     limit: 'Puedes mover hasta %{count} recibos a la vez.',
     applyLimit: 'Primeros %{count}',
     done: {

@@ -3,8 +3,6 @@ export const folderBrowser = {
   created: 'Папка создана',
   yearTotal: 'Итого за %{year}',
   receipts: 'Чеки',
-  excluded: 'Не учтено',
-  excludedCount: 'Не учтено: %{count}',
   emptyYear: {
     title: 'Нет чеков за %{year} год',
     message: 'В этой папке есть чеки за другие годы. Выберите год выше.',

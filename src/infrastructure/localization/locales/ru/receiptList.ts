@@ -20,12 +20,7 @@ export const receiptList = {
       other: 'Переместить %{count} чека',
     },
     keepCategory: 'Не менять',
-    resultingArea: {
-      one: '%{count} чек попадёт в раздел «%{area}».',
-      few: '%{count} чека попадут в раздел «%{area}».',
-      many: '%{count} чеков попадут в раздел «%{area}».',
-      other: '%{count} чека попадут в раздел «%{area}».',
-    },
+    destination: 'Куда: %{area} › %{folder}',
     limit: 'За один раз можно переместить до %{count} чеков.',
     applyLimit: 'Первые %{count}',
     done: {
