@@ -8,12 +8,10 @@ export async function verifyFile(
   uri: string,
   expectedHash: string,
 ): Promise<FileCondition> {
-  if ((await fileSystem.getFileSize(uri)) === null) return 'missing';
-
   try {
     const actualHash = await crypto.computeSha256(await fileSystem.readBytes(uri));
     return actualHash === expectedHash ? 'intact' : 'damaged';
   } catch {
-    return 'damaged';
+    return (await fileSystem.getFileSize(uri)) === null ? 'missing' : 'damaged';
   }
 }

@@ -23,7 +23,8 @@ interface RestoreRequest {
 }
 
 function isPlanEmpty({ mergeCounts, neededFileHashes, blockedRecordCount }: RestorePlan): boolean {
-  return mergeCounts.allRecords === 0 && neededFileHashes.size === 0 && blockedRecordCount === 0;
+  const counts = [...Object.values(mergeCounts), neededFileHashes.size, blockedRecordCount];
+  return counts.every((count) => count === 0);
 }
 
 async function restoreInDirectory(

@@ -20,11 +20,9 @@ const ZERO_COUNTS = {
   updatedRecords: 0,
   undeletedRecords: 0,
   taxSettings: 0,
-  /** Includes tombstones and exchange rates, which the user does not see. */
-  allRecords: 0,
 };
 
-/** The first five counts are added records. */
+/** The first five counts are added records. Tombstones and exchange rates are not counted. */
 export type MergeCounts = typeof ZERO_COUNTS;
 
 function countActiveRecords(merges: RecordMerge<SyncedRecord>[], action: MergeAction): number {
@@ -32,7 +30,7 @@ function countActiveRecords(merges: RecordMerge<SyncedRecord>[], action: MergeAc
 }
 
 export function countMerges(merges: BackupMerges): MergeCounts {
-  const { receipts, trips, folders, recurringEntries, taxSettings, fxRates } = merges;
+  const { receipts, trips, folders, recurringEntries, taxSettings } = merges;
   const userRecords = [...receipts, ...trips, ...folders, ...recurringEntries];
 
   return {
@@ -44,7 +42,6 @@ export function countMerges(merges: BackupMerges): MergeCounts {
     updatedRecords: countActiveRecords(userRecords, 'update'),
     undeletedRecords: countActiveRecords(userRecords, 'undelete'),
     taxSettings: taxSettings.length,
-    allRecords: userRecords.length + taxSettings.length + fxRates.length,
   };
 }
 

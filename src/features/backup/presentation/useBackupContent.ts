@@ -12,9 +12,10 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 export function useBackupContent(): { description: string; isEmpty: boolean } {
   const { database } = useServices();
   const { translate, formatNumber } = useLocalizer();
-  const receiptCount = useRecords(database.receipts).filter(isActiveRecord).length;
+  const receipts = useRecords(database.receipts);
+  const receiptCount = receipts.filter(isActiveRecord).length;
   const tripCount = useRecords(database.trips).filter(isActiveRecord).length;
-  const byteCount = useOriginalTotals(null)?.byteCount ?? 0;
+  const byteCount = useOriginalTotals(receipts)?.byteCount ?? 0;
   const megabytes = formatNumber(Math.ceil(byteCount / BYTES_PER_MEGABYTE));
 
   return {

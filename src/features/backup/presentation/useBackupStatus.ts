@@ -1,18 +1,22 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import uniqBy from 'lodash/uniqBy';
+import { useMemo } from 'react';
 
 import { getLocalCalendarDate } from '@/core/calendarDate';
 import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
+import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { useOriginalTotals } from './useOriginalTotals';
+import { listReceiptsWithNewFile } from '../domain/listReceiptsWithNewFile';
 
 interface BackupStatus {
   lastBackupAt: number | null;
   lastBackupText: string;
-  /** The originals that are in no backup and on no NAS. Null until they are counted. */
-  deviceOnlyFileCount: number | null;
+  /** The originals that are in no backup and on no NAS. */
+  deviceOnlyFileCount: number;
   /** Null if there is no such original. */
   deviceOnlyText: string | null;
 }
@@ -30,13 +34,24 @@ function formatLastBackup(
   return translate('backup.status.date', { date: formatDate(getLocalCalendarDate(lastBackupAt)) });
 }
 
+function useDeviceOnlyFileCount(lastBackupAt: number | null): number {
+  const receipts = useRecords(useServices().database.receipts);
+  const syncMode = useDeviceSetting('syncMode');
+  const hasSynced = useDeviceSetting('lastSyncAt') !== null;
+  const newReceipts = useMemo(
+    () => (syncMode === 'nas' ? [] : listReceiptsWithNewFile(receipts, lastBackupAt)),
+    [syncMode, receipts, lastBackupAt],
+  );
+  // Only after a sync can a receipt's file be on another device.
+  const totals = useOriginalTotals(hasSynced ? newReceipts : null);
+  return totals?.fileCount ?? uniqBy(newReceipts, 'fileHash').length;
+}
+
 export function useBackupStatus(): BackupStatus {
   const { clock } = useServices();
   const localizer = useLocalizer();
   const lastBackupAt = useDeviceSetting('lastBackupAt');
-  const isSyncingFiles = useDeviceSetting('syncMode') === 'nas';
-  const newFileCount = useOriginalTotals(lastBackupAt)?.fileCount ?? null;
-  const count = isSyncingFiles ? 0 : newFileCount;
+  const count = useDeviceOnlyFileCount(lastBackupAt);
 
   return {
     lastBackupAt,

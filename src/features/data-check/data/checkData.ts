@@ -28,7 +28,8 @@ export async function checkData(
   await database.loadReceiptTexts();
 
   const referencedHashes = database.receipts.getRecords().flatMap(({ fileHash }) => fileHash ?? []);
-  const allHashes = union(referencedHashes, await mediaStore.listHashes());
+  const storedHashes = await mediaStore.listHashes();
+  const allHashes = union(referencedHashes, storedHashes);
   const fileHashes: DataCheckReport['fileHashes'] = { intact: [], missing: [], damaged: [] };
 
   await runSteps(allHashes, signal, async (fileHash, index) => {
@@ -39,7 +40,7 @@ export async function checkData(
 
   return {
     fileHashes,
-    recoveredFileCount: await recoverUnreferencedFiles(services, fileHashes.intact, signal),
+    recoveredFileCount: await recoverUnreferencedFiles(services, storedHashes, signal),
     unreadablePartitionCount: countUnreadablePartitions(database),
   };
 }

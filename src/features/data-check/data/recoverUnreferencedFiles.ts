@@ -5,8 +5,8 @@ import { detectFileType } from '@/features/receipts/domain/detectFileType';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
 /**
- * Creates an inbox receipt for each of the intact `fileHashes` that no receipt has, deleted or
- * not. Resolves with the number of new receipts.
+ * Creates an inbox receipt for each of the `fileHashes` that no receipt has, deleted or not.
+ * Resolves with the number of new receipts.
  */
 export function recoverUnreferencedFiles(
   services: AppServices,
@@ -26,7 +26,7 @@ export function recoverUnreferencedFiles(
     await runSteps(unreferencedHashes, signal, async (fileHash) => {
       const bytes = await mediaStore.get(fileHash);
       const fileType = bytes && detectFileType(bytes);
-      // Only supported types are stored, so null means that a purge has removed the file since.
+      // A purge has removed the file since, or it is too damaged to be a document.
       if (fileType === null) return;
 
       const receipt = createNewReceipt(services, 'import');

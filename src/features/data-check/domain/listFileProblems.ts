@@ -1,5 +1,4 @@
 import type { Receipt } from '@/core/records/receipt';
-import { isActiveRecord } from '@/core/records/syncedRecord';
 import { sortReceiptsByDate } from '@/features/receipts/domain/receiptLists';
 
 const PROBLEM_CONDITIONS = ['damaged', 'missing'] as const;
@@ -10,16 +9,14 @@ export interface FileProblem {
   condition: ProblemCondition;
 }
 
-/** Returns the active receipts with a damaged file, then those with a missing one; newest first. */
+/** Returns the receipts with a damaged file, then those with a missing one; newest first. */
 export function listFileProblems(
   receipts: readonly Receipt[],
   fileHashes: Record<ProblemCondition, readonly string[]>,
 ): FileProblem[] {
   return PROBLEM_CONDITIONS.flatMap((condition) => {
     const affectedHashes = new Set<string | null>(fileHashes[condition]);
-    const affectedReceipts = receipts.filter(
-      (receipt) => isActiveRecord(receipt) && affectedHashes.has(receipt.fileHash),
-    );
+    const affectedReceipts = receipts.filter(({ fileHash }) => affectedHashes.has(fileHash));
     return sortReceiptsByDate(affectedReceipts).map((receipt) => ({ receipt, condition }));
   });
 }

@@ -30,7 +30,7 @@ export const backup = {
   },
   incomplete: {
     title: 'Das Backup ist unvollständig',
-    message: 'Alles andere ist enthalten und geprüft.',
+    message: 'Es fehlt nur, was hier steht.',
     omittedFiles: {
       one: '%{count} Original ist beschädigt oder nicht auf diesem Gerät.',
       other: '%{count} Originale sind beschädigt oder nicht auf diesem Gerät.',
@@ -43,7 +43,7 @@ export const backup = {
     section: 'Wiederherstellen',
     action: 'Aus Datei wiederherstellen',
     actionHint: 'Du bestätigst, bevor sich etwas ändert',
-    welcomeTitle: 'Willkommen zurück',
+    welcomeTitle: 'Nimm deine Daten mit',
     welcomeMessage:
       'Wähle das Backup deines alten Geräts und übernimm Belege, Ordner, Fahrten und Steuereinstellungen.',
     pickerFailed: 'Die Datei ließ sich nicht öffnen. Bitte versuche es erneut.',

@@ -49,7 +49,7 @@ export const dataCheck = {
   problems: {
     title: 'Betroffene Belege',
     advice:
-      'Die Angaben und deine Summen sind sicher. Ein Backup bringt die Originale zurück. Mit Sync kann eine Datei noch auf deinem anderen Gerät liegen.',
+      'Die Belegdaten sind sicher. Ein Backup bringt die Originale zurück. Mit Sync kann eine Datei noch auf deinem anderen Gerät liegen.',
     missing: 'Fehlt',
     damaged: 'Beschädigt',
   },

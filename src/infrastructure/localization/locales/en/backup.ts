@@ -17,7 +17,7 @@ export const backup = {
   },
   create: {
     action: 'Create backup',
-    hint: 'A backup is one file with all your records and originals. It isn’t encrypted, so keep it in a private place outside this device.',
+    hint: 'A backup holds all your records and originals. It isn’t encrypted: keep it private and off this device.',
     progressTitle: 'Creating your backup',
     progressNote: 'The share sheet opens once the file has been checked.',
     failureTitle: 'Couldn’t create the backup',
@@ -30,7 +30,7 @@ export const backup = {
   },
   incomplete: {
     title: 'This backup isn’t complete',
-    message: 'Everything else is in it and has been checked.',
+    message: 'Only what is listed here is missing.',
     omittedFiles: {
       one: '%{count} original is damaged or not on this device.',
       other: '%{count} originals are damaged or not on this device.',
@@ -42,7 +42,7 @@ export const backup = {
     section: 'Restore',
     action: 'Restore from a file',
     actionHint: 'You confirm before anything changes',
-    welcomeTitle: 'Welcome back',
+    welcomeTitle: 'Bring your data with you',
     welcomeMessage:
       'Choose the backup from your old device to bring over your receipts, folders, trips and tax settings.',
     pickerFailed: 'Couldn’t open this file. Please try again.',

@@ -49,7 +49,7 @@ export const dataCheck = {
   problems: {
     title: 'Affected receipts',
     advice:
-      'Their details and your totals are safe. Restoring a backup brings the originals back. With sync, a file may still be on your other device.',
+      'Their details are safe. Restoring a backup brings the originals back. With sync, a file may still be on your other device.',
     missing: 'Missing',
     damaged: 'Damaged',
   },

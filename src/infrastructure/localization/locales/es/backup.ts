@@ -30,7 +30,7 @@ export const backup = {
   },
   incomplete: {
     title: 'La copia no está completa',
-    message: 'Todo lo demás está incluido y comprobado.',
+    message: 'Solo falta lo que se indica aquí.',
     omittedFiles: {
       one: '%{count} original está dañado o no está en este dispositivo.',
       other: '%{count} originales están dañados o no están en este dispositivo.',
@@ -43,7 +43,7 @@ export const backup = {
     section: 'Restaurar',
     action: 'Restaurar desde un archivo',
     actionHint: 'Nada cambia hasta que confirmes',
-    welcomeTitle: 'Hola de nuevo',
+    welcomeTitle: 'Trae tus datos',
     welcomeMessage:
       'Elige la copia de tu dispositivo anterior para traer tus recibos, carpetas, trayectos y ajustes fiscales.',
     pickerFailed: 'No se pudo abrir el archivo. Inténtalo de nuevo.',
@@ -80,7 +80,7 @@ export const backup = {
       files: 'Archivos originales',
       trips: 'Trayectos',
       folders: 'Carpetas',
-      recurringEntries: 'Apuntes recurrentes',
+      recurringEntries: 'Registros periódicos',
       trashedReceipts: 'Eliminados recientemente',
       updatedRecords: 'Registros más recientes en la copia',
       undeletedRecords: 'Registros eliminados que vuelven',

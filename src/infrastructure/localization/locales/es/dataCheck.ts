@@ -49,7 +49,7 @@ export const dataCheck = {
   problems: {
     title: 'Recibos afectados',
     advice:
-      'Sus datos y tus totales están a salvo. Al restaurar una copia vuelven los originales. Si sincronizas, el archivo puede estar en tu otro dispositivo.',
+      'Sus datos están a salvo. Al restaurar una copia vuelven los originales. Si sincronizas, el archivo puede estar en tu otro dispositivo.',
     missing: 'Falta',
     damaged: 'Dañado',
   },

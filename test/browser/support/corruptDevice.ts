@@ -1,0 +1,33 @@
+import uniqBy from 'lodash/uniqBy';
+
+import { DEV_SERVER_ORIGIN } from './browserSettings';
+import type { RunningApp } from './launchApp';
+import {
+  createServiceConnector,
+  DEVICE_ID_KEY,
+  getDeviceUrl,
+  getFileRootUrl,
+} from '../../../dev/protocol';
+
+/** Removes one original, damages another, makes one partition unreadable, and relaunches. */
+export async function corruptDevice({ page, readRecords }: RunningApp): Promise<void> {
+  const deviceId = await page.evaluate((key) => localStorage.getItem(key) ?? '', DEVICE_ID_KEY);
+  const deviceUrl = getDeviceUrl(DEV_SERVER_ORIGIN, deviceId);
+  const connectService = createServiceConnector(deviceUrl);
+  const originalsUri = `${getFileRootUrl(deviceUrl)}documents/originals/`;
+
+  const { receipts } = await readRecords();
+  const [firstReceipt, secondReceipt, thirdReceipt] = uniqBy(
+    receipts.filter(({ fileHash }) => fileHash !== null),
+    ({ id }) => id.slice(0, 2),
+  );
+  await connectService('fileSystem').removeFile(`${originalsUri}${firstReceipt?.fileHash}`);
+  await connectService('fileSystem').writeBytes(
+    `${originalsUri}${secondReceipt?.fileHash}`,
+    Uint8Array.of(0),
+  );
+  await connectService('keyValueStorage').multiSet([
+    [`receipts/${thirdReceipt?.id.slice(0, 2)}`, '['],
+  ]);
+  await page.reload();
+}
