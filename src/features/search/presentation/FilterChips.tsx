@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
-import { Row } from '@/components/layout/Row';
 import { Chip } from '@/components/selection/Chip';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -46,7 +46,13 @@ export function FilterChips({ filters, onChange, onOpenFilters }: FilterChipsPro
   ];
 
   return (
-    <Row gap={8} isWrapping style={{ paddingHorizontal: screenMargin, paddingVertical: 6 }}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ gap: 8, paddingHorizontal: screenMargin, paddingVertical: 6 }}
+    >
       {chips.map(({ activeLabel, inactiveLabel, clearedFilters }) =>
         activeLabel ? (
           <Chip
@@ -66,6 +72,6 @@ export function FilterChips({ filters, onChange, onOpenFilters }: FilterChipsPro
           />
         ),
       )}
-    </Row>
+    </ScrollView>
   );
 }
