@@ -18,7 +18,7 @@ export interface FieldProps extends FieldMarkerProps {
   label: string;
   errorMessage?: string;
   /** Shown at the end of the label's line, such as a character count. */
-  labelDetail?: string;
+  labelDetail?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;

@@ -6,10 +6,13 @@ import type { PickedFile } from '@/infrastructure/services/captureServices';
 
 export type AttachmentSource = 'camera' | 'photos' | 'files';
 
+export type AttachmentFailureReason =
+  FileFailure['reason'] | 'cameraDenied' | 'multipleFiles' | 'receiptChanged';
+
 type AttachmentResult =
   | { kind: 'picked'; file: PickedFile }
   | { kind: 'cancelled' }
-  | { kind: 'failed'; reason: FileFailure['reason'] | 'cameraDenied' | 'multipleFiles' };
+  | { kind: 'failed'; reason: AttachmentFailureReason };
 
 async function validateFiles(
   { fileSystem }: AppServices,

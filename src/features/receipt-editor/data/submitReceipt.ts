@@ -1,5 +1,4 @@
 import { attachFile } from '@/features/receipts/data/attachFile';
-import type { FileFailure } from '@/features/receipts/data/fileFailure';
 import {
   type ReceiptEdit,
   saveReceipt,
@@ -7,12 +6,12 @@ import {
 } from '@/features/receipts/data/saveReceipt';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
+import type { AttachmentFailureReason } from './pickAttachment';
 import type { SubmittedValues } from '../domain/receiptFormValues';
 
 /** After `attachmentFailed`, the values are saved. */
 type SubmissionResult =
-  | SaveReceiptResult
-  | { kind: 'attachmentFailed'; reason: FileFailure['reason'] | 'receiptChanged' };
+  SaveReceiptResult | { kind: 'attachmentFailed'; reason: AttachmentFailureReason };
 
 /** Saves everything that the form holds. It can be called again after a failure at any step. */
 export async function submitReceipt(

@@ -44,8 +44,10 @@ function calculatePageBox(page: Size, outlines: readonly SourceOutline[], viewpo
   }
 
   const valuesBox = uniteBoxes(outlines.map(({ box }) => box));
+  // The page stays centered, so that the captions opposite the amounts remain visible too.
+  const sideMargin = Math.min(valuesBox.x, 1 - valuesBox.x - valuesBox.width);
   const fittingWidth = Math.min(
-    (maxVisibleWidth - VALUE_MARGIN) / valuesBox.width,
+    (maxVisibleWidth - VALUE_MARGIN) / (1 - 2 * sideMargin),
     (viewport.height - 2 * VALUE_MARGIN) / valuesBox.height / aspectRatio,
   );
   const minWidth = Math.min(maxVisibleWidth, viewport.height) * MIN_ZOOM;
@@ -54,11 +56,9 @@ function calculatePageBox(page: Size, outlines: readonly SourceOutline[], viewpo
 
   const totalBox = outlines.find(({ fieldName }) => fieldName === 'grossAmount')?.box;
   const focusBox = fittingWidth < minWidth ? (totalBox ?? valuesBox) : valuesBox;
-  const maxShift = Math.max(width - maxVisibleWidth, 0) / 2;
-  const shift = clamp((0.5 - getCenterX(valuesBox)) * width, -maxShift, maxShift);
   const centeredY = viewport.height / 2 - getCenterY(focusBox) * height;
   const y = Math.min(Math.max(centeredY, viewport.height - height), PAGE_TOP_MARGIN);
-  return { x: (viewport.width - width) / 2 + shift, y, width, height };
+  return { x: (viewport.width - width) / 2, y, width, height };
 }
 
 function projectBox(box: Box, pageBox: Box): Box {

@@ -47,19 +47,25 @@ export function EditorForm({
   const receipts = useRecords(useServices().database.receipts);
   const position = openedReceipt && getInboxPosition(openedReceipt, receipts);
   const { form, editor } = useReceiptForm(receipt, preselectedFolderId ?? null);
-  const { submitForm, isSaving, duplicateSheet } = useReceiptSubmission(form, receipt, onDone);
   const {
     isPreviewCollapsed,
     isFolderFieldReached,
     folderFieldRef,
+    scrollRef,
     handleScroll,
     measureFolderField,
+    revealFields,
   } = useEditorScroll();
+  const { submitForm, isSaving, duplicateSheet } = useReceiptSubmission(form, receipt, {
+    onSaved: onDone,
+    onInvalid: revealFields,
+  });
   useDirtyListener(form, onDirtyChange);
 
   return (
     <EditorContext value={editor}>
       <FormScreen
+        scrollRef={scrollRef}
         onScroll={handleScroll}
         header={
           <>

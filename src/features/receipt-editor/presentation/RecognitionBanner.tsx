@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useAsyncAction } from '@/components/forms/useAsyncAction';
-import { resetFailedRecognition } from '@/features/capture/data/recognizeReceipt';
+import { useRecognition } from '@/features/capture/presentation/useRecognition';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-import { useServices } from '@/infrastructure/services/useServices';
 
 import { useEditor } from './form/useEditor';
 
 export function RecognitionBanner(): ReactElement | null {
-  const services = useServices();
   const { translate } = useLocalizer();
   const { receipt } = useEditor();
-  const [retryRecognition] = useAsyncAction(() => resetFailedRecognition(services, receipt.id));
+  const { isUnsaved, retryRecognition } = useRecognition(receipt.id);
 
-  if (receipt.recognitionStatus === 'failed') {
+  if (receipt.recognitionStatus === 'failed' || isUnsaved) {
     return (
       <Banner
         tone="warning"

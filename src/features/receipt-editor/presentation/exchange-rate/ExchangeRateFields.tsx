@@ -8,7 +8,8 @@ import { convertToBaseCurrency } from '@/core/money';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import type { RateLookup } from './useRateLookup';
+import { RateMissingBanner } from './RateMissingBanner';
+import { useRateLookup } from './useRateLookup';
 import { formatRate, isQuoteInverted, parseRate } from '../../domain/rateText';
 import { FieldHint } from '../fields/FieldHint';
 import { TextField } from '../fields/TextField';
@@ -16,7 +17,7 @@ import { useAmountCodec } from '../form/useAmountCodec';
 import { useFieldValue } from '../form/useFieldValue';
 
 /** The fetched rate is the placeholder of the rate field, so typing overrides it. */
-export function ExchangeRateFields({ rateLookup }: { rateLookup: RateLookup }): ReactElement {
+export function ExchangeRateFields(): ReactElement | null {
   const localizer = useLocalizer();
   const { translate, formatMoney } = localizer;
   const { baseCurrency } = useTaxSettings();
@@ -24,6 +25,8 @@ export function ExchangeRateFields({ rateLookup }: { rateLookup: RateLookup }): 
   const currency = useFieldValue('currency');
   const grossAmount = parseAmount(useFieldValue('grossAmount'));
   const rateText = useFieldValue('manualRate').trim();
+  const { rateLookup, retryLookup } = useRateLookup();
+  if (!rateLookup) return null;
 
   const fetchedRate = rateLookup.kind === 'found' ? rateLookup.rate : null;
   const rate = rateText === '' ? fetchedRate : parseRate(rateText, baseCurrency);
@@ -31,7 +34,7 @@ export function ExchangeRateFields({ rateLookup }: { rateLookup: RateLookup }): 
     grossAmount === null || rate === null
       ? null
       : convertToBaseCurrency(grossAmount, { currency, baseCurrency, rate });
-  const rateStatus = rateText === '' ? rateLookup.kind : 'manual';
+  const rateStatus = rateText === '' ? rateLookup : ({ kind: 'manual' } as const);
   const quotedCurrencies = isQuoteInverted(baseCurrency)
     ? { currency: baseCurrency, unit: currency }
     : { currency, unit: baseCurrency };
@@ -55,8 +58,12 @@ export function ExchangeRateFields({ rateLookup }: { rateLookup: RateLookup }): 
           </FieldFrame>
         </Column>
       </EqualColumns>
-      {rateStatus !== 'missing' && (
-        <FieldHint icon="swap-horizontal">{translate(`editor.rate.hints.${rateStatus}`)}</FieldHint>
+      {rateStatus.kind === 'missing' ? (
+        <RateMissingBanner reason={rateStatus.reason} onRetry={retryLookup} />
+      ) : (
+        <FieldHint icon="swap-horizontal">
+          {translate(`editor.rate.hints.${rateStatus.kind}`)}
+        </FieldHint>
       )}
     </>
   );

@@ -3,23 +3,15 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/feedback/Banner';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import type { RateLookup } from './useRateLookup';
-import { useFieldValue } from '../form/useFieldValue';
+import type { RateMissingReason } from './useRateLookup';
 
 interface RateMissingBannerProps {
-  rateLookup: RateLookup;
+  reason: RateMissingReason;
   onRetry: () => void;
 }
 
-export function RateMissingBanner({
-  rateLookup,
-  onRetry,
-}: RateMissingBannerProps): ReactElement | null {
+export function RateMissingBanner({ reason, onRetry }: RateMissingBannerProps): ReactElement {
   const { translate } = useLocalizer();
-  const hasManualRate = useFieldValue('manualRate').trim() !== '';
-  if (rateLookup.kind !== 'missing' || hasManualRate) return null;
-
-  const { reason } = rateLookup;
   const retryAction = { label: translate('common.retry'), onPress: onRetry };
   return (
     <Banner

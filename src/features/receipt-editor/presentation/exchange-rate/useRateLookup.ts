@@ -11,10 +11,12 @@ import { useServices } from '@/infrastructure/services/useServices';
 import { useEditor } from '../form/useEditor';
 import { useFieldValue } from '../form/useFieldValue';
 
-export type RateLookup =
+export type RateMissingReason = 'dateMissing' | 'notFound' | 'unreachable' | 'writeFailed';
+
+type RateLookup =
   | { kind: 'loading' }
   | { kind: 'found'; rate: DecimalString }
-  | { kind: 'missing'; reason: 'dateMissing' | 'notFound' | 'unreachable' | 'writeFailed' };
+  | { kind: 'missing'; reason: RateMissingReason };
 
 function findStoredRate(receipt: Receipt, request: ExchangeRateRequest): DecimalString | null {
   const isSameRequest =

@@ -10,8 +10,6 @@ import { DirectionAndCurrency } from './DirectionAndCurrency';
 import { MerchantField } from './MerchantField';
 import { RefundCheckbox } from './RefundCheckbox';
 import { ExchangeRateFields } from '../exchange-rate/ExchangeRateFields';
-import { RateMissingBanner } from '../exchange-rate/RateMissingBanner';
-import { useRateLookup } from '../exchange-rate/useRateLookup';
 import { useEditor } from '../form/useEditor';
 import { useFieldMarker } from '../form/useFieldMarker';
 import { useFieldValue } from '../form/useFieldValue';
@@ -35,18 +33,15 @@ function ReceiptDateField(): ReactElement {
 }
 
 export function ValueFields(): ReactElement {
-  const { rateLookup, retryLookup } = useRateLookup();
-
   return (
     <>
-      {rateLookup && <RateMissingBanner rateLookup={rateLookup} onRetry={retryLookup} />}
       <DirectionAndCurrency />
       <MerchantField />
       <EqualColumns>
         <ReceiptDateField />
         <AmountField name="grossAmount" isEmphasized />
       </EqualColumns>
-      {rateLookup && <ExchangeRateFields rateLookup={rateLookup} />}
+      <ExchangeRateFields />
       <VatLineList />
       <Row justify="space-between" isWrapping style={{ marginHorizontal: 4, marginVertical: -6 }}>
         <AddVatLineButton />

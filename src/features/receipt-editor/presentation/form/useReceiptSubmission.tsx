@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import type { FieldErrors } from 'react-hook-form';
 
 import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { useToast } from '@/components/overlays/useToast';
@@ -12,10 +13,16 @@ import { useServices } from '@/infrastructure/services/useServices';
 import type { ReceiptForm } from './useReceiptForm';
 import { submitReceipt } from '../../data/submitReceipt';
 import type { SubmittedValues } from '../../domain/receiptFormValues';
+import { formatAttachmentFailure } from '../formatAttachmentFailure';
 
 interface SaveRequest {
   nextReceiptId: string | null;
   isDuplicateConfirmed: boolean;
+}
+
+interface SubmissionCallbacks {
+  onSaved: (nextReceiptId: string | null) => void;
+  onInvalid: (fieldNames: string[]) => void;
 }
 
 interface ReceiptSubmission {
@@ -29,7 +36,7 @@ interface ReceiptSubmission {
 export function useReceiptSubmission(
   form: ReceiptForm,
   openedReceipt: Receipt,
-  onSaved: (nextReceiptId: string | null) => void,
+  { onSaved, onInvalid }: SubmissionCallbacks,
 ): ReceiptSubmission {
   const services = useServices();
   const { translate } = useLocalizer();
@@ -52,7 +59,7 @@ export function useReceiptSubmission(
 
     setConflict(result.kind === 'duplicate' ? { ...request, duplicate: result.duplicate } : null);
     if (result.kind === 'attachmentFailed') {
-      const reason = translate(`editor.attachment.errors.${result.reason}`);
+      const reason = formatAttachmentFailure(result.reason, translate);
       showError(translate('editor.attachment.savedWithoutFile', { reason }));
     } else if (result.kind === 'saved') {
       announceSave(result.receipt);
@@ -60,11 +67,13 @@ export function useReceiptSubmission(
     }
   }
 
+  function reportErrors(errors: FieldErrors): void {
+    showError(translate('editor.invalidForm'));
+    onInvalid(Object.keys(errors));
+  }
+
   const [startSave, isSaving] = useAsyncAction((request: SaveRequest) =>
-    form.handleSubmit(
-      (values) => saveValues(values, request),
-      () => showError(translate('editor.invalidForm')),
-    )(),
+    form.handleSubmit((values) => saveValues(values, request), reportErrors)(),
   );
 
   return {

@@ -11,6 +11,7 @@ import { useServices } from '@/infrastructure/services/useServices';
 
 import { type AttachmentSource, pickAttachment } from '../../data/pickAttachment';
 import { useEditor } from '../form/useEditor';
+import { formatAttachmentFailure } from '../formatAttachmentFailure';
 
 interface Attachment {
   attachment: PickedFile | null;
@@ -36,7 +37,7 @@ export function useAttachment(): Attachment {
       if (result.kind === 'picked') field.onChange(result.file);
       if (result.kind === 'failed') {
         const action = result.reason === 'cameraDenied' ? settingsAction : undefined;
-        showError(translate(`editor.attachment.errors.${result.reason}`), action);
+        showError(formatAttachmentFailure(result.reason, translate), action);
       }
     },
     { errorMessage: translate('editor.attachment.errors.sourceUnavailable') },

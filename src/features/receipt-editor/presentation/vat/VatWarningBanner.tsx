@@ -22,9 +22,11 @@ export function VatWarningBanner({
   const currency = useFieldValue('currency');
   const grossAmount = useFieldValue('grossAmount');
   const withholdingAmount = useFieldValue('withholdingAmount');
-  const total = parseVatLinesTotal({ grossAmount, withholdingAmount }, useAmountCodec());
-  const warning = findVatWarning(vatLines, total);
+  const amountCodec = useAmountCodec();
+  if (amountCodec.parseAmount(grossAmount) === null) return null;
 
+  const total = parseVatLinesTotal({ grossAmount, withholdingAmount }, amountCodec);
+  const warning = findVatWarning(vatLines, total);
   if (!warning) return null;
   if (warning.kind !== 'rateMismatch') {
     return <Banner tone="warning" message={translate(`editor.vat.warnings.${warning.kind}`)} />;

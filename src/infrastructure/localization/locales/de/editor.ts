@@ -140,12 +140,6 @@ export const editor = {
       files: 'Datei auswählen',
     },
     errors: {
-      tooLarge: 'Dateien dürfen bis zu 25 MB groß sein.',
-      empty: 'Diese Datei ist leer.',
-      unsupported: 'Wähle eine PDF-, JPEG-, PNG- oder HEIC-Datei oder eine E-Rechnung.',
-      unreadable: 'Diese Datei ließ sich nicht öffnen.',
-      diskFull: 'Der Speicher deines Geräts ist voll.',
-      writeFailed: 'Speichere noch einmal.',
       receiptChanged: 'Der Beleg wurde auf einem anderen Gerät geändert.',
       multipleFiles: 'Ein Beleg hat eine Datei. Bitte wähle nur eine.',
       cameraDenied: 'Der Kamerazugriff ist aus.',

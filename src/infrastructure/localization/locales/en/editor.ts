@@ -140,12 +140,6 @@ export const editor = {
       files: 'Choose a file',
     },
     errors: {
-      tooLarge: 'Files can be up to 25 MB.',
-      empty: 'This file is empty.',
-      unsupported: 'Choose a PDF, JPEG, PNG, HEIC or e-invoice file.',
-      unreadable: 'This file couldn’t be opened.',
-      diskFull: 'Your device’s storage is full.',
-      writeFailed: 'Save again to retry.',
       receiptChanged: 'This receipt was changed on another device.',
       multipleFiles: 'A receipt has one file. Please choose only one.',
       cameraDenied: 'Camera access is off.',

@@ -140,12 +140,6 @@ export const editor = {
       files: 'Elegir un archivo',
     },
     errors: {
-      tooLarge: 'Los archivos pueden ocupar hasta 25 MB.',
-      empty: 'El archivo está vacío.',
-      unsupported: 'Elige un PDF, JPEG, PNG, HEIC o una factura electrónica.',
-      unreadable: 'No se pudo abrir el archivo.',
-      diskFull: 'El almacenamiento del dispositivo está lleno.',
-      writeFailed: 'Vuelve a guardar para reintentarlo.',
       receiptChanged: 'El recibo se cambió en otro dispositivo.',
       multipleFiles: 'Cada recibo lleva un archivo. Elige solo uno.',
       cameraDenied: 'El acceso a la cámara está desactivado.',

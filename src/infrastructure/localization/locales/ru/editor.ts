@@ -140,12 +140,6 @@ export const editor = {
       files: 'Выбрать файл',
     },
     errors: {
-      tooLarge: 'Размер файла — не больше 25 МБ.',
-      empty: 'Этот файл пуст.',
-      unsupported: 'Выберите PDF, JPEG, PNG, HEIC или электронный счёт.',
-      unreadable: 'Не удалось открыть этот файл.',
-      diskFull: 'Память устройства заполнена.',
-      writeFailed: 'Сохраните ещё раз.',
       receiptChanged: 'Чек изменён на другом устройстве.',
       multipleFiles: 'К чеку можно прикрепить только один файл.',
       cameraDenied: 'Нет доступа к камере.',

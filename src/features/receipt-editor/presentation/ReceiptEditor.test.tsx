@@ -1,0 +1,300 @@
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+
+import type { Language } from '@/core/records/fields';
+import type { Receipt } from '@/core/records/receipt';
+import type { ExtractedFields } from '@/core/records/receiptText';
+import { fillField, renderEditor, type EditorDriver } from '@test/editor/renderEditor';
+import { createPickedFile } from '@test/factories/createPickedFile';
+import { createJpegBytes } from '@test/factories/documentBytes';
+import {
+  createFiledReceipt,
+  createFolder,
+  createReceipt,
+  createReceiptText,
+} from '@test/factories/records';
+import { storeOriginal } from '@test/factories/storeOriginal';
+import { openTestServices, type TestServices } from '@test/openTestServices';
+import { pressControl } from '@test/pressControl';
+
+const INCOME_FOLDER = createFolder({ name: 'Rent', area: 'rental', defaultDirection: 'income' });
+
+async function openReceipt(
+  overrides: Partial<Receipt>,
+  { language, fields }: { language?: Language; fields?: Partial<ExtractedFields> } = {},
+): Promise<EditorDriver & { services: TestServices; receipt: Receipt }> {
+  const receipt = createReceipt(overrides);
+  const text = createReceiptText({ id: receipt.id });
+  const services = await openTestServices({
+    folders: [INCOME_FOLDER],
+    receipts: [receipt],
+    receiptTexts: [{ ...text, extractedFields: { ...text.extractedFields, ...fields } }],
+  });
+  const driver = await renderEditor(services, { receiptId: receipt.id, language });
+  return { ...driver, services, receipt };
+}
+
+async function attachBytes(services: TestServices, bytes: Uint8Array): Promise<void> {
+  const file = await createPickedFile(services, 'photo.jpg', bytes);
+  jest.spyOn(services.filePicker, 'pickPhotos').mockResolvedValue([file]);
+  await pressControl('button', /Attach a file/);
+  await pressControl('button', /Choose a photo/);
+}
+
+describe('amounts', () => {
+  it('keeps a pasted total through two saves', async () => {
+    const { saveForm } = await openReceipt({});
+
+    await fillField('Total', '1.234,56');
+    await saveForm();
+
+    expect(await saveForm()).toMatchObject([{ grossAmount: 123456 }]);
+  });
+
+  it('explains an invalid total', async () => {
+    await openReceipt({});
+
+    await fillField('Total', '12.3.4');
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText('Enter an amount like 12.50.')).toBeOnTheScreen();
+  });
+
+  it('saves a refund without a minus key', async () => {
+    const { saveForm } = await renderEditor(await openTestServices());
+
+    await fillField('Total', '35,70');
+    await pressControl('button', 'Add VAT line');
+    await pressControl('checkbox', 'Refund');
+
+    expect(await saveForm()).toMatchObject([
+      { direction: 'expense', grossAmount: -3570, vatLines: [{ vatRate: '19', vatAmount: -570 }] },
+    ]);
+  });
+});
+
+describe('VAT', () => {
+  const misreadLines = [{ vatRate: '19', grossAmount: 2380, vatAmount: 880 }];
+
+  it('keeps the printed VAT of a partly exempt receipt', async () => {
+    const vatLines = [{ vatRate: '21', grossAmount: 4840, vatAmount: 840 }];
+    const { saveForm } = await openReceipt({ grossAmount: 6840, vatLines });
+
+    await fillField('Total', '63.40');
+
+    expect(await saveForm()).toMatchObject([{ grossAmount: 6340, vatLines }]);
+  });
+
+  it('saves VAT that does not fit its rate, with a warning', async () => {
+    const { saveForm } = await openReceipt({ vatLines: misreadLines });
+
+    await fillField('Merchant', 'Hofladen Weber');
+
+    expect(screen.getByText(/the tax would be €3\.80/)).toBeOnTheScreen();
+    expect(await saveForm()).toMatchObject([
+      { merchant: 'Hofladen Weber', vatLines: misreadLines },
+    ]);
+  });
+
+  it('recalculates VAT on request', async () => {
+    await openReceipt({ vatLines: misreadLines });
+
+    await pressControl('button', 'Use €3.80');
+
+    expect(screen.getByLabelText('VAT 19%')).toHaveDisplayValue('3.80');
+  });
+
+  it('accepts a custom rate', async () => {
+    await openReceipt({ grossAmount: 10550 });
+
+    await pressControl('button', 'Add VAT line');
+    await pressControl('button', 'Tax rate, 19%');
+    await fillField('Other rate', '5,5');
+    await pressControl('button', 'Use other rate');
+
+    expect(await screen.findByLabelText('VAT 5.5%')).toHaveDisplayValue('5.50');
+  });
+
+  it('removes the error of a VAT amount once it is corrected', async () => {
+    await openReceipt({ vatLines: misreadLines });
+    await fillField('VAT 19%', '3..8');
+    await pressControl('button', 'Save');
+    await screen.findByText('Enter an amount like 12.50.');
+
+    await fillField('VAT 19%', '3.8');
+
+    expect(screen.queryByText('Enter an amount like 12.50.')).not.toBeOnTheScreen();
+  });
+
+  it('removes a line', async () => {
+    const { saveForm } = await openReceipt({ vatLines: misreadLines });
+
+    await pressControl('button', 'Remove VAT 19%');
+
+    expect(await saveForm()).toMatchObject([{ vatLines: [] }]);
+  });
+});
+
+describe('exchange rate', () => {
+  it('converts at a manual rate', async () => {
+    const { saveForm } = await openReceipt(
+      { currency: 'USD', grossAmount: 10800 },
+      { language: 'de' },
+    );
+
+    await fillField('USD je 1 EUR', '1,08');
+
+    expect(await saveForm()).toMatchObject([{ baseAmount: 10000, fxRateSource: 'manual' }]);
+  });
+
+  it('fetches a missing rate on Retry', async () => {
+    const { services } = await openReceipt({ currency: 'USD', grossAmount: 5000 });
+    await screen.findByText('Rate missing');
+    const quote = { date: '2026-08-16', currency: 'USD', rate: '1.25' };
+    jest.spyOn(services.exchangeRateSource, 'fetchRate').mockResolvedValue(quote);
+
+    await pressControl('button', 'Retry');
+
+    expect(await screen.findByText('€40.00')).toBeOnTheScreen();
+  });
+
+  it('clears the rate when the currency is corrected to the base currency', async () => {
+    const { saveForm } = await openReceipt({
+      currency: 'USD',
+      grossAmount: 5000,
+      baseCurrency: 'EUR',
+      fxRateToBase: '1.25',
+      fxRateSource: 'service',
+      baseAmount: 4000,
+    });
+
+    await pressControl('button', 'Currency, USD');
+    await pressControl('radio', /Euro/);
+
+    expect(await saveForm()).toMatchObject([
+      { currency: 'EUR', grossAmount: 5000, fxRateToBase: null },
+    ]);
+  });
+});
+
+describe('filing', () => {
+  it('says that an income folder has made the receipt income', async () => {
+    await openReceipt({ area: 'rental' });
+
+    await pressControl('button', /^Folder/);
+    await pressControl('radio', 'Rent');
+
+    expect(await screen.findByText('This receipt now counts as income.')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Income' })).toBeChecked();
+  });
+
+  it('suggests the folder of a typed merchant', async () => {
+    const folder = createFolder();
+    const receipts = [createFiledReceipt(folder, { merchant: 'Velora Bahn' })];
+    await renderEditor(await openTestServices({ folders: [folder], receipts }));
+
+    await fillField('Merchant', 'velora bahn');
+
+    expect(screen.getByRole('button', { name: 'Folder, Operating expenses' })).toBeOnTheScreen();
+  });
+
+  it('saves the same fileless rent for another month without a duplicate warning', async () => {
+    const rent = { merchant: 'Ground floor', grossAmount: 78000, direction: 'income' } as const;
+    const receipts = [createFiledReceipt(INCOME_FOLDER, rent)];
+    const services = await openTestServices({ folders: [INCOME_FOLDER], receipts });
+    const { saveForm } = await renderEditor(services, { preselectedFolderId: INCOME_FOLDER.id });
+
+    await fillField('Received from', 'Ground floor');
+    await fillField('Total', '780');
+
+    const filedRent = { ...rent, status: 'filed' };
+    expect(await saveForm()).toMatchObject([filedRent, filedRent]);
+  });
+});
+
+describe('markers', () => {
+  it('marks a doubtful value until it is visited', async () => {
+    const merchant = { origin: 'text', confidence: 0.2, location: null } as const;
+    const reliableField = { ...merchant, confidence: 1 };
+    const fields = { merchant, date: reliableField, grossAmount: reliableField };
+    await openReceipt({ needsReview: true }, { fields });
+    expect(screen.getByText('Check this')).toBeOnTheScreen();
+
+    await fireEventAsync(screen.getByLabelText('Merchant'), 'focus');
+
+    expect(screen.queryByText('Check this')).not.toBeOnTheScreen();
+  });
+
+  it('marks an exact value until it is edited', async () => {
+    const vatLines = [{ vatRate: '19', grossAmount: 2380, vatAmount: 380 }];
+    const exactField = { origin: 'qr', confidence: 1, location: null } as const;
+    await openReceipt({ vatLines }, { fields: { vatLines: exactField } });
+    await pressControl('radio', 'Business');
+    expect(screen.getByText('From QR code')).toBeOnTheScreen();
+
+    await fillField('VAT 19%', '3.81');
+
+    expect(screen.queryByText('From QR code')).not.toBeOnTheScreen();
+  });
+});
+
+describe('changes while open', () => {
+  it('fills only untouched fields when a retried recognition succeeds', async () => {
+    const services = await openTestServices();
+    const file = await storeOriginal(services, createJpegBytes('Hofladen Weber\nSumme 34,50'));
+    const receipt = createReceipt({
+      ...file,
+      recognitionStatus: 'failed',
+      merchant: null,
+      grossAmount: null,
+    });
+    await services.database.saveChanges(() => ({ receipts: [receipt] }));
+    await renderEditor(services, { receiptId: receipt.id });
+
+    await fillField('Merchant', 'Farm shop');
+    await pressControl('button', 'Retry');
+
+    expect(await screen.findByDisplayValue('34.50')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Farm shop');
+  });
+
+  it('saves a typed note together with a synced total', async () => {
+    const { services, receipt, saveForm } = await openReceipt({});
+    await fillField('Note', 'Workshop');
+
+    const receipts = [{ ...receipt, grossAmount: 4000, note: 'Synced' }];
+    await act(() => services.database.saveChanges(() => ({ receipts })));
+
+    expect(await saveForm()).toMatchObject([{ grossAmount: 4000, note: 'Workshop' }]);
+  });
+
+  it('keeps the form when the storage is full', async () => {
+    const { services } = await openReceipt({});
+    await fillField('Note', 'Workshop');
+    services.keyValueStorage.capacityByteCount = 0;
+
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Workshop');
+  });
+});
+
+describe('attachment', () => {
+  it('attaches a file to a new entry', async () => {
+    const services = await openTestServices();
+    const { saveForm } = await renderEditor(services);
+    await fillField('Total', '12');
+
+    await attachBytes(services, createJpegBytes('Summe 99,00'));
+
+    expect(await saveForm()).toMatchObject([{ grossAmount: 1200, fileType: 'jpeg' }]);
+  });
+
+  it('refuses an empty file at once', async () => {
+    const { services } = await openReceipt({});
+
+    await attachBytes(services, new Uint8Array());
+
+    expect(await screen.findByText(/This file is empty/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField } from '@test/editor/renderEditor';
+import { createReceipt } from '@test/factories/records';
+import { UBL_INVOICE } from '@test/factories/sampleInvoices';
+import { storeOriginal } from '@test/factories/storeOriginal';
+import { openTestServices, type TestServices } from '@test/openTestServices';
+import { pressControl } from '@test/pressControl';
+import { renderApp } from '@test/renderApp';
+
+const RECEIPTS = [
+  createReceipt({ merchant: 'Baumarkt Eichhorn', createdAt: 2 }),
+  createReceipt({ merchant: 'Taxi Nordstern', createdAt: 1 }),
+];
+
+async function reviewInbox(services: TestServices): Promise<void> {
+  await renderApp(services);
+  await pressControl('tab', /Inbox/);
+  await pressControl('button', /Baumarkt Eichhorn/);
+}
+
+async function openInvoiceServices(): Promise<TestServices> {
+  const services = await openTestServices();
+  const file = await storeOriginal(services, Buffer.from(UBL_INVOICE), 'xml');
+  const receipts = [createReceipt({ ...file, merchant: 'Baumarkt Eichhorn' })];
+  await services.database.saveChanges(() => ({ receipts }));
+  return services;
+}
+
+it('continues with the next inbox receipt', async () => {
+  await reviewInbox(await openTestServices({ receipts: RECEIPTS }));
+
+  await pressControl('button', 'Save and next');
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Taxi Nordstern');
+});
+
+it('asks before it discards typed text', async () => {
+  await reviewInbox(await openTestServices({ receipts: RECEIPTS }));
+  await fillField('Note', 'Paint');
+
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Keep editing');
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Paint');
+});
+
+it('restores a deleted receipt on Undo', async () => {
+  await reviewInbox(await openTestServices({ receipts: RECEIPTS }));
+
+  await pressControl('button', 'Delete receipt');
+  await pressControl('button', 'Delete receipt');
+  await screen.findByText('1 receipt, not in your totals yet');
+  await pressControl('button', 'Undo');
+
+  expect(await screen.findByText('2 receipts, not in your totals yet')).toBeOnTheScreen();
+});
+
+it('shows an XML invoice as readable text', async () => {
+  await reviewInbox(await openInvoiceServices());
+
+  await pressControl('button', 'View full screen');
+
+  expect(await screen.findByText('Schreibtischlampe')).toBeOnTheScreen();
+});
+
+it('shares the original file', async () => {
+  const services = await openInvoiceServices();
+  const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
+  await reviewInbox(services);
+
+  await pressControl('button', 'Share the original');
+
+  expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/\.xml$/), 'application/xml');
+});
