@@ -19,6 +19,8 @@ export interface DateFormatters {
   formatDate(date: CalendarDate): string;
   /** `16 Dec` */
   formatDayAndMonth(date: CalendarDate): string;
+  /** `Wed` */
+  formatWeekday(date: CalendarDate): string;
   /** `D`, `Dec` or `December` for `monthIndex` 11. */
   formatMonth(monthIndex: number, width: keyof typeof MONTH_PATTERNS): string;
   /** `08:12`, in the device's time zone. */
@@ -42,11 +44,13 @@ const CONVENTIONS: Record<Language | 'en-US', DateConventions> = {
 export function createDateFormatters(language: Language, taxCountry: TaxCountry): DateFormatters {
   const isUsEnglish = language === 'en' && taxCountry === 'US';
   const { locale, datePattern, dayAndMonthPattern } = CONVENTIONS[isUsEnglish ? 'en-US' : language];
+  const weekdayPattern = language === 'ru' ? 'cccccc' : 'ccc';
 
   return {
     dateLocaleTag: locale.code,
     formatDate: (date) => format(convertToLocalDate(date), datePattern, { locale }),
     formatDayAndMonth: (date) => format(convertToLocalDate(date), dayAndMonthPattern, { locale }),
+    formatWeekday: (date) => format(convertToLocalDate(date), weekdayPattern, { locale }),
     formatMonth: (monthIndex, width) =>
       upperFirst(format(new Date(2000, monthIndex), MONTH_PATTERNS[width], { locale })),
     formatTime: (timestamp) => format(timestamp, 'p', { locale }),

@@ -1,1 +1,100 @@
-export const mileage = {};
+export const mileage = {
+  vehicles: {
+    car: 'Auto',
+    motorcycle: 'Motorrad',
+    bike: 'Fahrrad',
+  },
+  units: {
+    km: 'km',
+    mi: 'mi',
+  },
+  tripCount: {
+    one: '%{count} Fahrt',
+    other: '%{count} Fahrten',
+  },
+  trip: 'Fahrt',
+  trips: 'Fahrten',
+  addTrip: 'Fahrt hinzufügen',
+  newTrip: 'Neue Fahrt',
+  saveTrip: 'Fahrt speichern',
+  repeatTrip: 'Heute erneut',
+  saved: 'Fahrt gespeichert',
+  allowance: 'Pauschale',
+  yearAllowance: 'Pauschale %{year}',
+  otherTotal: 'Dazu %{total}',
+  vehicleRates: {
+    car: 'Satz Auto',
+    motorcycle: 'Satz Motorrad',
+    bike: 'Satz Fahrrad',
+  },
+  noRate: 'Kein Satz',
+  recentRoutes: 'Letzte Strecken',
+  empty: {
+    title: 'Noch keine Fahrten',
+    yearTitle: 'Keine Fahrten %{year}',
+    message: 'Trag eine Fahrt ein, und Bonfolio berechnet die Pauschale aus der Strecke.',
+  },
+  fields: {
+    from: 'Von',
+    to: 'Nach',
+    distance: 'Strecke',
+    oneWayDistance: 'Einfache Strecke',
+    isRoundTrip: 'Hin und zurück',
+    date: 'Datum',
+    purpose: 'Zweck',
+    property: 'Objekt',
+    vehicle: 'Fahrzeug',
+    rate: 'Satz pro %{unit}',
+  },
+  placeholders: {
+    from: 'Start',
+    to: 'Ziel',
+    purpose: 'Kundentermin, Besichtigung …',
+    property: 'Objekt wählen',
+  },
+  errors: {
+    invalidDistance: 'Gib eine Strecke über 0 und bis %{maxDistance} ein.',
+    roundTripTooLong:
+      'Hin- und Rückweg dürfen zusammen höchstens %{maxDistance} lang sein. Trag zwei Fahrten ein.',
+    invalidRate: 'Gib einen Satz von 0 bis %{maxRate} ein.',
+    propertyRequired: 'Wähle das Objekt, zu dem diese Fahrt gehört.',
+    tooLong: 'Verwende höchstens %{maxLength} Zeichen.',
+  },
+  location: {
+    from: 'Aktuellen Standort als Start verwenden',
+    to: 'Aktuellen Standort als Ziel verwenden',
+    disclosure: 'Nutzt du deinen Standort, gehen die Koordinaten zur Adresssuche an %{provider}.',
+    denied: 'Der Standortzugriff ist aus. Tipp die Adresse ein.',
+    unavailable: 'Adresse nicht gefunden. Prüf Verbindung und Ortungsdienste oder tipp sie ein.',
+  },
+  rateNotices: {
+    unknown:
+      'Für dieses Fahrzeug, Datum und Land ist kein Satz bekannt. Gib einen eigenen ein oder erfasse nur die Strecke.',
+    carriedOver:
+      'Das ist der Satz für %{publishedYear}. Bonfolio kennt keinen neueren, bitte prüf ihn.',
+    reference:
+      'Dieser Satz ist nur ein Richtwert. Er gilt für Angestellte und nicht unbedingt für Selbstständige.',
+  },
+  rates: {
+    title: 'Fahrtpauschalen',
+    hint: 'Neue Fahrten starten mit diesen Sätzen. Gespeicherte behalten ihren Satz.',
+    sources: {
+      official: 'Standardsatz',
+      reference: 'Richtwert',
+      carriedOver: 'Aus einem früheren Jahr',
+      custom: 'Dein Satz',
+      unknown: 'Eigenen Satz festlegen',
+    },
+    upcoming: '%{rate} ab %{date}',
+    startDate: 'Für Fahrten ab',
+    saved: 'Satz gespeichert',
+    reset: 'Auf Standard zurücksetzen',
+    resetDone: 'Satz zurückgesetzt',
+  },
+  deletion: {
+    action: 'Fahrt löschen',
+    title: 'Diese Fahrt löschen?',
+    message: 'Strecke und Pauschale zählen dann nicht mehr mit.',
+    done: 'Fahrt gelöscht',
+  },
+};

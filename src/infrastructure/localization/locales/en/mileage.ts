@@ -1,1 +1,100 @@
-export const mileage = {};
+export const mileage = {
+  vehicles: {
+    car: 'Car',
+    motorcycle: 'Motorcycle',
+    bike: 'Bike',
+  },
+  units: {
+    km: 'km',
+    mi: 'mi',
+  },
+  tripCount: {
+    one: '%{count} trip',
+    other: '%{count} trips',
+  },
+  trip: 'Trip',
+  trips: 'Trips',
+  addTrip: 'Add trip',
+  newTrip: 'New trip',
+  saveTrip: 'Save trip',
+  repeatTrip: 'Repeat today',
+  saved: 'Trip saved',
+  allowance: 'Allowance',
+  yearAllowance: 'Allowance in %{year}',
+  otherTotal: 'Plus %{total}',
+  vehicleRates: {
+    car: 'Car rate',
+    motorcycle: 'Motorcycle rate',
+    bike: 'Bike rate',
+  },
+  noRate: 'No rate',
+  recentRoutes: 'Recent routes',
+  empty: {
+    title: 'No trips yet',
+    yearTitle: 'No trips in %{year}',
+    message: 'Log a trip and Bonfolio works out the allowance from the distance.',
+  },
+  fields: {
+    from: 'From',
+    to: 'To',
+    distance: 'Distance',
+    oneWayDistance: 'One way',
+    isRoundTrip: 'Round trip',
+    date: 'Date',
+    purpose: 'Purpose',
+    property: 'Property',
+    vehicle: 'Vehicle',
+    rate: 'Rate per %{unit}',
+  },
+  placeholders: {
+    from: 'Starting point',
+    to: 'Destination',
+    purpose: 'Client visit, viewing, delivery…',
+    property: 'Choose a property',
+  },
+  errors: {
+    invalidDistance: 'Enter a distance above 0 and up to %{maxDistance}.',
+    roundTripTooLong: 'Both ways together can be up to %{maxDistance}. Log them as two trips.',
+    invalidRate: 'Enter a rate from 0 to %{maxRate}.',
+    propertyRequired: 'Choose the property that this trip was for.',
+    tooLong: 'Use up to %{maxLength} characters.',
+  },
+  location: {
+    from: 'Use current location as the starting point',
+    to: 'Use current location as the destination',
+    disclosure: 'Using your location sends its coordinates to %{provider} to find the address.',
+    denied: 'Location is off. Type the address instead.',
+    unavailable:
+      'Couldn’t find your address. Check your connection and location services, or type it instead.',
+  },
+  rateNotices: {
+    unknown:
+      'No standard rate is known for this vehicle, date and country. Enter your own, or log just the distance.',
+    carriedOver:
+      'This is the rate for %{publishedYear}. Bonfolio doesn’t have a newer one, so check it.',
+    reference:
+      'This rate is only a reference value. It is set for employees, and may not apply if you’re self-employed.',
+  },
+  rates: {
+    title: 'Allowance rates',
+    hint: 'New trips start with these rates. Saved trips keep their own.',
+    sources: {
+      official: 'Standard rate',
+      reference: 'Reference value',
+      carriedOver: 'From an earlier year',
+      custom: 'Your rate',
+      unknown: 'Add your own',
+    },
+    upcoming: '%{rate} from %{date}',
+    startDate: 'For trips from',
+    saved: 'Rate saved',
+    reset: 'Reset to default',
+    resetDone: 'Rate reset',
+  },
+  deletion: {
+    action: 'Delete trip',
+    title: 'Delete this trip?',
+    message: 'Its distance and allowance are removed from your totals.',
+    done: 'Trip deleted',
+  },
+};

@@ -1,0 +1,59 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import minBy from 'lodash/minBy';
+
+import { convertToLocalDate } from '@/core/calendarDate';
+import type { Receipt } from '@/core/records/receipt';
+import { isActiveRecord } from '@/core/records/syncedRecord';
+import { getMerchantKey } from '@/features/receipts/domain/getMerchantKey';
+
+const MAX_DAY_DIFFERENCE = 10;
+
+function getDayDifference(first: Receipt, second: Receipt): number {
+  if (first.date === null || second.date === null) return Infinity;
+  return Math.abs(
+    differenceInCalendarDays(convertToLocalDate(first.date), convertToLocalDate(second.date)),
+  );
+}
+
+/** Returns the candidate with the total of `receipt` whose date is nearest. */
+function findSamePayment(
+  receipt: Receipt,
+  receipts: readonly Receipt[],
+  isCandidate: (match: Receipt) => boolean,
+): Receipt | null {
+  if (receipt.grossAmount === null) return null;
+
+  const matches = receipts
+    .filter((match) => match.grossAmount === receipt.grossAmount && match.id !== receipt.id)
+    .filter((match) => match.currency === receipt.currency && isActiveRecord(match))
+    .filter(
+      (match) => isCandidate(match) && getDayDifference(match, receipt) <= MAX_DAY_DIFFERENCE,
+    );
+  return minBy(matches, (match) => getDayDifference(match, receipt)) ?? null;
+}
+
+/** Returns the entry without a file that `importedReceipt` may be the document for. */
+export function findFilelessEntry(
+  importedReceipt: Receipt,
+  receipts: readonly Receipt[],
+): Receipt | null {
+  if (importedReceipt.fileHash === null) return null;
+  return findSamePayment(importedReceipt, receipts, (match) => match.fileHash === null);
+}
+
+/** Returns the receipt that the user may already have filed for a generated `occurrence`. */
+export function findFiledPayment(
+  occurrence: Receipt,
+  receipts: readonly Receipt[],
+): Receipt | null {
+  if (occurrence.source !== 'recurring' || occurrence.fileHash !== null) return null;
+
+  const merchantKey = getMerchantKey(occurrence.merchant);
+  return findSamePayment(occurrence, receipts, (match) => {
+    if (match.status !== 'filed' || match.recurringEntryId !== null) return false;
+    if (match.direction !== occurrence.direction) return false;
+    // A document often prints a different name from the one that the user typed.
+    const isSimilarDocument = match.fileHash !== null && match.category === occurrence.category;
+    return isSimilarDocument || getMerchantKey(match.merchant) === merchantKey;
+  });
+}
