@@ -1,4 +1,5 @@
 import { createLocalizer } from '@/infrastructure/localization/createLocalizer';
+import { createFolder } from '@test/factories/records';
 import { openTestServices } from '@test/openTestServices';
 
 import { addDefaultFolders } from './addDefaultFolders';
@@ -28,6 +29,14 @@ describe('default folders', () => {
       'esDonations',
       'esProperty',
     ]);
+  });
+
+  it('are not missing if a folder of the area already has their name', () => {
+    const existingFolder = createFolder({ name: 'property 1', area: 'rental' });
+
+    const folders = listMissingDefaultFolders([existingFolder], SPAIN, translate);
+
+    expect(folders.filter((folder) => folder.area === 'rental')).toEqual([]);
   });
 
   it('keep the names that the user gave them when they are added again', async () => {

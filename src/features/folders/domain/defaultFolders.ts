@@ -5,6 +5,8 @@ import type { Jurisdiction } from '@/core/records/taxSetting';
 import { listFolderPresets } from '@/features/tax/domain/folderPresets';
 import type { Translate } from '@/infrastructure/localization/createLocalizer';
 
+import { validateFolderName } from './folderName';
+
 /** Ids and timestamps are equal on every device, so sync merges the folders and any edit wins. */
 export function createDefaultFolders(jurisdiction: Jurisdiction, translate: Translate): Folder[] {
   return listFolderPresets(jurisdiction).map((preset, index) => ({
@@ -20,12 +22,14 @@ export function createDefaultFolders(jurisdiction: Jurisdiction, translate: Tran
   }));
 }
 
-/** Returns the default folders of `jurisdiction` that `folders` lacks or holds as deleted. */
+/** Returns the default folders of `jurisdiction` whose id and name no active folder uses. */
 export function listMissingDefaultFolders(
   folders: readonly Folder[],
   jurisdiction: Jurisdiction,
   translate: Translate,
 ): Folder[] {
   const activeIds = new Set(folders.filter(isActiveRecord).map((folder) => folder.id));
-  return createDefaultFolders(jurisdiction, translate).filter(({ id }) => !activeIds.has(id));
+  return createDefaultFolders(jurisdiction, translate).filter(
+    (folder) => !activeIds.has(folder.id) && validateFolderName(folder, folders) === null,
+  );
 }
