@@ -5,11 +5,11 @@ import { ActionButton } from '@/components/buttons/ActionButton';
 import { Column } from '@/components/layout/Column';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { useProStore } from './useProStore';
+import type { ProStore } from '../data/createProStore';
 
-export function PurchaseActions(): ReactElement {
+export function PurchaseActions({ store }: { store: ProStore }): ReactElement {
   const { translate } = useLocalizer();
-  const { price, activeRequest, loadPrice, sendRequest } = useStore(useProStore());
+  const { price, activeRequest, loadPrice, sendRequest } = useStore(store);
 
   return (
     <Column>

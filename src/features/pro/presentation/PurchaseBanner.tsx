@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/feedback/Banner';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { useProStore } from './useProStore';
+import type { ProStore } from '../data/createProStore';
 
 const NOTICE_TONES = {
   pending: 'warning',
@@ -16,9 +16,9 @@ const NOTICE_TONES = {
   refunded: 'warning',
 } as const;
 
-export function PurchaseBanner(): ReactElement | null {
+export function PurchaseBanner({ store }: { store: ProStore }): ReactElement | null {
   const { translate } = useLocalizer();
-  const { notice, price } = useStore(useProStore());
+  const { notice, price } = useStore(store);
 
   if (notice) {
     return (

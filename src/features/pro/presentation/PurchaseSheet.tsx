@@ -24,8 +24,8 @@ export function PurchaseSheet(): ReactElement {
       accessibilityLabel={translate('pro.name')}
       footer={
         <>
-          <PurchaseBanner />
-          <PurchaseActions />
+          <PurchaseBanner store={store} />
+          <PurchaseActions store={store} />
           <AppText
             variant="fieldLabel"
             color="textSecondary"

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { useLockStatus } from '@/components/overlays/useLockStatus';
 import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
 
 import { useProStore } from './useProStore';
@@ -13,5 +14,11 @@ interface ProGate {
 export function useProGate(): ProGate {
   const isProOwned = useDeviceSetting('proOwned');
   const runProAction = useStore(useProStore(), (state) => state.runProAction);
-  return { isProOwned, runProAction };
+  const { runWhenUnlocked } = useLockStatus();
+
+  return {
+    isProOwned,
+    // The app lock can engage while the store's payment dialog is open.
+    runProAction: (action) => runProAction(() => runWhenUnlocked(action)),
+  };
 }

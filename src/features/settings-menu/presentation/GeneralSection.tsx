@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { SectionHeader } from '@/components/screen/SectionHeader';
+import { AppLockRow } from '@/features/lock/presentation/AppLockRow';
 import { LanguageRow } from '@/features/settings/presentation/LanguageRow';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
@@ -31,6 +32,7 @@ export function GeneralSection(): ReactElement {
         />
         <LanguageRow />
         <CurrencyRow />
+        <AppLockRow />
       </ListGroup>
     </>
   );

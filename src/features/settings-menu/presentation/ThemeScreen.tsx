@@ -15,6 +15,7 @@ import { useSaveDeviceSettings } from '@/features/settings/presentation/useSaveD
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { ThemeCard } from './ThemeCard';
+import { ThemePreview } from './ThemePreview';
 
 const THEME_ROWS = chunk(THEME_NAMES, 3);
 
@@ -30,6 +31,7 @@ export function ThemeScreen(): ReactElement {
     <ScrollScreen
       header={<ScreenHeader title={translate('settings.rows.theme')} onBack={navigation.goBack} />}
     >
+      <ThemePreview />
       <SectionHeader title={translate('settings.theme.appearance')} />
       <SegmentPicker
         label={translate('settings.theme.appearance')}

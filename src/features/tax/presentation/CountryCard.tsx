@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 
 import { CountryFlag } from '@/components/artwork/CountryFlag';
 import { Column } from '@/components/layout/Column';
@@ -27,17 +28,23 @@ export function CountryCard({ taxCountry, isSelected, onSelect }: CountryCardPro
         <CountryFlag country={taxCountry} />
         <Column flex={1}>
           <AppText weight={500}>{translate(nameKey)}</AppText>
-          {/* The mark shares the short line, which leaves the full width to the name. */}
-          <Row justify="space-between">
-            <AppText variant="caption" color="textSecondary">
-              {currency}
-            </AppText>
-            <Column style={{ opacity: isSelected ? 1 : 0 }}>
-              <SelectionMark kind="radio" isChecked />
-            </Column>
-          </Row>
+          <AppText variant="caption" color="textSecondary">
+            {currency}
+          </AppText>
         </Column>
       </Row>
+      {isSelected && (
+        <MarkSlot>
+          <SelectionMark kind="radio" isChecked />
+        </MarkSlot>
+      )}
     </OptionCard>
   );
 }
+
+/** In the corner, so that a long country name keeps the full width. */
+const MarkSlot = styled.View`
+  position: absolute;
+  right: 7px;
+  bottom: 7px;
+`;

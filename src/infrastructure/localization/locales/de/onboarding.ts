@@ -3,7 +3,7 @@ export const onboarding = {
     title: 'Jeder Beleg,\nbereit für die Steuer',
     benefits: {
       scanning: 'Scannen, prüfen, fertig',
-      areas: 'Betrieb, Privates und Vermietung getrennt',
+      areas: 'Geschäft, Privates und Vermietung getrennt',
       privacy: 'Ohne Konto, Werbung und Tracking',
     },
     start: 'Los geht’s',

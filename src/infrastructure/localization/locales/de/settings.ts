@@ -102,7 +102,7 @@ export const settings = {
       trigger:
         'Du öffnest die App, siehst dir den Preis an, kaufst Pro oder stellst es wieder her.',
       content:
-        'Eine Anfrage zu Pro und beim Kauf eine zufällige Kennung. Bonfolio sieht weder deinen Namen noch deine Zahlungsdaten.',
+        'Eine Anfrage zu Pro und beim Kauf im App Store eine zufällige Kennung. Bonfolio sieht weder deinen Namen noch deine Zahlungsdaten.',
       recipient: 'Den App Store oder Google Play.',
     },
     diagnostics: {

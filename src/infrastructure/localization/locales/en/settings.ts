@@ -47,7 +47,7 @@ export const settings = {
       one: 'Add %{count} folder',
       other: 'Add %{count} folders',
     },
-    currentCurrency: 'Your default currency is now %{currency}',
+    currentCurrency: 'Your current default is %{currency}',
     note: 'Tax terms and defaults change. Your receipts, folders and trips are all kept.',
   },
   currency: {
@@ -101,7 +101,7 @@ export const settings = {
       title: 'Pro purchase',
       trigger: 'You open the app, view the price, buy Pro or restore it.',
       content:
-        'A request about Pro and, with a purchase, a random ID. Bonfolio never sees your name or payment details.',
+        'A request about Pro and, with an App Store purchase, a random ID. Bonfolio never sees your name or payment details.',
       recipient: 'The App Store or Google Play.',
     },
     diagnostics: {

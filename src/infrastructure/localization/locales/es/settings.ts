@@ -101,7 +101,7 @@ export const settings = {
       title: 'Compra de Pro',
       trigger: 'Abres la app, miras el precio, compras Pro o lo restauras.',
       content:
-        'Una consulta sobre Pro y, al comprar, un identificador aleatorio. Bonfolio nunca ve tu nombre ni tus datos de pago.',
+        'Una consulta sobre Pro y, al comprar en App Store, un identificador aleatorio. Bonfolio nunca ve tu nombre ni tus datos de pago.',
       recipient: 'A App Store o Google Play.',
     },
     diagnostics: {

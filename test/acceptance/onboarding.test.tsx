@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressControl } from '@test/pressControl';
+import { renderApp } from '@test/renderApp';
+
+async function completeGermanOnboarding(): Promise<void> {
+  await renderApp(createFakeServices());
+  await pressControl('button', 'Get started');
+  await pressControl('radio', 'Germany');
+  await pressControl('button', 'Create my folders');
+}
+
+it('lists the German folders in three sections after onboarding', async () => {
+  await completeGermanOnboarding();
+
+  await pressControl('tab', /Folders/);
+
+  for (const name of ['Business', 'Private', 'Rental']) {
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  }
+  for (const name of [
+    /^Operating income.*EÜR/,
+    /^Operating expenses.*EÜR/,
+    /^App store proceeds/,
+    /^Household/,
+    /^Property 1.*Anlage V/,
+  ]) {
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  }
+});
+
+it('has no receipts after onboarding', async () => {
+  await completeGermanOnboarding();
+
+  expect(await screen.findByText('No receipts yet')).toBeOnTheScreen();
+});
