@@ -4,9 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
-import { ActionButton } from '@/components/buttons/ActionButton';
 import { IconButton } from '@/components/buttons/IconButton';
-import { CenteredMessage } from '@/components/feedback/CenteredMessage';
 import { Column } from '@/components/layout/Column';
 import { HeaderRow } from '@/components/screen/HeaderRow';
 import { AppText } from '@/components/text/AppText';
@@ -18,6 +16,7 @@ import { SPACING } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
 
 import { CameraControls } from './CameraControls';
+import { CameraFailureNotice } from './CameraFailureNotice';
 import { StatusPill } from './StatusPill';
 import { useCameraPages } from './useCameraPages';
 
@@ -62,19 +61,7 @@ export function CameraScreen({ route }: ScreenProps<'Camera'>): ReactElement {
         />
       </HeaderRow>
       {hasCameraFailed ? (
-        <FailureNotice gap={24}>
-          <CenteredMessage
-            isOnGradient
-            title={translate('capture.camera.failed.title')}
-            message={translate('capture.camera.failed.message')}
-          />
-          <ActionButton
-            variant="accent"
-            icon="refresh"
-            label={translate('common.retry')}
-            onPress={() => setHasCameraFailed(false)}
-          />
-        </FailureNotice>
+        <CameraFailureNotice onRetry={() => setHasCameraFailed(false)} />
       ) : (
         <Column flex={1}>
           <CameraPreview
@@ -104,13 +91,6 @@ export function CameraScreen({ route }: ScreenProps<'Camera'>): ReactElement {
 const Container = styled.View`
   flex: 1;
   background-color: ${selectColor('cameraBackground')};
-`;
-
-const FailureNotice = styled(Column)`
-  flex: 1;
-  align-items: center;
-  justify-content: center;
-  padding: 0 36px;
 `;
 
 const HintAnchor = styled.View`

@@ -12,8 +12,8 @@ export function ImportProgressSheet(): ReactElement {
   if (step.kind !== 'importing') {
     return (
       <ProgressSheet
-        isVisible={step.kind === 'joiningPages'}
-        title={translate('capture.pages.joining')}
+        isVisible={step.kind === 'picking' || step.kind === 'joiningPages'}
+        title={translate(step.kind === 'picking' ? 'capture.picking' : 'capture.pages.joining')}
         progress={null}
       />
     );

@@ -6,7 +6,7 @@ import type { PickedFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
 
 import { useCaptureNavigation } from './useCaptureNavigation';
-import { useSetCaptureStep } from './useCaptureStep';
+import { IDLE_STEP, useSetCaptureStep } from './useCaptureStep';
 import { useReceiptImport } from './useReceiptImport';
 
 /** The editor preselects `preselectedFolderId` if the capture results in a single receipt. */
@@ -43,8 +43,12 @@ export function useCapture(): CaptureActions {
   );
 
   const [importFromPicker] = useAsyncAction(
-    async (pickFiles: () => Promise<PickedFile[]>, preselectedFolderId?: string) =>
-      addReceipts(await pickFiles(), { source: 'import', preselectedFolderId }),
+    async (pickFiles: () => Promise<PickedFile[]>, preselectedFolderId?: string) => {
+      // After it has closed, a picker can take seconds to download and copy the chosen files.
+      setStep({ kind: 'picking' });
+      const files = await pickFiles().finally(() => setStep(IDLE_STEP));
+      await addReceipts(files, { source: 'import', preselectedFolderId });
+    },
     { errorMessage: translate('capture.errors.pickerFailed') },
   );
 

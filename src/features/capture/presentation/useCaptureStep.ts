@@ -14,6 +14,7 @@ export type JoinFailure = 'tooLarge' | 'diskFull' | 'failed';
 export type CaptureStep =
   | { kind: 'idle' }
   | { kind: 'choosingSource'; preselectedFolderId?: string }
+  | { kind: 'picking' }
   | { kind: 'groupingPages'; pages: PickedFile[]; request: CaptureRequest; failure?: JoinFailure }
   | { kind: 'joiningPages' }
   | { kind: 'importing'; processedFileCount: number; fileCount: number }

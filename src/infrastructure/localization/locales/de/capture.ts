@@ -52,6 +52,7 @@ export const capture = {
     message: 'Was du gescannt hast, ist noch nicht gespeichert.',
     keep: 'Scan behalten',
   },
+  picking: 'Dateien werden geladen',
   importing: {
     title: 'Belege werden hinzugefügt',
     progress: '%{processedFileCount} von %{fileCount}',
@@ -76,11 +77,11 @@ export const capture = {
     },
     unsupported: {
       title: 'Dieser Dateityp wird nicht unterstützt',
-      message: 'Nutze PDF, JPEG, PNG, HEIC oder eine E-Rechnung als XML.',
+      message: 'Möglich sind nur PDF, JPEG, PNG, HEIC und XML.',
     },
     unreadable: {
       title: 'Diese Datei ließ sich nicht öffnen',
-      message: 'Lade sie auf dieses Gerät und füge sie dann noch einmal hinzu.',
+      message: 'Sie ist nicht verfügbar. Lade sie auf dieses Gerät und füge sie noch einmal hinzu.',
     },
     diskFull: {
       title: 'Dein Speicher ist voll',

@@ -50,6 +50,7 @@ export const capture = {
     message: 'What you scanned hasn’t been saved yet.',
     keep: 'Keep scan',
   },
+  picking: 'Loading files',
   importing: {
     title: 'Adding receipts',
     progress: '%{processedFileCount} of %{fileCount}',
@@ -71,11 +72,11 @@ export const capture = {
     },
     unsupported: {
       title: 'This file type isn’t supported',
-      message: 'Use a PDF, JPEG, PNG, HEIC or an XML e-invoice.',
+      message: 'Only PDF, JPEG, PNG, HEIC and XML files can be added.',
     },
     unreadable: {
       title: 'This file couldn’t be opened',
-      message: 'Download it to this device, then add it again.',
+      message: 'It isn’t available. Download it to this device, then add it again.',
     },
     diskFull: { title: 'Your storage is full', message: 'Free up some space and try again.' },
     writeFailed: { title: 'This file couldn’t be saved', message: 'Saving failed. Try again.' },

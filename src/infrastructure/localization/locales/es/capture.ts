@@ -51,6 +51,7 @@ export const capture = {
     message: 'Lo que has escaneado aún no se ha guardado.',
     keep: 'Conservar el escaneo',
   },
+  picking: 'Cargando archivos',
   importing: {
     title: 'Añadiendo recibos',
     progress: '%{processedFileCount} de %{fileCount}',
@@ -75,11 +76,11 @@ export const capture = {
     },
     unsupported: {
       title: 'Tipo de archivo no compatible',
-      message: 'Usa PDF, JPEG, PNG, HEIC o una factura electrónica en XML.',
+      message: 'Solo se admiten archivos PDF, JPEG, PNG, HEIC y XML.',
     },
     unreadable: {
       title: 'No se pudo abrir el archivo',
-      message: 'Descárgalo en este dispositivo y añádelo de nuevo.',
+      message: 'No está disponible. Descárgalo en este dispositivo y añádelo de nuevo.',
     },
     diskFull: {
       title: 'El almacenamiento está lleno',

@@ -63,6 +63,7 @@ export const capture = {
     message: 'То, что вы отсканировали, ещё не сохранено.',
     keep: 'Оставить скан',
   },
+  picking: 'Загружаем файлы',
   importing: {
     title: 'Добавляем чеки',
     progress: '%{processedFileCount} из %{fileCount}',
@@ -86,11 +87,11 @@ export const capture = {
     empty: { title: 'Файл пуст', message: 'В нём нет данных. Скачайте или сохраните его заново.' },
     unsupported: {
       title: 'Этот тип файла не поддерживается',
-      message: 'Подойдут PDF, JPEG, PNG, HEIC или электронный счёт в XML.',
+      message: 'Подходят только PDF, JPEG, PNG, HEIC и XML.',
     },
     unreadable: {
       title: 'Не удалось открыть файл',
-      message: 'Скачайте его на это устройство и добавьте снова.',
+      message: 'Файл недоступен. Скачайте его на это устройство и добавьте снова.',
     },
     diskFull: { title: 'Память заполнена', message: 'Освободите место и повторите.' },
     writeFailed: {
