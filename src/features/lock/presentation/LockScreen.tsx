@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { Banner } from '@/components/feedback/Banner';
 import { CenteredMessage } from '@/components/feedback/CenteredMessage';
+import { Column } from '@/components/layout/Column';
 import { GradientScreen } from '@/components/screen/GradientScreen';
 import { useBackButton } from '@/components/screen/useBackButton';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -29,11 +30,13 @@ export function LockScreen(): ReactElement {
       }
     >
       <LockEmblem />
-      <CenteredMessage
-        isOnGradient
-        title={translate('lock.title')}
-        message={translate('lock.message')}
-      />
+      <Column style={{ paddingHorizontal: 24 }}>
+        <CenteredMessage
+          isOnGradient
+          title={translate('lock.title')}
+          message={translate('lock.message')}
+        />
+      </Column>
     </GradientScreen>
   );
 }

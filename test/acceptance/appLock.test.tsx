@@ -1,0 +1,20 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { openTestServices } from '@test/openTestServices';
+import { pressControl } from '@test/pressControl';
+import { renderApp } from '@test/renderApp';
+import { sendToBackground } from '@test/sendToBackground';
+
+it('keeps the content hidden if the prompt is cancelled after 60 s in the background', async () => {
+  const services = await openTestServices();
+  await renderApp(services);
+  await pressControl('tab', /Settings/);
+  await pressControl('switch', 'App lock');
+  await screen.findByRole('switch', { name: 'App lock', checked: true });
+  jest.spyOn(services.deviceAuthenticator, 'authenticateUser').mockResolvedValue('rejected');
+
+  await act(async () => sendToBackground(services, 61_000));
+
+  expect(screen.getByRole('heading', { name: 'Bonfolio is locked' })).toBeOnTheScreen();
+  expect(screen.queryByText('Settings')).not.toBeOnTheScreen();
+});
