@@ -3,6 +3,7 @@ import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 import { formatPeriod } from './formatPeriod';
 import { createCategorySection, createFolderSection } from './groupSections';
 import { listNotices } from './listNotices';
+import { listPropertySections } from './listPropertySections';
 import type { ReportContext } from './reportContext';
 import { createHeadline, listSecondResultSections } from './resultLines';
 import type { SummaryReport, SummarySection } from './summaryReport';
@@ -10,9 +11,10 @@ import { createBalanceSection, createMileageSection } from './supplementarySecti
 import { createVatRateSection, listVatPayableSections } from './vatSections';
 
 function listSections(context: ReportContext): SummarySection[] {
+  const isRental = context.scope.area === 'rental';
   return [
     ...listSecondResultSections(context),
-    createFolderSection(context),
+    ...(isRental ? listPropertySections(context) : [createFolderSection(context)]),
     createCategorySection(context, 'expense'),
     createCategorySection(context, 'income'),
     createVatRateSection(context, 'collected'),

@@ -1,3 +1,4 @@
+import { formatDistance } from '@/features/mileage/domain/mileageLabels';
 import type { TripTotal } from '@/features/tax/domain/sumTrips';
 
 import { createLine, createPlainLabel, type ReportContext } from './reportContext';
@@ -35,11 +36,13 @@ function listTripLines(
   { id, label }: { id: string; label: SummaryLabel },
   tripTotals: readonly TripTotal[],
 ): SummaryLine[] {
-  const { translate, formatNumber } = context.localizer;
+  const { localizer } = context;
   return tripTotals.map(({ distance, distanceUnit, allowance, currency }) => ({
     id: `${id}.${distanceUnit}.${currency}`,
     label,
-    detail: translate(`tax.report.mileage.${distanceUnit}`, { distance: formatNumber(distance) }),
+    detail: localizer.translate('tax.report.mileage.detail', {
+      distance: formatDistance({ distance, distanceUnit }, localizer),
+    }),
     icon: 'car-outline',
     amount: allowance,
     currency,

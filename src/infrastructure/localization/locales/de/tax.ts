@@ -99,8 +99,7 @@ export const tax = {
       title: 'Fahrten',
       allowance: 'Kilometerpauschale',
       property: 'Davon %{name}',
-      km: '%{distance} km, nicht im Ergebnis',
-      mi: '%{distance} mi, nicht im Ergebnis',
+      detail: '%{distance}, nicht im Ergebnis',
     },
     notices: {
       excluded: {

@@ -99,8 +99,7 @@ export const tax = {
       title: 'Trips',
       allowance: 'Mileage allowance',
       property: 'Of which %{name}',
-      km: '%{distance} km, not in the result',
-      mi: '%{distance} mi, not in the result',
+      detail: '%{distance}, not in the result',
     },
     notices: {
       excluded: {

@@ -99,8 +99,7 @@ export const tax = {
       title: 'Trayectos',
       allowance: 'Kilometraje',
       property: 'De ellos, %{name}',
-      km: '%{distance} km, fuera del resultado',
-      mi: '%{distance} mi, fuera del resultado',
+      detail: '%{distance}, fuera del resultado',
     },
     notices: {
       excluded: {

@@ -99,8 +99,7 @@ export const tax = {
       title: 'Поездки',
       allowance: 'Компенсация за пробег',
       property: 'В том числе: %{name}',
-      km: '%{distance} км, не входит в итог',
-      mi: '%{distance} ми, не входит в итог',
+      detail: '%{distance}, не входит в итог',
     },
     notices: {
       excluded: {
