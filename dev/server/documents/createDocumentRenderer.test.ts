@@ -1,5 +1,6 @@
 import { type Canvas, loadImage } from '@napi-rs/canvas';
 
+import { addExifOrientation } from '@test/factories/addExifOrientation';
 import { createMemoryFileSystem } from '@test/fakes/createMemoryFileSystem';
 
 import { createDocumentRenderer } from './createDocumentRenderer';
@@ -13,14 +14,6 @@ function createImageBytes(mimeType: 'image/jpeg' | 'image/png'): Buffer {
   context.fillStyle = 'black';
   context.fillRect(0, 0, 16, 16);
   return mimeType === 'image/png' ? canvas.encodeSync('png') : canvas.encodeSync('jpeg');
-}
-
-function createOrientedJpeg(orientation: number): Buffer {
-  const jpeg = createImageBytes('image/jpeg');
-  const exifHeader = 'ffe100224578696600004d4d002a000000080001';
-  const orientationEntry = `0112000300000001000${orientation}0000`;
-  const exifSegment = Buffer.from(`${exifHeader}${orientationEntry}00000000`, 'hex');
-  return Buffer.concat([jpeg.subarray(0, 2), exifSegment, jpeg.subarray(2)]);
 }
 
 async function renderImage(bytes: Uint8Array, maxDimension = 1000): Promise<Canvas> {
@@ -39,7 +32,9 @@ describe('renderImage', () => {
     { orientation: 6, expectedSize: [40, 80], x: 36, y: 4 },
     { orientation: 8, expectedSize: [40, 80], x: 4, y: 76 },
   ])('applies EXIF orientation $orientation', async ({ orientation, expectedSize, x, y }) => {
-    const canvas = await renderImage(createOrientedJpeg(orientation));
+    const canvas = await renderImage(
+      addExifOrientation(createImageBytes('image/jpeg'), orientation),
+    );
 
     expect([canvas.width, canvas.height]).toEqual(expectedSize);
     expect(canvas.getContext('2d').getImageData(x, y, 1, 1).data[0]).toBeLessThan(20);

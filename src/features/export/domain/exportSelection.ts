@@ -18,7 +18,6 @@ export interface SelectionCounts {
   receiptCount: number;
   fileCount: number;
   tripCount: number;
-  excludedCount: number;
   inboxCount: number;
 }
 
@@ -50,18 +49,12 @@ export function listDefaultFolderIds({ receipts, trips, folders }: FigureSource)
     .map((folder) => folder.id);
 }
 
-export function countSelection(
-  source: FigureSource,
-  period: Period,
-  folderIds: readonly string[],
-): SelectionCounts {
-  const totals = calculateTotals(source, { period, folderIds, area: 'overall' });
+export function countSelection(totals: Totals): SelectionCounts {
   const receipts = listExportedReceipts(totals);
   return {
     receiptCount: receipts.length,
     fileCount: receipts.filter((receipt) => receipt.fileHash !== null).length,
     tripCount: totals.mileage.trips.length,
-    excludedCount: totals.excludedReceipts.length,
     inboxCount: totals.inboxReceipts.length,
   };
 }

@@ -25,7 +25,7 @@ export function ExportActionBar({ selection, onExport }: ExportActionBarProps): 
   const contentText = joinLabels(
     formatPeriod(period, localizer),
     translate('common.receiptCount', { count: receiptCount }),
-    tripCount > 0 ? translate('dataExport.tripCount', { count: tripCount }) : null,
+    tripCount > 0 ? translate('mileage.tripCount', { count: tripCount }) : null,
   );
 
   return (

@@ -5,13 +5,14 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollScreen } from '@/components/screen/ScrollScreen';
 import { YearPicker } from '@/components/selection/YearPicker';
 import type { ScreenProps } from '@/core/routes';
+import { NoticeBanner } from '@/features/summary/presentation/NoticeBanner';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { ExportActionBar } from './ExportActionBar';
 import { ExportSheets } from './ExportSheets';
-import { ExportWarnings } from './ExportWarnings';
 import { FolderChecklist } from './FolderChecklist';
 import { FormatSection } from './FormatSection';
+import { InboxWarning } from './InboxWarning';
 import { QuarterPicker } from './QuarterPicker';
 import { useExportSelection } from './useExportSelection';
 import { useExportTask } from './useExportTask';
@@ -20,7 +21,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const navigation = useNavigation();
   const { translate } = useLocalizer();
   const selection = useExportSelection(route.params);
-  const { options, years, changeChoices } = selection;
+  const { options, scope, taxYear, counts, notices, changeChoices } = selection;
   const task = useExportTask(options);
 
   return (
@@ -29,13 +30,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
         <ScreenHeader
           title={translate('dataExport.title')}
           onBack={navigation.goBack}
-          actions={
-            <YearPicker
-              year={options.period.year}
-              years={years}
-              onChange={(year) => changeChoices({ year })}
-            />
-          }
+          actions={<YearPicker {...taxYear} />}
         />
       }
       footer={<ExportActionBar selection={selection} onExport={task.startExport} />}
@@ -44,9 +39,13 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
         quarter={selection.quarter}
         onChange={(quarter) => changeChoices({ quarter })}
       />
-      <ExportWarnings selection={selection} />
+      <InboxWarning scope={scope} receiptCount={counts.inboxCount} />
       <FormatSection selection={selection} />
       <FolderChecklist selection={selection} />
+      {/* Notices depend on the folders. Above them, they would move the rows between taps. */}
+      {notices.map((notice) => (
+        <NoticeBanner key={notice.id} notice={notice} />
+      ))}
       <ExportSheets selection={selection} task={task} />
     </ScrollScreen>
   );

@@ -14,13 +14,13 @@ export function QuarterPicker({ quarter, onChange }: QuarterPickerProps): ReactE
   const { translate } = useLocalizer();
   const quarterOptions = QUARTERS.map((value) => ({
     value,
-    label: translate('dataExport.quarter', { quarter: value }),
+    label: translate('summary.period.quarter', { quarter: value }),
   }));
 
   return (
     <SegmentPicker<Quarter | 'year'>
-      label={translate('dataExport.period')}
-      options={[{ value: 'year', label: translate('dataExport.wholeYear') }, ...quarterOptions]}
+      label={translate('summary.period.label')}
+      options={[{ value: 'year', label: translate('summary.period.year') }, ...quarterOptions]}
       value={quarter ?? 'year'}
       onChange={(value) => onChange(value === 'year' ? null : value)}
     />

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 
-import type { Period, Quarter } from '@/core/figureQuery';
+import type { FigureScope, Period, Quarter } from '@/core/figureQuery';
 import type { RootStackRoutes } from '@/core/routes';
-import { getInitialTaxYear, listTaxYears } from '@/features/summary/domain/taxYears';
+import { listNotices } from '@/features/summary/domain/report/listNotices';
+import type { SummaryNotice } from '@/features/summary/domain/report/summaryReport';
 import { useFigureSource } from '@/features/summary/presentation/useFigureSource';
+import { useReportContext } from '@/features/summary/presentation/useReportContext';
+import { type TaxYearSelection, useTaxYear } from '@/features/summary/presentation/useTaxYear';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-import { useCurrentYear } from '@/infrastructure/services/useCurrentYear';
 
 import { getDefaultCsvDialect } from '../domain/csv/csvDialects';
 import { type ExportOptions, MAX_IMAGE_RECEIPT_COUNT } from '../domain/exportOptions';
@@ -18,17 +20,18 @@ import {
 } from '../domain/exportSelection';
 
 interface ExportChoices extends Omit<ExportOptions, 'period'> {
-  year: number;
   /** Null for the whole year. */
   quarter: Quarter | null;
 }
 
 export interface ExportSelection {
   options: ExportOptions;
+  scope: FigureScope;
+  taxYear: TaxYearSelection;
   quarter: Quarter | null;
-  years: number[];
   folderOptions: FolderOption[];
   counts: SelectionCounts;
+  notices: SummaryNotice[];
   canIncludeImages: boolean;
   changeChoices: (changes: Partial<ExportChoices>) => void;
 }
@@ -36,9 +39,8 @@ export interface ExportSelection {
 export function useExportSelection(params: RootStackRoutes['Export']): ExportSelection {
   const { language } = useLocalizer();
   const source = useFigureSource();
-  const currentYear = useCurrentYear();
+  const taxYear = useTaxYear(source, params.year);
   const [choices, setChoices] = useState<ExportChoices>(() => ({
-    year: params.year ?? getInitialTaxYear(source, currentYear),
     quarter: params.quarter ?? null,
     format: 'zip',
     folderIds: listDefaultFolderIds(source),
@@ -46,19 +48,23 @@ export function useExportSelection(params: RootStackRoutes['Export']): ExportSel
     includesImages: false,
   }));
 
-  const { year, quarter, format, folderIds, csvDialect } = choices;
+  const { year } = taxYear;
+  const { quarter, format, folderIds, csvDialect } = choices;
   const period: Period =
     quarter === null ? { type: 'year', year } : { type: 'quarter', year, quarter };
-  const counts = countSelection(source, period, folderIds);
+  const reportContext = useReportContext(source, { period, folderIds, area: 'overall' });
+  const counts = countSelection(reportContext.totals);
   const canIncludeImages = counts.fileCount <= MAX_IMAGE_RECEIPT_COUNT;
   const includesImages = choices.includesImages && canIncludeImages;
 
   return {
     options: { format, period, folderIds, csvDialect, includesImages },
+    scope: reportContext.scope,
+    taxYear,
     quarter,
-    years: listTaxYears(source, currentYear),
     folderOptions: listFolderOptions(source, period),
     counts,
+    notices: listNotices(reportContext),
     canIncludeImages,
     changeChoices: (changes) => setChoices((previous) => ({ ...previous, ...changes })),
   };

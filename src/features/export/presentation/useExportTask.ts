@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useToast } from '@/components/overlays/useToast';
 import { type TaskState, useCancellableTask } from '@/components/tasks/useCancellableTask';
+import { useProGate } from '@/features/pro/presentation/useProGate';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
 
@@ -23,6 +24,7 @@ export function useExportTask(options: ExportOptions): ExportTask {
   const services = useServices();
   const localizer = useLocalizer();
   const { showError } = useToast();
+  const { runProAction } = useProGate();
   const { taskState, startTask, cancelTask } = useCancellableTask<ExportProgress>();
   const [pendingFile, setPendingFile] = useState<ExportedFile | null>(null);
 
@@ -47,7 +49,7 @@ export function useExportTask(options: ExportOptions): ExportTask {
   return {
     taskState,
     pendingFile,
-    startExport,
+    startExport: () => runProAction(startExport),
     cancelExport: cancelTask,
     shareFile,
     dismissFile: () => setPendingFile(null),

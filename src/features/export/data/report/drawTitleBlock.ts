@@ -22,7 +22,7 @@ function listScopeLines(context: ExportContext): string[] {
       ruRegime && getText(`tax.regimes.${ruRegime}.name`),
       totals.currency,
       translate('common.receiptCount', { count: entries.length }),
-      trips.length > 0 ? translate('dataExport.tripCount', { count: trips.length }) : null,
+      trips.length > 0 ? translate('mileage.tripCount', { count: trips.length }) : null,
     ),
     `${getText('dataExport.folders')}: ${folderNames.join(', ')}`,
   ];

@@ -11,7 +11,7 @@ export function listTripColumns(context: ExportContext): CsvColumn<Trip>[] {
     createCsvColumn(getText('dataExport.columns.date'), 'date', (trip) => trip.date),
     createCsvColumn(getText('dataExport.columns.from'), 'text', (trip) => trip.from),
     createCsvColumn(getText('dataExport.columns.to'), 'text', (trip) => trip.to),
-    createCsvColumn(getText('dataExport.columns.roundTrip'), 'text', (trip) =>
+    createCsvColumn(getText('mileage.fields.isRoundTrip'), 'text', (trip) =>
       getText(trip.isRoundTrip ? 'dataExport.yes' : 'dataExport.no'),
     ),
     createCsvColumn(getText('dataExport.columns.purpose'), 'text', (trip) => trip.purpose),

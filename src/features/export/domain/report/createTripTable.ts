@@ -1,24 +1,21 @@
 import { joinLabels } from '@/core/joinLabels';
 import type { Trip } from '@/core/records/trip';
+import { formatDistance, formatRoute } from '@/features/mileage/domain/mileageLabels';
 
 import type { ReportTable } from './reportTable';
 import { getFolderName } from '../exportContent';
 import type { ExportContext } from '../exportContext';
 
 export function createTripTable(context: ExportContext): ReportTable<Trip> {
-  const { getText, trips, totals } = context;
-  const { formatMoney, formatNumber, formatUnitPrice } = context.localizer;
-
-  function formatDistance(trip: Pick<Trip, 'distance' | 'distanceUnit'>): string {
-    return `${formatNumber(trip.distance)} ${trip.distanceUnit}`;
-  }
+  const { getText, localizer, trips, totals } = context;
+  const { formatMoney, formatUnitPrice } = localizer;
 
   function formatAttributes(trip: Trip): string {
     return joinLabels(
       getText(`common.areas.${trip.area}`),
       getFolderName(context, trip),
       getText(`mileage.vehicles.${trip.vehicle}`),
-      trip.isRoundTrip ? getText('dataExport.columns.roundTrip') : null,
+      trip.isRoundTrip ? getText('mileage.fields.isRoundTrip') : null,
     );
   }
 
@@ -27,14 +24,14 @@ export function createTripTable(context: ExportContext): ReportTable<Trip> {
       { title: getText('dataExport.columns.date'), width: 68, getText: (trip) => trip.date },
       {
         title: getText('dataExport.columns.route'),
-        getText: (trip) => `${trip.from} → ${trip.to}`,
+        getText: formatRoute,
         listDetails: (trip) => [trip.purpose, formatAttributes(trip)],
       },
       {
         title: getText('dataExport.columns.distance'),
         width: 68,
         isNumeric: true,
-        getText: formatDistance,
+        getText: (trip) => formatDistance(trip, localizer),
       },
       {
         title: getText('dataExport.columns.rate'),
@@ -53,7 +50,7 @@ export function createTripTable(context: ExportContext): ReportTable<Trip> {
     totalRows: totals.mileage.totals.map((total) => [
       '',
       getText('tax.report.total'),
-      formatDistance(total),
+      formatDistance(total, localizer),
       '',
       formatMoney(total.allowance, total.currency),
     ]),

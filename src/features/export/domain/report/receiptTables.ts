@@ -1,3 +1,4 @@
+import { joinLabels } from '@/core/joinLabels';
 import type { Direction } from '@/core/records/fields';
 import type { Receipt } from '@/core/records/receipt';
 import { sumVat } from '@/features/summary/domain/calculateBreakdown';

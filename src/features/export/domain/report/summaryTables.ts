@@ -8,7 +8,7 @@ import type {
 } from '@/features/summary/domain/report/summaryReport';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 
-import { joinTexts, type ReportTable, type TableColumn } from './reportTable';
+import type { ReportTable, TableColumn } from './reportTable';
 
 const VAT_COLUMN_NAMES = ['net', 'vat', 'gross'] as const;
 

@@ -1,8 +1,5 @@
 export const dataExport = {
   title: 'Export',
-  period: 'Zeitraum',
-  wholeYear: 'Jahr',
-  quarter: 'Q%{quarter}',
   format: 'Format',
   formats: {
     zip: {
@@ -13,7 +10,7 @@ export const dataExport = {
     },
     pdf: {
       name: 'PDF-Bericht',
-      description: 'Summen und Belegliste',
+      description: 'Summen und Belege',
       action: 'PDF exportieren',
       progress: 'Dein PDF wird erstellt',
     },
@@ -32,10 +29,6 @@ export const dataExport = {
   folders: 'Ordner',
   allFolders: 'Alle Ordner',
   selectedFolders: '%{selectedCount} von %{folderCount}',
-  tripCount: {
-    one: '%{count} Fahrt',
-    other: '%{count} Fahrten',
-  },
   nothingToExport: 'Nichts zu exportieren. Wähle andere Ordner oder einen anderen Zeitraum.',
   inboxWarning: {
     one: '%{count} Beleg liegt noch im Eingang und ist nicht enthalten.',
@@ -119,7 +112,6 @@ export const dataExport = {
     route: 'Strecke',
     from: 'Von',
     to: 'Nach',
-    roundTrip: 'Hin und zurück',
     purpose: 'Zweck',
     vehicle: 'Fahrzeug',
     distance: 'Entfernung',

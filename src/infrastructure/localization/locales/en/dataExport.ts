@@ -1,8 +1,5 @@
 export const dataExport = {
   title: 'Export',
-  period: 'Period',
-  wholeYear: 'Year',
-  quarter: 'Q%{quarter}',
   format: 'Format',
   formats: {
     zip: {
@@ -32,10 +29,6 @@ export const dataExport = {
   folders: 'Folders',
   allFolders: 'All folders',
   selectedFolders: '%{selectedCount} of %{folderCount}',
-  tripCount: {
-    one: '%{count} trip',
-    other: '%{count} trips',
-  },
   nothingToExport: 'Nothing to export. Choose other folders or another period.',
   inboxWarning: {
     one: '%{count} receipt is still in the Inbox and isn’t included.',
@@ -119,7 +112,6 @@ export const dataExport = {
     route: 'Route',
     from: 'From',
     to: 'To',
-    roundTrip: 'Round trip',
     purpose: 'Purpose',
     vehicle: 'Vehicle',
     distance: 'Distance',

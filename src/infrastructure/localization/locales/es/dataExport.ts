@@ -1,8 +1,5 @@
 export const dataExport = {
   title: 'Exportar',
-  period: 'Periodo',
-  wholeYear: 'Año',
-  quarter: '%{quarter}T',
   format: 'Formato',
   formats: {
     zip: {
@@ -32,10 +29,6 @@ export const dataExport = {
   folders: 'Carpetas',
   allFolders: 'Todas las carpetas',
   selectedFolders: '%{selectedCount} de %{folderCount}',
-  tripCount: {
-    one: '%{count} trayecto',
-    other: '%{count} trayectos',
-  },
   nothingToExport: 'Nada que exportar. Elige otras carpetas u otro periodo.',
   inboxWarning: {
     one: '%{count} recibo sigue en la Bandeja y no se incluye.',
@@ -119,7 +112,6 @@ export const dataExport = {
     route: 'Recorrido',
     from: 'Origen',
     to: 'Destino',
-    roundTrip: 'Ida y vuelta',
     purpose: 'Motivo',
     vehicle: 'Vehículo',
     distance: 'Distancia',

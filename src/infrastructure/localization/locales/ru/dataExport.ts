@@ -1,8 +1,5 @@
 export const dataExport = {
   title: 'Экспорт',
-  period: 'Период',
-  wholeYear: 'Год',
-  quarter: '%{quarter} кв.',
   format: 'Формат',
   formats: {
     zip: {
@@ -32,12 +29,6 @@ export const dataExport = {
   folders: 'Папки',
   allFolders: 'Все папки',
   selectedFolders: '%{selectedCount} из %{folderCount}',
-  tripCount: {
-    one: '%{count} поездка',
-    few: '%{count} поездки',
-    many: '%{count} поездок',
-    other: '%{count} поездки',
-  },
   nothingToExport: 'Нечего экспортировать. Выберите другие папки или период.',
   inboxWarning: {
     one: '%{count} чек ещё во Входящих и не включён в экспорт.',
@@ -127,7 +118,6 @@ export const dataExport = {
     route: 'Маршрут',
     from: 'Откуда',
     to: 'Куда',
-    roundTrip: 'Туда и обратно',
     purpose: 'Цель',
     vehicle: 'Транспорт',
     distance: 'Расстояние',

@@ -1,0 +1,146 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import type { Receipt } from '@/core/records/receipt';
+import { ProProvider } from '@/features/pro/presentation/ProProvider';
+import {
+  listCachedFileUris,
+  MISSING_FILE,
+  openExportServices,
+} from '@test/export/openExportServices';
+import { createBusinessReceipt, PRIVATE_FOLDER } from '@test/factories/figures';
+import { createFiledReceipt, createReceipt } from '@test/factories/records';
+import type { TestServices } from '@test/openTestServices';
+import { pressControl } from '@test/pressControl';
+import { renderComponent } from '@test/renderComponent';
+
+import { ExportScreen } from './ExportScreen';
+
+const EXPORT_TIMEOUT = { timeout: 30_000 };
+
+async function renderScreen(
+  receipts: Receipt[] = [createBusinessReceipt()],
+): Promise<TestServices> {
+  const services = await openExportServices({ receipts, deviceSettings: { proOwned: true } });
+  jest.spyOn(services.shareSheet, 'shareFile');
+  await renderComponent(
+    <ProProvider>
+      <ExportScreen route={{ params: { year: 2026 } }} />
+    </ProProvider>,
+    { services },
+  );
+  return services;
+}
+
+async function waitForSharedFile({ shareSheet }: TestServices, fileName: string): Promise<void> {
+  await waitFor(
+    () =>
+      expect(shareSheet.shareFile).toHaveBeenCalledWith(
+        expect.stringContaining(fileName),
+        expect.any(String),
+      ),
+    EXPORT_TIMEOUT,
+  );
+}
+
+it('shares a PDF report of the chosen quarter', async () => {
+  const services = await renderScreen();
+
+  await pressControl('radio', 'Q3');
+  await pressControl('radio', 'PDF report');
+  await pressControl('button', 'Export PDF');
+
+  await waitForSharedFile(services, 'Bonfolio-2026-Q3.pdf');
+});
+
+it('counts the receipts of a folder once it is checked', async () => {
+  await renderScreen([createBusinessReceipt(), createFiledReceipt(PRIVATE_FOLDER)]);
+
+  await pressControl('checkbox', 'Household, 1 receipt');
+
+  expect(screen.getByText('2026 · 2 receipts')).toBeOnTheScreen();
+});
+
+it('disables the export of a period without records', async () => {
+  await renderScreen();
+
+  await pressControl('radio', 'Q1');
+
+  expect(screen.getByRole('button', { name: 'Export ZIP' })).toBeDisabled();
+});
+
+it('warns of the receipts of the period that are still in the Inbox', async () => {
+  await renderScreen([createReceipt(), createReceipt({ date: '2025-12-31' })]);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    '1 receipt is still in the Inbox and isn’t included.',
+  );
+});
+
+it('disables images above the limit', async () => {
+  await renderScreen(times(251, () => createBusinessReceipt(MISSING_FILE)));
+
+  await pressControl('radio', 'PDF report');
+
+  expect(screen.getByRole('switch', { name: /More than 250 receipts/ })).toBeDisabled();
+});
+
+it('names a missing file before the share sheet opens', async () => {
+  const services = await renderScreen([createBusinessReceipt(MISSING_FILE)]);
+
+  await pressControl('button', 'Export ZIP');
+
+  expect(
+    await screen.findByText('16 Aug · File is not on this device', {}, EXPORT_TIMEOUT),
+  ).toBeOnTheScreen();
+  expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+it('waits for a tap before sharing if the app was in the background', async () => {
+  const services = await renderScreen();
+  jest
+    .spyOn(services.archiver, 'zipDirectory')
+    .mockImplementation(async () => services.appLifecycle.changeState('background'));
+
+  await pressControl('button', 'Export ZIP');
+
+  expect(await screen.findByRole('button', { name: 'Share' }, EXPORT_TIMEOUT)).toBeOnTheScreen();
+  expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+it('says how much storage is missing', async () => {
+  const services = await renderScreen();
+  services.fileSystem.freeByteCount = 5_000_000;
+
+  await pressControl('button', 'Export ZIP');
+
+  expect(await screen.findByText(/Free up 15 MB/, {}, EXPORT_TIMEOUT)).toBeOnTheScreen();
+});
+
+it('shares the archive after a retry', async () => {
+  const services = await renderScreen();
+  jest.spyOn(services.archiver, 'zipDirectory').mockRejectedValueOnce(new Error('EIO'));
+  await pressControl('button', 'Export ZIP');
+  await screen.findByText('The export didn’t finish', {}, EXPORT_TIMEOUT);
+
+  await pressControl('button', 'Retry');
+
+  await waitForSharedFile(services, 'Bonfolio-2026.zip');
+});
+
+it('shares nothing after a cancellation', async () => {
+  const services = await renderScreen();
+  const zipDirectory = jest
+    .spyOn(services.archiver, 'zipDirectory')
+    .mockImplementation(
+      (_directoryUri, _archiveUri, options) =>
+        new Promise((resolve) => options?.signal?.addEventListener('abort', () => resolve())),
+    );
+  await pressControl('button', 'Export ZIP');
+  await waitFor(() => expect(zipDirectory).toHaveBeenCalled(), EXPORT_TIMEOUT);
+
+  await pressControl('button', 'Cancel');
+
+  await waitFor(() => expect(listCachedFileUris(services)).toEqual([]));
+  expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
