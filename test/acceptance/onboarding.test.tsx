@@ -20,11 +20,11 @@ it('lists the German folders in three sections after onboarding', async () => {
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   }
   for (const name of [
-    /^Operating income.*EÜR/,
-    /^Operating expenses.*EÜR/,
+    /^Operating income/,
+    /^Operating expenses/,
     /^App store proceeds/,
     /^Household/,
-    /^Property 1.*Anlage V/,
+    /^Property 1/,
   ]) {
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { Column } from '@/components/layout/Column';
+import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { ProStore } from '../data/createProStore';
@@ -36,6 +37,9 @@ export function PurchaseActions({ store }: { store: ProStore }): ReactElement {
         isLoading={activeRequest === 'restore'}
         onPress={() => void sendRequest('restore')}
       />
+      <AppText variant="fieldLabel" color="textSecondary" align="center">
+        {translate('pro.freeFeatures')}
+      </AppText>
     </Column>
   );
 }

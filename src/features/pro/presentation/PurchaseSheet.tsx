@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ModalSheet } from '@/components/sheets/ModalSheet';
-import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-import { SPACING } from '@/infrastructure/theme/metrics';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { PurchaseActions } from './PurchaseActions';
 import { PurchaseBanner } from './PurchaseBanner';
@@ -16,28 +15,24 @@ export function PurchaseSheet(): ReactElement {
   const store = useProStore();
   const isVisible = useStore(store, (state) => state.deferredAction !== null);
   const closeSheet = useStore(store, (state) => state.discardDeferredAction);
+  // At a large font scale a fixed footer would fill the sheet, so it scrolls with the offer.
+  const { isStacked } = useLayout();
+  const footer = (
+    <>
+      <PurchaseBanner store={store} />
+      <PurchaseActions store={store} />
+    </>
+  );
 
   return (
     <ModalSheet
       isVisible={isVisible}
       onClose={closeSheet}
       accessibilityLabel={translate('pro.name')}
-      footer={
-        <>
-          <PurchaseBanner store={store} />
-          <PurchaseActions store={store} />
-          <AppText
-            variant="fieldLabel"
-            color="textSecondary"
-            align="center"
-            style={{ marginTop: -SPACING.cardGap }}
-          >
-            {translate('pro.freeFeatures')}
-          </AppText>
-        </>
-      }
+      footer={!isStacked && footer}
     >
       <PurchaseOffer onClose={closeSheet} />
+      {isStacked && footer}
     </ModalSheet>
   );
 }

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { SectionHeader } from '@/components/screen/SectionHeader';
 import { AppLockRow } from '@/features/lock/presentation/AppLockRow';
+import { useDefaultRate } from '@/features/mileage/presentation/useDefaultRate';
 import { LanguageRow } from '@/features/settings/presentation/LanguageRow';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
@@ -16,6 +17,7 @@ export function GeneralSection(): ReactElement {
   const navigation = useNavigation();
   const { translate } = useLocalizer();
   const { taxCountry, ruRegime } = useTaxSettings().jurisdiction;
+  const carRate = useDefaultRate('car');
 
   return (
     <>
@@ -32,6 +34,14 @@ export function GeneralSection(): ReactElement {
         />
         <LanguageRow />
         <CurrencyRow />
+        <ListRow
+          isCompact
+          hasChevron
+          icon="car-outline"
+          title={translate('settings.rows.allowanceRate')}
+          value={carRate.label}
+          onPress={() => navigation.navigate('MileageRates')}
+        />
         <AppLockRow />
       </ListGroup>
     </>

@@ -4,7 +4,7 @@ export const pro = {
   tagline: 'Einmal zahlen. Kein Abo.',
   thanks: 'Danke für deine Unterstützung.',
   active: 'Aktiv',
-  unlock: 'Freischalten',
+  unlock: 'Kaufen',
   unlockForPrice: 'Für %{price} freischalten',
   loadingPrice: 'Preis wird geladen',
   restorePurchase: 'Kauf wiederherstellen',
@@ -27,7 +27,7 @@ export const pro = {
     },
     nasSync: {
       title: 'NAS-Sync',
-      description: 'Einträge und Belegdateien auf deinem Server',
+      description: 'Einträge und Dateien auf deinem Server',
     },
     themes: {
       title: 'Designs',

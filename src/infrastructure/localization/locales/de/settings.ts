@@ -47,7 +47,7 @@ export const settings = {
       one: '%{count} Ordner hinzufügen',
       other: '%{count} Ordner hinzufügen',
     },
-    currentCurrency: 'Deine Standardwährung ist derzeit %{currency}',
+    currentCurrency: 'Bisherige Standardwährung: %{currency}',
     note: 'Steuerbegriffe und Vorgaben ändern sich. Deine Belege, Ordner und Fahrten bleiben erhalten.',
   },
   currency: {
