@@ -2,6 +2,8 @@ import { corruptDevice } from '@test/browser/support/corruptDevice';
 
 import { captureScreens } from './captureScreens';
 
+const CHECK_TIMEOUT_MS = 120_000;
+
 captureScreens('data-check', { seed: 'demo' }, async (tour) => {
   const { app, page, translate, pressControl, saveScreenshot } = tour;
 
@@ -10,7 +12,7 @@ captureScreens('data-check', { seed: 'demo' }, async (tour) => {
   await saveScreenshot('start');
 
   await pressControl('button', translate('dataCheck.start'));
-  await page.getByText(translate('dataCheck.status.intact')).waitFor();
+  await page.getByText(translate('dataCheck.status.intact')).waitFor({ timeout: CHECK_TIMEOUT_MS });
   await saveScreenshot('intact');
 
   await corruptDevice(app);
@@ -21,7 +23,9 @@ captureScreens('data-check', { seed: 'demo' }, async (tour) => {
     .getByRole('button', { name: translate('dataCheck.unreadable.action'), exact: true })
     .click();
   await pressControl('button', translate('dataCheck.start'));
-  await page.getByText(translate('dataCheck.status.problems')).waitFor();
+  await page
+    .getByText(translate('dataCheck.status.problems'))
+    .waitFor({ timeout: CHECK_TIMEOUT_MS });
   await saveScreenshot('problems');
 
   await page

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StatusCard } from '@/components/cards/StatusCard';
 import { ProgressSheet } from '@/components/sheets/ProgressSheet';
 import { TaskFailureSheet } from '@/components/tasks/TaskFailureSheet';
-import { IconLabel } from '@/components/text/IconLabel';
+import { AppText } from '@/components/text/AppText';
 import { ProBadge } from '@/features/pro/presentation/ProBadge';
 import { useProGate } from '@/features/pro/presentation/useProGate';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -39,9 +39,9 @@ export function BackupSection(): ReactElement {
         }}
       >
         {deviceOnlyText !== null && (
-          <IconLabel icon="cellphone" color="warningText" weight={500} align="center">
+          <AppText variant="caption" color="warningText" weight={500} align="center">
             {deviceOnlyText}
-          </IconLabel>
+          </AppText>
         )}
       </StatusCard>
       <ProgressSheet

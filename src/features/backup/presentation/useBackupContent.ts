@@ -1,3 +1,4 @@
+import { BYTES_PER_MEGABYTE } from '@/core/fileFormats';
 import { joinLabels } from '@/core/joinLabels';
 import { isActiveRecord } from '@/core/records/syncedRecord';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -5,8 +6,6 @@ import { useServices } from '@/infrastructure/services/useServices';
 import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { useOriginalTotals } from './useOriginalTotals';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** Describes what a backup would hold now. */
 export function useBackupContent(): { description: string; isEmpty: boolean } {
@@ -21,7 +20,7 @@ export function useBackupContent(): { description: string; isEmpty: boolean } {
   return {
     description: joinLabels(
       translate('common.receiptCount', { count: receiptCount }),
-      translate('backup.status.tripCount', { count: tripCount }),
+      translate('mileage.tripCount', { count: tripCount }),
       byteCount > 0 ? translate('backup.status.size', { megabytes }) : null,
     ),
     isEmpty: receiptCount + tripCount === 0,

@@ -2,11 +2,12 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import uniqBy from 'lodash/uniqBy';
 import { useMemo } from 'react';
 
-import { getLocalCalendarDate } from '@/core/calendarDate';
+import { type CalendarDate, convertToLocalDate, getLocalCalendarDate } from '@/core/calendarDate';
 import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
+import { useToday } from '@/infrastructure/services/useToday';
 import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { useOriginalTotals } from './useOriginalTotals';
@@ -15,20 +16,18 @@ import { listReceiptsWithNewFile } from '../domain/listReceiptsWithNewFile';
 interface BackupStatus {
   lastBackupAt: number | null;
   lastBackupText: string;
-  /** The originals that are in no backup and on no NAS. */
-  deviceOnlyFileCount: number;
-  /** Null if there is no such original. */
+  /** Counts the originals that are in no backup and on no NAS. Null if there is none. */
   deviceOnlyText: string | null;
 }
 
 function formatLastBackup(
   lastBackupAt: number | null,
-  now: number,
+  today: CalendarDate,
   { translate, formatDate }: Localizer,
 ): string {
   if (lastBackupAt === null) return translate('backup.status.never');
 
-  const dayCount = differenceInCalendarDays(now, lastBackupAt);
+  const dayCount = differenceInCalendarDays(convertToLocalDate(today), lastBackupAt);
   if (dayCount === 0) return translate('backup.status.today');
   if (dayCount === 1) return translate('backup.status.yesterday');
   return translate('backup.status.date', { date: formatDate(getLocalCalendarDate(lastBackupAt)) });
@@ -37,26 +36,24 @@ function formatLastBackup(
 function useDeviceOnlyFileCount(lastBackupAt: number | null): number {
   const receipts = useRecords(useServices().database.receipts);
   const syncMode = useDeviceSetting('syncMode');
-  const hasSynced = useDeviceSetting('lastSyncAt') !== null;
   const newReceipts = useMemo(
     () => (syncMode === 'nas' ? [] : listReceiptsWithNewFile(receipts, lastBackupAt)),
     [syncMode, receipts, lastBackupAt],
   );
-  // Only after a sync can a receipt's file be on another device.
-  const totals = useOriginalTotals(hasSynced ? newReceipts : null);
+  // Cloud sync brings receipts whose file is on another device.
+  const totals = useOriginalTotals(syncMode === 'cloud' ? newReceipts : null);
   return totals?.fileCount ?? uniqBy(newReceipts, 'fileHash').length;
 }
 
 export function useBackupStatus(): BackupStatus {
-  const { clock } = useServices();
+  const today = useToday();
   const localizer = useLocalizer();
   const lastBackupAt = useDeviceSetting('lastBackupAt');
   const count = useDeviceOnlyFileCount(lastBackupAt);
 
   return {
     lastBackupAt,
-    lastBackupText: formatLastBackup(lastBackupAt, clock.getTimestamp(), localizer),
-    deviceOnlyFileCount: count,
-    deviceOnlyText: count ? localizer.translate('backup.status.deviceOnly', { count }) : null,
+    lastBackupText: formatLastBackup(lastBackupAt, today, localizer),
+    deviceOnlyText: count > 0 ? localizer.translate('backup.status.deviceOnly', { count }) : null,
   };
 }

@@ -1,5 +1,5 @@
 export const backup = {
-  title: 'Backup und Wiederherstellung',
+  title: 'Backup',
   status: {
     never: 'Noch kein Backup',
     today: 'Heute gesichert',
@@ -9,11 +9,7 @@ export const backup = {
       one: '%{count} Original liegt nur auf diesem Gerät',
       other: '%{count} Originale liegen nur auf diesem Gerät',
     },
-    tripCount: {
-      one: '%{count} Fahrt',
-      other: '%{count} Fahrten',
-    },
-    size: '%{megabytes} MB',
+    size: '%{megabytes}\u00a0MB',
   },
   create: {
     action: 'Backup erstellen',

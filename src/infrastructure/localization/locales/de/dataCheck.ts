@@ -54,7 +54,7 @@ export const dataCheck = {
     damaged: 'Beschädigt',
   },
   unreadable: {
-    title: 'Einige Daten sind nicht lesbar',
+    title: 'Daten teils nicht lesbar',
     message: 'Listen und Summen können unvollständig sein.',
     action: 'Prüfen',
     advice:

@@ -9,11 +9,7 @@ export const backup = {
       one: '%{count} original exists only on this device',
       other: '%{count} originals exist only on this device',
     },
-    tripCount: {
-      one: '%{count} trip',
-      other: '%{count} trips',
-    },
-    size: '%{megabytes} MB',
+    size: '%{megabytes}\u00a0MB',
   },
   create: {
     action: 'Create backup',

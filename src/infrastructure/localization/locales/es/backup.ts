@@ -9,11 +9,7 @@ export const backup = {
       one: '%{count} original solo está en este dispositivo',
       other: '%{count} originales solo están en este dispositivo',
     },
-    tripCount: {
-      one: '%{count} trayecto',
-      other: '%{count} trayectos',
-    },
-    size: '%{megabytes} MB',
+    size: '%{megabytes}\u00a0MB',
   },
   create: {
     action: 'Crear copia',

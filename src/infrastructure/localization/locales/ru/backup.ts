@@ -11,13 +11,7 @@ export const backup = {
       many: '%{count} оригиналов есть только на этом устройстве',
       other: '%{count} оригинала есть только на этом устройстве',
     },
-    tripCount: {
-      one: '%{count} поездка',
-      few: '%{count} поездки',
-      many: '%{count} поездок',
-      other: '%{count} поездки',
-    },
-    size: '%{megabytes} МБ',
+    size: '%{megabytes}\u00a0МБ',
   },
   create: {
     action: 'Создать копию',
@@ -47,7 +41,7 @@ export const backup = {
   restore: {
     section: 'Восстановление',
     action: 'Восстановить из файла',
-    actionHint: 'Только после вашего подтверждения',
+    actionHint: 'После вашего подтверждения',
     welcomeTitle: 'Перенесите свои данные',
     welcomeMessage:
       'Выберите копию с прежнего устройства, чтобы перенести чеки, папки, поездки и налоговые настройки.',
