@@ -18,6 +18,8 @@ export interface InputFieldProps extends FieldProps, BaseTextInputProps {
   /** A unit after the value. */
   suffix?: string;
   isPassword?: boolean;
+  /** For a narrow field whose `errorMessage` the caller shows at full width. */
+  isErrorTextHidden?: boolean;
   /** Wraps the text input, for example to put a currency sign next to its text. */
   renderInput?: (input: ReactElement) => ReactElement;
 }
@@ -36,6 +38,7 @@ export function InputField({
   exactSource,
   suffix,
   isPassword = false,
+  isErrorTextHidden = false,
   renderInput = identity,
   onFocus,
   onBlur,
@@ -100,7 +103,7 @@ export function InputField({
           )}
         </FieldFrame>
       </Pressable>
-      <FieldError message={errorMessage} />
+      {!isErrorTextHidden && <FieldError message={errorMessage} />}
     </Column>
   );
 }

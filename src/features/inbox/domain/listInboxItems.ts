@@ -2,8 +2,8 @@ import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
 import { createMerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
-import { findDuplicates } from '@/features/receipts/domain/duplicates';
 import { isReadyToFile } from '@/features/receipts/domain/filing';
+import { findInboxDuplicates } from '@/features/receipts/domain/findInboxDuplicates';
 import { listInboxReceipts } from '@/features/receipts/domain/receiptLists';
 
 interface SuggestedTarget {
@@ -15,6 +15,8 @@ interface SuggestedTarget {
 export interface InboxItem {
   receipt: Receipt;
   isDuplicate: boolean;
+  /** True if another receipt may record the same payment. The editor offers the resolution. */
+  hasPaymentMatch: boolean;
   /** Where one tap files the receipt. Null for an incomplete receipt or an unknown merchant. */
   suggestedTarget: SuggestedTarget | null;
 }
@@ -27,7 +29,7 @@ export function listInboxItems(
   const inboxReceipts = listInboxReceipts(receipts);
   if (inboxReceipts.length === 0) return [];
 
-  const duplicates = findDuplicates(inboxReceipts, receipts);
+  const duplicates = findInboxDuplicates(inboxReceipts, receipts);
   const history = createMerchantHistory(receipts);
   const activeFolders = folders.filter(isActiveRecord);
 
@@ -41,6 +43,7 @@ export function listInboxItems(
   return inboxReceipts.map((receipt) => ({
     receipt,
     isDuplicate: duplicates.has(receipt.id),
+    hasPaymentMatch: duplicates.get(receipt.id)?.reason === 'samePayment',
     suggestedTarget: findSuggestedTarget(receipt),
   }));
 }

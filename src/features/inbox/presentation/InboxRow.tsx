@@ -33,7 +33,11 @@ interface InboxRowProps {
 
 export function InboxRow({ item, onFile, ...cardProps }: InboxRowProps): ReactElement {
   const { isStacked } = useLayout();
-  const quickAction = useQuickAction(item, () => onFile(item));
+  const quickAction = useQuickAction(
+    item,
+    () => onFile(item),
+    () => cardProps.onOpen(item.receipt),
+  );
   const { isSelecting } = cardProps.selection;
   const hasChip = quickAction !== null && !isSelecting;
   const thumbnailSize = isSelecting ? 'medium' : 'large';

@@ -7,14 +7,19 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { InboxItem } from '../domain/listInboxItems';
 
-/** Returns the chip of an Inbox row, which files the receipt or retries its recognition. */
+/** Returns the chip of an Inbox row, which files or opens the receipt, or retries recognition. */
 export function useQuickAction(
-  { receipt, suggestedTarget }: InboxItem,
+  { receipt, hasPaymentMatch, suggestedTarget }: InboxItem,
   onFile: () => void,
+  onOpen: () => void,
 ): ComponentProps<typeof Chip> | null {
   const { translate } = useLocalizer();
   const { isUnsaved, retryRecognition } = useRecognition(receipt.id);
 
+  if (hasPaymentMatch) {
+    const label = translate('recurring.match.compare');
+    return { label, icon: 'compare-horizontal', tone: 'accent', onPress: onOpen };
+  }
   if (suggestedTarget) {
     const { name, area } = suggestedTarget.folder;
     const label = translate('inbox.moveTo', { folder: name });

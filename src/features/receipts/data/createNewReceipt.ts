@@ -2,21 +2,12 @@ import { getLocalCalendarDate } from '@/core/calendarDate';
 import { createBlankReceipt, type Receipt, type ReceiptSource } from '@/core/records/receipt';
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
-
-const MAX_ID_ATTEMPT_COUNT = 20;
-
-/** Avoids ids in unreadable partitions, where the receipt could not be saved. */
-function createReceiptId({ database, crypto }: AppServices): string {
-  for (let attemptCount = 1; ; attemptCount++) {
-    const id = crypto.createUuid();
-    if (database.receipts.isRecordReadable(id) || attemptCount === MAX_ID_ATTEMPT_COUNT) return id;
-  }
-}
+import { createRecordId } from '@/infrastructure/storage/createRecordId';
 
 /** Returns a blank receipt in the base currency. It is not stored. */
 export function createNewReceipt(services: AppServices, source: ReceiptSource): Receipt {
   return createBlankReceipt({
-    id: createReceiptId(services),
+    id: createRecordId(services.database.receipts, services.crypto),
     createdAt: services.clock.getTimestamp(),
     source,
     currency: getTaxSettings(services.database).baseCurrency,

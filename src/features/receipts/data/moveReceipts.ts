@@ -10,8 +10,9 @@ import {
 
 import { getReceipts } from './getReceipts';
 import { returnToInboxIfOrphaned } from './orphanedReceipts';
-import { type Duplicate, findDuplicates } from '../domain/duplicates';
+import type { Duplicate } from '../domain/duplicates';
 import { MAX_MOVE_COUNT, moveReceiptToFolder } from '../domain/filing';
+import { findInboxDuplicates } from '../domain/findInboxDuplicates';
 import { isInInbox } from '../domain/receiptLists';
 
 export interface MoveRequest {
@@ -45,7 +46,10 @@ function planMove(
 
   const selection = getReceipts(database, receiptIds).filter(isActiveRecord);
   // A filed receipt already counts in the totals, so moving it cannot add a duplicate.
-  const duplicates = findDuplicates(selection.filter(isInInbox), database.receipts.getRecords());
+  const duplicates = findInboxDuplicates(
+    selection.filter(isInInbox),
+    database.receipts.getRecords(),
+  );
   if (duplicates.size > 0 && duplicatePolicy === 'ask') {
     return { result: { kind: 'duplicates', duplicates } };
   }

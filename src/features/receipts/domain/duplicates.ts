@@ -9,8 +9,11 @@ import { groupReceipts } from './groupReceipts';
 export interface Duplicate {
   /** The receipt that the checked one repeats. */
   existingReceipt: Receipt;
-  /** `sameValues` means the same date, gross amount and merchant. */
-  reason: 'sameFile' | 'sameValues';
+  /**
+   * `sameValues` means the same date, gross amount and merchant. `samePayment` means the same gross
+   * amount on a nearby date, where one of the two has no file.
+   */
+  reason: 'sameFile' | 'sameValues' | 'samePayment';
 }
 
 /** A cheap first pass, so that merchants are normalized only for possible matches. */

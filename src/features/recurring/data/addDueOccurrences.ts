@@ -3,12 +3,12 @@ import type { Receipt } from '@/core/records/receipt';
 import type { RecurringEntry } from '@/core/records/recurringEntry';
 import { isActiveRecord, stampAutomaticChange } from '@/core/records/syncedRecord';
 import { returnToInboxIfOrphaned } from '@/features/receipts/data/orphanedReceipts';
+import { findFiledPayment } from '@/features/receipts/domain/paymentMatches';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { Database } from '@/infrastructure/storage/openDatabase';
 import { saveChangesWithResult } from '@/infrastructure/storage/saveChangesWithResult';
 
 import { correctStaleOccurrence, createOccurrence, getOccurrenceId } from '../domain/occurrences';
-import { findFiledPayment } from '../domain/paymentMatches';
 import { listOccurrenceDates } from '../domain/schedule';
 
 /** An occurrence does not count if its folder is deleted or its payment may already be filed. */

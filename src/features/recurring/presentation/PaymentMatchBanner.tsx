@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
 import type { Receipt } from '@/core/records/receipt';
+import { findFiledPayment, findFilelessEntry } from '@/features/receipts/domain/paymentMatches';
 import { isInInbox } from '@/features/receipts/domain/receiptLists';
 import { useOpenReceipt } from '@/features/receipts/presentation/useOpenReceipt';
 import { useReceiptLabels } from '@/features/receipts/presentation/useReceiptLabels';
@@ -10,7 +11,6 @@ import { useServices } from '@/infrastructure/services/useServices';
 import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { AttachToEntrySheet } from './AttachToEntrySheet';
-import { findFiledPayment, findFilelessEntry } from '../domain/paymentMatches';
 
 interface PaymentMatchBannerProps {
   /** The edited receipt, with the form's current values. */

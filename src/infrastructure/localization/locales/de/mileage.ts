@@ -18,6 +18,7 @@ export const mileage = {
   newTrip: 'Neue Fahrt',
   saveTrip: 'Fahrt speichern',
   repeatTrip: 'Heute erneut',
+  invalidForm: 'Prüf die markierten Felder.',
   saved: 'Fahrt gespeichert',
   allowance: 'Pauschale',
   yearAllowance: 'Pauschale %{year}',
@@ -63,7 +64,7 @@ export const mileage = {
   location: {
     from: 'Aktuellen Standort als Start verwenden',
     to: 'Aktuellen Standort als Ziel verwenden',
-    disclosure: 'Nutzt du deinen Standort, gehen die Koordinaten zur Adresssuche an %{provider}.',
+    disclosure: 'Die Ortung sendet deine Koordinaten an %{provider}.',
     denied: 'Der Standortzugriff ist aus. Tipp die Adresse ein.',
     unavailable: 'Adresse nicht gefunden. Prüf Verbindung und Ortungsdienste oder tipp sie ein.',
   },

@@ -11,6 +11,8 @@ export const receipts = {
   duplicate: {
     sameFile: 'Du hast schon einen Beleg mit derselben Datei gespeichert.',
     sameValues: 'Du hast schon einen Beleg mit gleichem Datum, Betrag und Händler gespeichert.',
+    samePayment:
+      'Ein Eintrag mit gleichem Betrag und ähnlichem Datum könnte dieselbe Zahlung sein.',
     openExisting: 'Vorhandenen öffnen',
     saveAnyway: 'Trotzdem speichern',
   },

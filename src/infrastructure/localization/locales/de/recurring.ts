@@ -48,6 +48,7 @@ export const recurring = {
     done: 'Wiederholung beendet',
   },
   match: {
+    compare: 'Vergleichen',
     title: 'Schon erfasst?',
     filelessEntry:
       '„%{name}“ (%{date}) hat denselben Betrag und keine Datei. Häng diesen Beleg dort an, damit er nur einmal zählt.',

@@ -18,6 +18,7 @@ export const mileage = {
   newTrip: 'New trip',
   saveTrip: 'Save trip',
   repeatTrip: 'Repeat today',
+  invalidForm: 'Check the marked fields.',
   saved: 'Trip saved',
   allowance: 'Allowance',
   yearAllowance: 'Allowance in %{year}',
@@ -62,7 +63,7 @@ export const mileage = {
   location: {
     from: 'Use current location as the starting point',
     to: 'Use current location as the destination',
-    disclosure: 'Using your location sends its coordinates to %{provider} to find the address.',
+    disclosure: 'Using your location sends your coordinates to %{provider}.',
     denied: 'Location is off. Type the address instead.',
     unavailable:
       'Couldn’t find your address. Check your connection and location services, or type it instead.',

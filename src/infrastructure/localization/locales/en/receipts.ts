@@ -11,6 +11,7 @@ export const receipts = {
   duplicate: {
     sameFile: 'You already saved a receipt with the same file.',
     sameValues: 'You already saved a receipt with the same date, total and merchant.',
+    samePayment: 'An entry with the same total and a nearby date may be the same payment.',
     openExisting: 'Open existing',
     saveAnyway: 'Save anyway',
   },

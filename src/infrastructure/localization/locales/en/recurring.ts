@@ -46,6 +46,7 @@ export const recurring = {
     done: 'No longer repeats',
   },
   match: {
+    compare: 'Compare',
     title: 'Already entered?',
     filelessEntry:
       '“%{name}” (%{date}) has the same total and no file. Attach this receipt so that it counts only once.',

@@ -18,6 +18,7 @@ export const mileage = {
   newTrip: 'Nuevo trayecto',
   saveTrip: 'Guardar trayecto',
   repeatTrip: 'Repetir hoy',
+  invalidForm: 'Revisa los campos marcados.',
   saved: 'Trayecto guardado',
   allowance: 'Compensación',
   yearAllowance: 'Compensación en %{year}',
@@ -63,8 +64,7 @@ export const mileage = {
   location: {
     from: 'Usar la ubicación actual como punto de partida',
     to: 'Usar la ubicación actual como destino',
-    disclosure:
-      'Si usas tu ubicación, las coordenadas se envían a %{provider} para hallar la dirección.',
+    disclosure: 'Usar tu ubicación envía tus coordenadas a %{provider}.',
     denied: 'La ubicación está desactivada. Escribe la dirección.',
     unavailable:
       'No se ha encontrado tu dirección. Revisa la conexión y la ubicación, o escríbela.',

@@ -11,6 +11,7 @@ export const receipts = {
   duplicate: {
     sameFile: 'Ya guardaste un recibo con el mismo archivo.',
     sameValues: 'Ya guardaste un recibo con la misma fecha, total y comercio.',
+    samePayment: 'Un registro con el mismo total y una fecha cercana podría ser el mismo pago.',
     openExisting: 'Abrir el existente',
     saveAnyway: 'Guardar de todos modos',
   },

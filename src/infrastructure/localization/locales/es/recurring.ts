@@ -48,6 +48,7 @@ export const recurring = {
     done: 'Ya no se repite',
   },
   match: {
+    compare: 'Comparar',
     title: '¿Ya está anotado?',
     filelessEntry:
       '«%{name}» (%{date}) tiene el mismo total y ningún archivo. Adjunta este recibo para que cuente solo una vez.',

@@ -1,18 +1,16 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import minBy from 'lodash/minBy';
 
-import { convertToLocalDate } from '@/core/calendarDate';
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
-import { getMerchantKey } from '@/features/receipts/domain/getMerchantKey';
+
+import { getMerchantKey } from './getMerchantKey';
 
 const MAX_DAY_DIFFERENCE = 10;
 
 function getDayDifference(first: Receipt, second: Receipt): number {
   if (first.date === null || second.date === null) return Infinity;
-  return Math.abs(
-    differenceInCalendarDays(convertToLocalDate(first.date), convertToLocalDate(second.date)),
-  );
+  return Math.abs(Date.parse(first.date) - Date.parse(second.date)) / millisecondsInDay;
 }
 
 /** Returns the candidate with the total of `receipt` whose date is nearest. */
