@@ -10,7 +10,6 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
 import type { Receipt } from '@/core/records/receipt';
 import { listDeletedReceipts, TRASH_RETENTION_DAYS } from '@/features/receipts/domain/trash';
-import { ReceiptAmount } from '@/features/receipts/presentation/ReceiptAmount';
 import { ReceiptPreviewCard } from '@/features/receipts/presentation/ReceiptPreviewCard';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -77,12 +76,7 @@ export function RecentlyDeletedScreen(): ReactElement {
             onOpen={setOpenedReceipt}
             isFirst={index === 0}
             isLast={index === receipts.length - 1}
-            trailing={
-              <>
-                <ReceiptAmount receipt={receipt} />
-                <RemainingDaysLabel receipt={receipt} />
-              </>
-            }
+            badge={<RemainingDaysLabel receipt={receipt} />}
           />
         )}
       />

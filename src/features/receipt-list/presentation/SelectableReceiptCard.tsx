@@ -8,7 +8,7 @@ import { Column } from '@/components/layout/Column';
 import { SelectionMark } from '@/components/selection/SelectionMark';
 import { RADIUS, SPACING } from '@/infrastructure/theme/metrics';
 
-import { getSelectablePressProps, type SelectableReceiptProps } from './getSelectablePressProps';
+import { useSelectablePressProps, type SelectableReceiptProps } from './useSelectablePressProps';
 
 interface SelectableReceiptCardProps extends SelectableReceiptProps {
   /** Marks the receipt that a split view shows. */
@@ -22,14 +22,11 @@ export function SelectableReceiptCard({
   ...selectableProps
 }: SelectableReceiptCardProps): ReactElement {
   const { receipt, selection } = selectableProps;
+  const pressProps = useSelectablePressProps(selectableProps);
   const isSelected = selection.isSelected(receipt);
 
   return (
-    <Surface
-      {...getSelectablePressProps(selectableProps)}
-      style={CARD_SHADOW_STYLE}
-      $isSelected={isSelected}
-    >
+    <Surface {...pressProps} style={CARD_SHADOW_STYLE} $isSelected={isSelected}>
       {selection.isSelecting && <SelectionMark kind="checkbox" isChecked={isSelected} />}
       <Column flex={1} gap={8}>
         {children}

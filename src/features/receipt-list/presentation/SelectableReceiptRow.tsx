@@ -5,9 +5,10 @@ import { ListRowFrame } from '@/components/lists/ListRowFrame';
 import { SelectionMark } from '@/components/selection/SelectionMark';
 import { ReceiptRow, type ReceiptRowProps } from '@/features/receipts/presentation/ReceiptRow';
 
-import { getSelectablePressProps, type SelectableReceiptProps } from './getSelectablePressProps';
+import { useSelectablePressProps, type SelectableReceiptProps } from './useSelectablePressProps';
 
-interface SelectableReceiptRowProps extends SelectableReceiptProps, ReceiptRowProps {
+interface SelectableReceiptRowProps
+  extends SelectableReceiptProps, Pick<ReceiptRowProps, 'detail' | 'countedAmount' | 'badge'> {
   isFirst: boolean;
   isLast: boolean;
 }
@@ -18,8 +19,11 @@ export function SelectableReceiptRow({
   onOpen,
   isFirst,
   isLast,
-  ...rowProps
+  detail,
+  countedAmount,
+  badge,
 }: SelectableReceiptRowProps): ReactElement {
+  const pressProps = useSelectablePressProps({ receipt, selection, onOpen });
   const isSelected = selection.isSelected(receipt);
   const checkbox = (
     <IconSlot>
@@ -32,9 +36,11 @@ export function SelectableReceiptRow({
       <Background $isSelected={isSelected}>
         <ReceiptRow
           receipt={receipt}
+          detail={detail}
+          countedAmount={countedAmount}
+          badge={badge}
           {...(selection.isSelecting && { icon: undefined, leading: checkbox })}
-          {...getSelectablePressProps({ receipt, selection, onOpen })}
-          {...rowProps}
+          {...pressProps}
         />
       </Background>
     </ListRowFrame>

@@ -17,12 +17,15 @@ export interface ReceiptRowProps extends Partial<ListRowProps> {
   detail?: 'folder' | 'category';
   /** What the receipt adds to the list's total. Null shows the printed total. */
   countedAmount?: MinorUnits | null;
+  /** Replaces the `ReceiptBadge` below the amount. */
+  badge?: ReactElement;
 }
 
 export function ReceiptRow({
   receipt,
   detail = 'folder',
   countedAmount = null,
+  badge,
   ...rowProps
 }: ReceiptRowProps): ReactElement {
   const labels = useReceiptLabels(receipt);
@@ -41,7 +44,7 @@ export function ReceiptRow({
           ) : (
             <CountedAmount receipt={receipt} amount={countedAmount} />
           )}
-          <ReceiptBadge receipt={receipt} />
+          {badge ?? <ReceiptBadge receipt={receipt} />}
         </>
       }
       {...rowProps}
