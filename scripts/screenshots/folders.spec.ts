@@ -21,7 +21,7 @@ captureScreens(
     await pressControl('tab', translate('navigation.tabs.Folders'));
     await saveScreenshot('list');
 
-    await page.getByRole('button', { name: / · / }).first().click();
+    await pressControl('button', translate('summary.excluded.count', { count: 2 }));
     await saveScreenshot('detail');
 
     await pressControl('button', translate('folders.editFolder'));

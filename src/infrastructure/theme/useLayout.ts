@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from './metrics';
@@ -5,6 +6,9 @@ import { SPACING } from './metrics';
 const MIN_TABLET_WIDTH = 768;
 const MIN_WIDE_WIDTH = 1100;
 const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** Replaces the window's width for a screen inside a pane of a split view. */
+export const PaneWidthContext = createContext<number | null>(null);
 
 interface Layout {
   /** The sidebar replaces the bottom bar. */
@@ -17,7 +21,8 @@ interface Layout {
 }
 
 export function useLayout(): Layout {
-  const { width, fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = use(PaneWidthContext) ?? windowWidth;
   const isTablet = width >= MIN_TABLET_WIDTH;
 
   return {

@@ -14,7 +14,6 @@ import { SelectableListScreen } from '@/features/receipt-list/presentation/Selec
 import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
 import { useReceiptSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-import { SPACING } from '@/infrastructure/theme/metrics';
 
 import { InboxRow } from './InboxRow';
 import { useQuickFiling } from './useQuickFiling';
@@ -35,16 +34,18 @@ export function InboxList({ items, activeReceiptId, onOpen }: InboxListProps): R
   const [firstItem] = items;
 
   const summaryRow = firstItem && (
-    <SummaryRow justify="space-between" isWrapping>
+    <SummaryRow gap={12} justify="space-between" isWrapping>
       <AppText variant="label" weight={400} color="textSecondary">
         {translate('inbox.summary', { count: items.length })}
       </AppText>
-      <LinkButton
-        isInline
-        variant="label"
-        label={translate('inbox.reviewAll')}
-        onPress={() => onOpen(firstItem.receipt)}
-      />
+      {activeReceiptId === null && (
+        <LinkButton
+          isInline
+          variant="label"
+          label={translate('inbox.reviewAll')}
+          onPress={() => onOpen(firstItem.receipt)}
+        />
+      )}
     </SummaryRow>
   );
   const emptyState = (
@@ -93,6 +94,5 @@ export function InboxList({ items, activeReceiptId, onOpen }: InboxListProps): R
 }
 
 const SummaryRow = styled(Row)`
-  column-gap: ${SPACING.rowGap}px;
   padding: 4px 0 14px;
 `;

@@ -4,25 +4,20 @@ import styled from 'styled-components/native';
 import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { ScreenNoticeContext } from '@/components/screen/ScreenNotice';
-import { useLastFocusedValue } from '@/components/screen/useLastFocusedValue';
 import { ReceiptEditor } from '@/features/receipt-editor/presentation/ReceiptEditor';
 import { useOpenReceipt } from '@/features/receipts/presentation/useOpenReceipt';
-import { useServices } from '@/infrastructure/services/useServices';
-import { useRecords } from '@/infrastructure/storage/useRecords';
 import { SIZES } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
-import { useLayout } from '@/infrastructure/theme/useLayout';
+import { PaneWidthContext, useLayout } from '@/infrastructure/theme/useLayout';
 
 import { InboxList } from './InboxList';
 import { useEditorPane } from './useEditorPane';
-import { listInboxItems } from '../domain/listInboxItems';
+import { useInboxItems } from './useInboxItems';
 
 export function InboxScreen(): ReactElement {
-  const { database } = useServices();
   const { isWide } = useLayout();
   const openReceipt = useOpenReceipt();
-  const receipts = useLastFocusedValue(useRecords(database.receipts));
-  const items = listInboxItems(receipts, useRecords(database.folders));
+  const items = useInboxItems();
   const { receiptId, setReceiptId, setIsDirty, requestReceipt, discardSheet } = useEditorPane(
     items.map((item) => item.receipt.id),
   );
@@ -32,11 +27,13 @@ export function InboxScreen(): ReactElement {
     <Row flex={1} align="stretch">
       {(isWide || !hasEditor) && (
         <Column style={hasEditor ? { width: SIZES.listPaneWidth } : { flex: 1 }}>
-          <InboxList
-            items={items}
-            activeReceiptId={receiptId}
-            onOpen={isWide ? requestReceipt : openReceipt}
-          />
+          <PaneWidthContext value={hasEditor ? SIZES.listPaneWidth : null}>
+            <InboxList
+              items={items}
+              activeReceiptId={receiptId}
+              onOpen={isWide ? requestReceipt : openReceipt}
+            />
+          </PaneWidthContext>
         </Column>
       )}
       {hasEditor && (
