@@ -10,8 +10,8 @@ import {
   type BackupReceipt,
   type BackupRecords,
 } from '../domain/backupRecords';
-import { mergeRecord, mergeTaxSetting, type RecordMerge } from '../domain/mergeRules';
 import type { BackupMerges } from '../domain/mergeCounts';
+import { mergeRecord, mergeTaxSetting, type RecordMerge } from '../domain/mergeRules';
 
 type RecordSource<TRecord> = Pick<ReadonlyTable<TRecord>, 'getRecord' | 'isRecordReadable'>;
 

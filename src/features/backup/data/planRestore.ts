@@ -1,3 +1,4 @@
+import { runSteps } from '@/core/taskControl';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { verifyFile } from '@/infrastructure/storage/verifyFile';
 
@@ -10,7 +11,6 @@ import {
 import { readRecordFiles } from './readRecordFiles';
 import { countMerges, type MergeCounts, sumMergeCounts } from '../domain/mergeCounts';
 import { type FractionControl, runStepsWithProgress } from '../domain/progress';
-import { runSteps } from '@/core/taskControl';
 
 export interface RestorePlan {
   backupCreatedAt: number;

@@ -4,9 +4,9 @@ import omitBy from 'lodash/omitBy';
 
 import { createBackupBytes, restoreBackupBytes } from '@test/backup/backupBytes';
 import { appendRecordFile, editEntries, editManifest } from '@test/backup/editArchive';
+import { listCacheUris } from '@test/backup/listCacheUris';
 import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
 import { readDeviceData } from '@test/backup/readDeviceData';
-import { listCacheUris } from '@test/backup/listCacheUris';
 import { createTrip } from '@test/factories/records';
 
 import type { InvalidBackupReason } from '../domain/InvalidBackupError';
