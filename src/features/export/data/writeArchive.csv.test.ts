@@ -193,3 +193,14 @@ it('lists each trip with its rate and allowance', async () => {
     },
   ]);
 });
+
+it('includes a trip of an area without folders if all folders are selected', async () => {
+  const services = await openExportServices({
+    folders: [PRIVATE_FOLDER],
+    trips: [createTrip({ area: 'business' })],
+  });
+
+  const { bytes } = await runExport(services);
+
+  expect(readArchive(bytes).readCsvRows('trips.csv')).toHaveLength(1);
+});

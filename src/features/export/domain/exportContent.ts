@@ -2,6 +2,7 @@ import type { ExclusionReason, FigureScope } from '@/core/figureQuery';
 import type { DecimalString } from '@/core/money';
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
+import { isActiveRecord } from '@/core/records/syncedRecord';
 import type { Trip } from '@/core/records/trip';
 import { groupFoldersByArea } from '@/features/folders/domain/folderSections';
 import type { ReceiptBreakdown } from '@/features/summary/domain/calculateBreakdown';
@@ -54,15 +55,23 @@ function listEntries({ breakdowns, excludedReceipts }: Totals): ExportEntry[] {
     }));
 }
 
-export function createExportContent(
+/** All folders mean no filter, which also includes the trips of an area that has no folder. */
+export function createExportScope(
   source: FigureSource,
   { period, folderIds }: Pick<ExportOptions, 'period' | 'folderIds'>,
-): ExportContent {
-  const scope: FigureScope = { period, folderIds, area: 'overall' };
+): FigureScope {
+  const hasAllFolders = source.folders
+    .filter(isActiveRecord)
+    .every(({ id }) => folderIds.includes(id));
+  return { period, area: 'overall', folderIds: hasAllFolders ? undefined : folderIds };
+}
+
+export function createExportContent(source: FigureSource, options: ExportOptions): ExportContent {
+  const scope = createExportScope(source, options);
   const totals = calculateTotals(source, scope);
   const folders = groupFoldersByArea(source.folders)
     .flatMap((section) => section.folders)
-    .filter((folder) => folderIds.includes(folder.id));
+    .filter((folder) => options.folderIds.includes(folder.id));
 
   return {
     source,

@@ -1,9 +1,9 @@
-import { joinLabels } from '@/core/joinLabels';
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { ActionBar } from '@/components/screen/ActionBar';
 import { AppText } from '@/components/text/AppText';
+import { joinLabels } from '@/core/joinLabels';
 import { formatPeriod } from '@/features/summary/domain/report/formatPeriod';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useLayout } from '@/infrastructure/theme/useLayout';

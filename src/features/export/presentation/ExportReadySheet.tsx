@@ -1,10 +1,10 @@
-import { joinLabels } from '@/core/joinLabels';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { AppText } from '@/components/text/AppText';
+import { joinLabels } from '@/core/joinLabels';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { ExportedFile } from '../data/createExport';

@@ -10,6 +10,7 @@ import { type TaxYearSelection, useTaxYear } from '@/features/summary/presentati
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { getDefaultCsvDialect } from '../domain/csv/csvDialects';
+import { createExportScope } from '../domain/exportContent';
 import { type ExportOptions, MAX_IMAGE_RECEIPT_COUNT } from '../domain/exportOptions';
 import {
   countSelection,
@@ -52,7 +53,7 @@ export function useExportSelection(params: RootStackRoutes['Export']): ExportSel
   const { quarter, format, folderIds, csvDialect } = choices;
   const period: Period =
     quarter === null ? { type: 'year', year } : { type: 'quarter', year, quarter };
-  const reportContext = useReportContext(source, { period, folderIds, area: 'overall' });
+  const reportContext = useReportContext(source, createExportScope(source, { period, folderIds }));
   const counts = countSelection(reportContext.totals);
   const canIncludeImages = counts.fileCount <= MAX_IMAGE_RECEIPT_COUNT;
   const includesImages = choices.includesImages && canIncludeImages;

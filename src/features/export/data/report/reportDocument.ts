@@ -1,6 +1,6 @@
-import { joinLabels } from '@/core/joinLabels';
 import { PageSizes } from 'pdf-lib';
 
+import { joinLabels } from '@/core/joinLabels';
 import { runSteps } from '@/core/taskControl';
 import { formatPeriod } from '@/features/summary/domain/report/formatPeriod';
 import type { AppServices } from '@/infrastructure/services/appServices';

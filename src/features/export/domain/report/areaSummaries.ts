@@ -27,7 +27,8 @@ export function createAreaSummary(context: ExportContext, area: Area): AreaSumma
   const scope = { ...context.scope, area };
   const totals = calculateTotals(source, scope);
   const report = createSummaryReport({ ...source, totals, scope, localizer, translateTerm });
-  const isSelected = [...context.folders.values()].some((folder) => folder.area === area);
+  const isSelected =
+    !scope.folderIds || [...context.folders.values()].some((folder) => folder.area === area);
   const hasFigures = report.sections.length > 0;
   return { area, result: totals.result, report: isSelected && hasFigures ? report : null };
 }

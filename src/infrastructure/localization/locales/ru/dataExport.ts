@@ -10,7 +10,7 @@ export const dataExport = {
     },
     pdf: {
       name: 'PDF-отчёт',
-      description: 'Итоги и список чеков',
+      description: 'Итоги и список',
       action: 'Экспортировать PDF',
       progress: 'Готовим PDF-отчёт',
     },
