@@ -11,7 +11,7 @@ captureScreens(
     isPro: true,
     createRecords: ({ receipts }) => ({
       receipts: receipts
-        .filter(({ status, area }) => status === 'filed' && area === 'business')
+        .filter(({ area, date }) => area === 'business' && date?.startsWith('2026-01'))
         .slice(0, MISSING_FILE_COUNT)
         .map((receipt) => ({ ...receipt, ...MISSING_FILE })),
     }),
@@ -30,6 +30,7 @@ captureScreens(
     await saveScreenshot('csv-numbers');
     await pressControl('button', translate('common.close'));
 
+    await pressControl('radio', translate('summary.period.quarter', { quarter: 1 }));
     await app.changeSwitches({ storage: 'full' });
     await pressControl('button', translate('dataExport.formats.zip.action'));
     await page.getByRole('heading', { name: translate('dataExport.failure.title') }).waitFor();
