@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import { writeSyncSecret } from '@/features/sync/data/syncSecrets';
 import { createReceipt } from '@test/factories/records';
 import {
   openTestServices,
@@ -76,6 +77,31 @@ describe('default currency', () => {
 
     const { database } = await reopenTestServices(services);
     expect(getTaxSettings(database).baseCurrency).toBe(expectedCurrency);
+  });
+});
+
+describe('without Pro', () => {
+  it('opens the purchase sheet from a sync row that is off', async () => {
+    await pressSettingsRow('Cloud sync');
+
+    expect(await screen.findByRole('heading', { name: 'Bonfolio Pro' })).toBeOnTheScreen();
+  });
+
+  it('does not gate a sync row that is still on', async () => {
+    await pressSettingsRow('NAS sync', { deviceSettings: { syncMode: 'nas' } });
+
+    expect(screen.queryByRole('heading', { name: 'Bonfolio Pro' })).not.toBeOnTheScreen();
+  });
+
+  it('does not gate the cloud row while a cloud account exists', async () => {
+    const services = await openTestServices();
+    await writeSyncSecret(services.secretStorage, 'cloudAccount', { kind: 'needsRecoveryCode' });
+    await renderApp(services);
+    await pressControl('tab', /Settings/);
+
+    await pressControl('button', 'Cloud sync');
+
+    expect(screen.queryByRole('heading', { name: 'Bonfolio Pro' })).not.toBeOnTheScreen();
   });
 });
 

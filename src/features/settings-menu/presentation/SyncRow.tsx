@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { StatusBadge } from '@/components/badges/StatusBadge';
 import { ListRow } from '@/components/lists/ListRow';
 import { PRO_FEATURE_ICONS } from '@/features/pro/presentation/proFeatureIcons';
 import { ProRow } from '@/features/pro/presentation/ProRow';
-import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
+import { useSyncStore } from '@/features/sync/presentation/useSyncStore';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+
+import { useHasCloudAccount } from './useHasCloudAccount';
+
+const STATUS_TONES = { idle: 'success', syncing: 'accent', paused: 'warning' } as const;
 
 export function SyncRow({ mode }: { mode: 'cloud' | 'nas' }): ReactElement {
   const navigation = useNavigation();
   const { translate } = useLocalizer();
-  const isActive = useDeviceSetting('syncMode') === mode;
-  // Turning sync off stays possible without Pro.
-  const RowComponent = isActive ? ListRow : ProRow;
+  const hasCloudAccount = useHasCloudAccount();
+  const status = useStore(useSyncStore(), (state) => (state.mode === mode ? state.status : 'off'));
+  // Turning sync off and deleting cloud data stay possible without Pro.
+  const isUngated = status !== 'off' || (mode === 'cloud' && hasCloudAccount);
+  const RowComponent = isUngated ? ListRow : ProRow;
 
   return (
     <RowComponent
@@ -20,6 +28,14 @@ export function SyncRow({ mode }: { mode: 'cloud' | 'nas' }): ReactElement {
       hasChevron
       icon={PRO_FEATURE_ICONS[`${mode}Sync`]}
       title={translate(`pro.features.${mode}Sync.title`)}
+      trailing={
+        status !== 'off' && (
+          <StatusBadge
+            tone={STATUS_TONES[status]}
+            label={translate(`settings.syncStatus.${status}`)}
+          />
+        )
+      }
       onPress={() => navigation.navigate('Sync', { initialMode: mode })}
     />
   );

@@ -9,6 +9,7 @@ import type { ThemeName } from '@/core/records/deviceSettings';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { RADIUS } from '@/infrastructure/theme/metrics';
 import { PALETTES } from '@/infrastructure/theme/palettes';
+import { selectColor } from '@/infrastructure/theme/selectColor';
 
 interface ThemeCardProps {
   themeName: ThemeName;
@@ -41,6 +42,7 @@ const Circle = styled.View<{ $diameter: number; $color: string }>`
   height: ${({ $diameter }) => $diameter}px;
   align-items: center;
   justify-content: center;
+  border: 1px solid ${selectColor('border')};
   border-radius: ${RADIUS.full}px;
   background-color: ${({ $color }) => $color};
 `;
