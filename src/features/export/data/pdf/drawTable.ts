@@ -103,7 +103,8 @@ export async function drawTable<TItem>(
   const layouts = layOutColumns(flow, columns);
   const headerCells = createBoldCells(
     flow,
-    layouts,
+    // The title of a numeric column wraps too.
+    layouts.map((layout) => ({ ...layout, wrapWidth: layout.width })),
     columns.map((column) => column.title),
   );
 

@@ -35,7 +35,7 @@ export function createTripTable(context: ExportContext): ReportTable<Trip> {
       },
       {
         title: getText('dataExport.columns.rate'),
-        width: 52,
+        width: 60,
         isNumeric: true,
         getText: (trip) => formatUnitPrice(trip.ratePerUnit, trip.currency),
       },
