@@ -20,7 +20,7 @@ interface SheetFormOptions<TValues extends FieldValues, TOutput> extends SheetVi
   saveValues: (values: TOutput) => Promise<void>;
 }
 
-interface SheetForm<TValues extends FieldValues, TOutput> {
+export interface SheetForm<TValues extends FieldValues, TOutput> {
   control: Control<TValues, unknown, TOutput>;
   isSaving: boolean;
   submitForm: () => void;

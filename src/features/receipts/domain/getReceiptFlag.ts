@@ -3,7 +3,7 @@ import type { Receipt } from '@/core/records/receipt';
 
 import { isRateMissing } from './conversion';
 
-export type ReceiptFlag =
+type ReceiptFlag =
   'recognizing' | 'duplicate' | 'recognitionFailed' | 'incomplete' | 'rateMissing' | 'needsReview';
 
 /** Returns the most urgent condition that a list row reports for `receipt`, or null. */
