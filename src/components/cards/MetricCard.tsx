@@ -9,10 +9,11 @@ import { CARD_SHADOW_STYLE, CARD_SURFACE_CSS } from './cardStyles';
 import { Touchable } from '../buttons/Touchable';
 import { IconTile } from '../icons/IconTile';
 import { Row } from '../layout/Row';
+import type { AmountTextProps } from '../text/AmountText';
 import { AnimatedAmount, type FormattableAmount } from '../text/AnimatedAmount';
 import { AppText } from '../text/AppText';
 
-interface MetricCardProps extends FormattableAmount {
+interface MetricCardProps extends FormattableAmount, Pick<AmountTextProps, 'sizingLength'> {
   label: string;
   icon: IconName;
   tone: Tone;
@@ -60,7 +61,11 @@ export function MetricCard({
           {label}
         </AppText>
       </Row>
-      <AnimatedAmount fullSizeLength={10} style={{ marginRight: -6 }} {...amountProps} />
+      <AnimatedAmount
+        fullSizeLength={isTablet ? 16 : 10}
+        style={{ marginRight: -6 }}
+        {...amountProps}
+      />
     </TileCard>
   );
 }

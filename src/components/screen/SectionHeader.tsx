@@ -27,13 +27,13 @@ export function SectionHeader({
 
   return (
     <Container justify="space-between" isWrapping $isOverline={isOverline} $isListItem={isListItem}>
-      <AppText role="heading" variant={variant} color={isOverline ? 'textSecondary' : 'text'}>
+      <Label role="heading" variant={variant} color={isOverline ? 'textSecondary' : 'text'}>
         {title}
-      </AppText>
+      </Label>
       {Boolean(detail) && (
-        <AppText variant={isOverline ? 'caption' : 'label'} weight={500} color="textSecondary">
+        <Label variant={isOverline ? 'caption' : 'label'} weight={500} color="textSecondary">
           {detail}
-        </AppText>
+        </Label>
       )}
       {action && <LinkButton {...action} variant={isOverline ? 'caption' : 'label'} isInline />}
     </Container>
@@ -44,4 +44,8 @@ const Container = styled(Row)<{ $isOverline: boolean; $isListItem: boolean }>`
   column-gap: ${SPACING.rowGap}px;
   margin: ${({ $isListItem }) => ($isListItem ? SPACING.cardGap : 0)}px 0;
   padding: ${({ $isOverline }) => ($isOverline ? '10px 4px 0' : '8px 0 0')};
+`;
+
+const Label = styled(AppText)`
+  max-width: 100%;
 `;

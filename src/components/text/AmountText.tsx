@@ -13,6 +13,8 @@ export interface AmountTextProps extends AppTextProps {
   isTabular?: boolean;
   /** The character count that fits at full size. Longer text starts at a smaller size. */
   fullSizeLength?: number;
+  /** Replaces the text's own character count, so that adjacent amounts get the same size. */
+  sizingLength?: number;
 }
 
 export function AmountText({
@@ -20,10 +22,11 @@ export function AmountText({
   variant = 'body',
   isTabular = false,
   fullSizeLength = 14,
+  sizingLength = children.length,
   style,
   ...textProps
 }: AmountTextProps): ReactElement {
-  const fontScale = clamp(fullSizeLength / children.length, MIN_FONT_SCALE, 1);
+  const fontScale = clamp(fullSizeLength / sizingLength, MIN_FONT_SCALE, 1);
 
   return (
     <AppText

@@ -1,47 +1,49 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { MetricCard } from '@/components/cards/MetricCard';
 import { DIRECTION_ICONS } from '@/components/icons/iconNames';
 import { Column } from '@/components/layout/Column';
-import { EqualColumns } from '@/components/layout/EqualColumns';
+import { Row } from '@/components/layout/Row';
 import type { Figure } from '@/core/figureQuery';
 import type { IconName } from '@/core/iconName';
 import type { MinorUnits } from '@/core/money';
 import type { ReportContext } from '@/features/summary/domain/report/reportContext';
 import { useOpenFigure } from '@/features/summary/presentation/useOpenFigure';
 import { getTaxTerms } from '@/features/tax/domain/taxTerms';
-import type { TranslationKey } from '@/infrastructure/localization/translations';
 import type { Tone } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/metrics';
+import { useIsNarrow } from '@/infrastructure/theme/useIsNarrow';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { listDirectionAmounts } from '../domain/listDirectionAmounts';
 
-/** Three tiles need a window of this width, and hold amounts of up to this character count. */
-const MIN_TILE_WINDOW_WIDTH = 360;
+/** The character count of the longest amount that fits a tile. */
 const MAX_TILE_AMOUNT_LENGTH = 14;
 
+/** A tile with a longer label or amount gets a larger share of the row. */
+const MAX_SHORT_TEXT_LENGTH = 11;
+const LONG_TEXT_FLEX = 1.18;
+
 interface Metric {
-  labelKey: TranslationKey;
+  label: string;
   icon: IconName;
   tone: Tone;
   amount: MinorUnits;
   figure: Figure;
 }
 
-function listMetrics({ totals, scope, taxSettings }: ReportContext): Metric[] {
+function listMetrics({ totals, scope, taxSettings, localizer }: ReportContext): Metric[] {
   const vatType = totals.paidVatType;
   return [
     ...listDirectionAmounts(totals.result).map(({ direction, labelKey, amount }): Metric => ({
-      labelKey,
+      label: localizer.translate(labelKey),
       icon: DIRECTION_ICONS[direction],
       tone: direction === 'income' ? 'success' : 'error',
       amount,
       figure: { type: 'result', direction },
     })),
     {
-      labelKey: getTaxTerms(taxSettings, scope).vat[vatType],
+      label: localizer.translate(getTaxTerms(taxSettings, scope).vat[vatType]),
       icon: 'percent-outline',
       tone: 'accent',
       amount: totals.vat[vatType].vatAmount,
@@ -50,35 +52,50 @@ function listMetrics({ totals, scope, taxSettings }: ReportContext): Metric[] {
   ];
 }
 
+function getTileFlex(label: string, amountText: string): number {
+  return Math.max(label.length, amountText.length) > MAX_SHORT_TEXT_LENGTH ? LONG_TEXT_FLEX : 1;
+}
+
 export function MetricCards({ context }: { context: ReportContext }): ReactElement {
   const openFigure = useOpenFigure();
   const { isWide, isStacked } = useLayout();
-  const { width } = useWindowDimensions();
-  const { translate, formatMoney } = context.localizer;
-  const formatAmount = (amount: MinorUnits): string => formatMoney(amount, context.totals.currency);
+  const isNarrow = useIsNarrow();
+  const formatAmount = (amount: MinorUnits): string =>
+    context.localizer.formatMoney(amount, context.totals.currency);
 
   const metrics = listMetrics(context);
-  const fitsTiles =
-    width >= MIN_TILE_WINDOW_WIDTH &&
-    metrics.every(({ amount }) => formatAmount(amount).length <= MAX_TILE_AMOUNT_LENGTH);
-  // Stacked tiles have the full width.
-  const layout = isStacked || (fitsTiles && !isWide) ? 'tile' : 'row';
+  const maxAmountLength = Math.max(...metrics.map(({ amount }) => formatAmount(amount).length));
+  const isSideBySide =
+    !isWide && !isNarrow && !isStacked && maxAmountLength <= MAX_TILE_AMOUNT_LENGTH;
 
-  const cards = metrics.map(({ labelKey, figure, ...cardProps }) => (
-    <MetricCard
-      key={cardProps.icon}
-      {...cardProps}
-      layout={layout}
-      label={translate(labelKey)}
-      formatAmount={formatAmount}
-      onPress={() => openFigure(translate(labelKey), { ...context.scope, figure })}
-    />
-  ));
+  function renderCard({ figure, ...cardProps }: Metric): ReactElement {
+    return (
+      <MetricCard
+        key={cardProps.icon}
+        {...cardProps}
+        layout={isSideBySide || isStacked ? 'tile' : 'row'}
+        formatAmount={formatAmount}
+        sizingLength={maxAmountLength}
+        onPress={() => openFigure(cardProps.label, { ...context.scope, figure })}
+      />
+    );
+  }
 
-  if (layout === 'tile') return <EqualColumns>{cards}</EqualColumns>;
+  if (!isSideBySide) {
+    return (
+      <Column gap={SPACING.cardGap} style={isWide && !isStacked && { flexGrow: 1 }}>
+        {metrics.map(renderCard)}
+      </Column>
+    );
+  }
+
   return (
-    <Column gap={SPACING.cardGap} style={isWide && { flexGrow: 1 }}>
-      {cards}
-    </Column>
+    <Row gap={SPACING.cardGap} align="stretch">
+      {metrics.map((metric) => (
+        <Column key={metric.icon} flex={getTileFlex(metric.label, formatAmount(metric.amount))}>
+          {renderCard(metric)}
+        </Column>
+      ))}
+    </Row>
   );
 }

@@ -37,21 +37,15 @@ export function TwoColumnDashboard({
       <Columns>
         <MainColumn>
           <NetCard context={context} />
-        </MainColumn>
-        <SideColumn>
-          <MetricCards context={context} />
-          <AttentionCards source={source} />
-        </SideColumn>
-      </Columns>
-      <Columns>
-        <MainColumn>
           <RecentReceipts receipts={source.receipts} />
         </MainColumn>
-        {context.totals.categories.expense.length > 0 && (
-          <SideColumn>
-            <TopCategories context={context} />
-          </SideColumn>
-        )}
+        <SideColumn>
+          <SideCards>
+            <MetricCards context={context} />
+            <AttentionCards source={source} />
+          </SideCards>
+          {context.totals.categories.expense.length > 0 && <TopCategories context={context} />}
+        </SideColumn>
       </Columns>
     </ScrollScreen>
   );
@@ -73,5 +67,11 @@ const MainColumn = styled.View`
 
 const SideColumn = styled.View`
   flex: 2;
+  gap: ${SPACING.cardGap}px;
+`;
+
+/** At least as high as `NetCard`, so that the headings below both are aligned. */
+const SideCards = styled.View`
+  min-height: 293px;
   gap: ${SPACING.cardGap}px;
 `;

@@ -19,7 +19,7 @@ import { SummaryHeader } from './SummaryHeader';
 import { useFigureSource } from './useFigureSource';
 import { useReportContext } from './useReportContext';
 import { useTaxYear } from './useTaxYear';
-import { createScreenReport } from '../domain/report/createScreenReport';
+import { createSummaryReport } from '../domain/report/createSummaryReport';
 
 const SUMMARY_AREAS: readonly AreaFilter[] = ['overall', ...AREAS];
 const WHOLE_YEAR: PeriodChoice = { quarter: null, isYearToDate: false };
@@ -36,7 +36,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
   const [area, setArea] = useState(route.params.area);
   const [periodChoice, setPeriodChoice] = useState(WHOLE_YEAR);
   const period = createPeriod(taxYear.year, periodChoice);
-  const report = createScreenReport(useReportContext(source, { period, area }));
+  const report = createSummaryReport(useReportContext(source, { period, area }));
 
   return (
     <ScrollScreen header={<SummaryHeader taxYear={taxYear} />}>
@@ -52,7 +52,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
         <NoticeBanner key={notice.id} notice={notice} />
       ))}
       {report.sections.map((section) => (
-        <ReportSection key={section.id} section={section} />
+        <ReportSection key={section.id} section={section} area={area} />
       ))}
       {report.sections.length > 0 ? (
         <ExportButton period={period} />

@@ -13,7 +13,7 @@ interface ValueAxisProps {
   ticks: readonly { label: string; top: number }[];
 }
 
-/** The labels are offset from their place in the flow, so that the widest one sets the width. */
+/** The labels are offset from their flow position, so that the widest one sets the width. */
 export function ValueAxis({ ticks }: ValueAxisProps): ReactElement {
   return (
     <Column align="flex-end">

@@ -8,13 +8,14 @@ import { Column } from '@/components/layout/Column';
 import { AmountText } from '@/components/text/AmountText';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import type { Tone } from '@/infrastructure/theme/colors';
 import { SPACING } from '@/infrastructure/theme/metrics';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import type { CategoryLine } from '../../domain/report/summaryReport';
 import { useLinePressHandler } from '../useLinePressHandler';
 
-export function CategoryRow({ line }: { line: CategoryLine }): ReactElement {
+export function CategoryRow({ line, tone }: { line: CategoryLine; tone: Tone }): ReactElement {
   const { formatMoney, formatPercent } = useLocalizer();
   const { isStacked } = useLayout();
   const getPressHandler = useLinePressHandler();
@@ -25,7 +26,7 @@ export function CategoryRow({ line }: { line: CategoryLine }): ReactElement {
 
   return (
     <Container onPress={getPressHandler(line)}>
-      {!isStacked && <IconTile icon={icon} size={32} />}
+      {!isStacked && <IconTile icon={icon} tone={tone} size={32} />}
       <Column flex={1} gap={6}>
         <Column gap={isStacked ? 2 : 8} style={!isStacked && { flexDirection: 'row' }}>
           <Column flex={isStacked ? undefined : 1}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/lists/ListGroup';
 import { SectionHeader } from '@/components/screen/SectionHeader';
+import type { AreaFilter } from '@/core/figureQuery';
 
 import { AmountRow } from './AmountRow';
 import { CategoryRow } from './CategoryRow';
@@ -11,15 +12,18 @@ import type { SummarySection } from '../../domain/report/summaryReport';
 
 interface ReportSectionProps {
   section: SummarySection;
+  area: AreaFilter;
 }
 
-function SectionContent({ section }: ReportSectionProps): ReactElement {
+function SectionContent({ section, area }: ReportSectionProps): ReactElement {
+  const tone = area === 'overall' ? 'accent' : area;
+
   switch (section.kind) {
     case 'amounts':
       return (
         <ListGroup>
           {section.lines.map((line) => (
-            <AmountRow key={line.id} line={line} />
+            <AmountRow key={line.id} line={line} tone={tone} />
           ))}
         </ListGroup>
       );
@@ -35,7 +39,7 @@ function SectionContent({ section }: ReportSectionProps): ReactElement {
       return (
         <ListGroup style={{ paddingVertical: 6 }}>
           {section.lines.map((line) => (
-            <CategoryRow key={line.id} line={line} />
+            <CategoryRow key={line.id} line={line} tone={tone} />
           ))}
         </ListGroup>
       );
@@ -44,13 +48,13 @@ function SectionContent({ section }: ReportSectionProps): ReactElement {
   }
 }
 
-export function ReportSection({ section }: ReportSectionProps): ReactElement {
+export function ReportSection({ section, area }: ReportSectionProps): ReactElement {
   const { title, amountNote } = section;
 
   return (
     <>
       <SectionHeader variant="heading" title={title.text} detail={title.nativeText ?? amountNote} />
-      <SectionContent section={section} />
+      <SectionContent section={section} area={area} />
     </>
   );
 }

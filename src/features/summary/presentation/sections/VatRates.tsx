@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { joinLabels } from '@/core/joinLabels';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import { useIsNarrow } from '@/infrastructure/theme/useIsNarrow';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { VatRateList } from './VatRateList';
@@ -16,9 +17,10 @@ const MAX_CELL_LENGTH = 11;
 export function VatRates({ section }: { section: VatRateSection }): ReactElement {
   const { formatMoney } = useLocalizer();
   const { isStacked, isTablet } = useLayout();
+  const isNarrow = useIsNarrow();
   const openFigure = useOpenFigure();
   const cellLength = formatMoney(section.totalLine.grossAmount, section.currency).length;
-  const fitsTable = !isStacked && (isTablet || cellLength <= MAX_CELL_LENGTH);
+  const fitsTable = !isStacked && !isNarrow && (isTablet || cellLength <= MAX_CELL_LENGTH);
   const Layout = fitsTable ? VatRateTable : VatRateList;
 
   return (

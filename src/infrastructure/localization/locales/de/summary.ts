@@ -8,8 +8,7 @@ export const summary = {
     quarter: 'Q%{quarter}',
     yearToDate: 'Seit Jahresbeginn',
   },
-  empty:
-    'Keine abgelegten Belege oder Fahrten in diesem Zeitraum. Wähle einen anderen Bereich oder Zeitraum.',
+  empty: 'Hier gibt es noch nichts auszuwerten. Wähle einen anderen Bereich oder Zeitraum.',
   export: '%{period} exportieren',
   show: 'Anzeigen',
   excluded: {

@@ -8,7 +8,7 @@ export const summary = {
     quarter: 'Q%{quarter}',
     yearToDate: 'Year to date',
   },
-  empty: 'No filed receipts or trips in this period. Try another area, quarter or year.',
+  empty: 'Nothing to add up for this period. Try another area, quarter or year.',
   export: 'Export %{period}',
   show: 'Show',
   excluded: {

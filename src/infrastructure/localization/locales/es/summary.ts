@@ -8,8 +8,7 @@ export const summary = {
     quarter: '%{quarter}T',
     yearToDate: 'Acumulado del año',
   },
-  empty:
-    'No hay recibos archivados ni trayectos en este periodo. Prueba con otro ámbito, trimestre o año.',
+  empty: 'No hay nada que sumar en este periodo. Prueba con otro ámbito, trimestre o año.',
   export: 'Exportar %{period}',
   show: 'Ver',
   excluded: {
