@@ -32,7 +32,7 @@ captureScreens('editor', { seed: 'demo' }, async (tour) => {
   await page.mouse.wheel(0, 2000);
   await saveScreenshot('details');
 
-  const totalField = page.getByLabel(translate('editor.fields.grossAmount'), { exact: true });
+  const totalField = page.getByRole('textbox', { name: translate('editor.fields.grossAmount') });
   await totalField.fill('12.3.4');
   await pressControl('button', translate('common.save'));
   await saveScreenshot('invalid');
@@ -53,6 +53,10 @@ captureScreens(
   { createRecords: () => ({ receipts: STATE_RECEIPTS }) },
   async (tour) => {
     const { app, translate, pressControl, saveScreenshot } = tour;
+    await pressControl('button', translate('navigation.addReceipt'));
+    await pressControl('button', translate('capture.addSheet.manual.title'));
+    await saveScreenshot('new-entry');
+
     await openInboxReceipt(tour, 'Riad Amandier');
     await saveScreenshot('rate-missing');
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { Language } from '@/core/records/fields';
 import type { Receipt } from '@/core/records/receipt';
@@ -49,8 +49,4 @@ export async function renderEditor(
       return services.database.receipts.getRecords();
     },
   };
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
 }

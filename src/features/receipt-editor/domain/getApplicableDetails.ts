@@ -15,6 +15,11 @@ type DetailConditions = Pick<Receipt, 'area' | 'direction' | 'withholdingAmount'
   date: CalendarDate;
 };
 
+/** Repetition is a main field for the entries that typically repeat, and a detail for others. */
+export function isRepetitionCommon(receipt: Receipt): boolean {
+  return receipt.fileHash === null || receipt.recurringEntryId !== null;
+}
+
 /** Returns the optional fields that can affect the figures of such a receipt. */
 export function getApplicableDetails(
   { area, direction, date, withholdingAmount }: DetailConditions,

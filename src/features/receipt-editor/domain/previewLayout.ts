@@ -14,7 +14,7 @@ const LABEL_GUTTER = 80;
 const VALUE_MARGIN = 14;
 const PAGE_TOP_MARGIN = 10;
 const OUTLINE_PADDING = 3;
-/** The height that the enlarge button occupies in the bottom right corner. */
+/** The height that the enlarge button occupies in the bottom left corner. */
 const BUTTON_CLEARANCE = 54;
 /** The page's width in multiples of the width between the gutters. */
 const MIN_ZOOM = 0.6;
@@ -33,14 +33,23 @@ export interface PreviewLayout {
   outlines: LabeledOutline[];
 }
 
+/** Centers `focusY`, a fraction of the page's height, as far as the page's edges allow. */
+function positionPage({ width, height }: Size, focusY: number, viewport: Size): Box {
+  const x = (viewport.width - width) / 2;
+  const freeHeight = viewport.height - height;
+  if (freeHeight > 0) return { x, y: freeHeight / 2, width, height };
+
+  const y = clamp(viewport.height / 2 - focusY * height, freeHeight, PAGE_TOP_MARGIN);
+  return { x, y, width, height };
+}
+
 /** Scales and moves the page so that all values show. If they cannot, the total has priority. */
 function calculatePageBox(page: Size, outlines: readonly SourceOutline[], viewport: Size): Box {
   const aspectRatio = page.height / page.width;
   const maxVisibleWidth = viewport.width - 2 * LABEL_GUTTER;
   if (outlines.length === 0) {
     const width = Math.min(maxVisibleWidth, viewport.height);
-    const x = (viewport.width - width) / 2;
-    return { x, y: PAGE_TOP_MARGIN, width, height: width * aspectRatio };
+    return positionPage({ width, height: width * aspectRatio }, 0, viewport);
   }
 
   const valuesBox = uniteBoxes(outlines.map(({ box }) => box));
@@ -52,13 +61,10 @@ function calculatePageBox(page: Size, outlines: readonly SourceOutline[], viewpo
   );
   const minWidth = Math.min(maxVisibleWidth, viewport.height) * MIN_ZOOM;
   const width = clamp(fittingWidth, minWidth, maxVisibleWidth * MAX_ZOOM);
-  const height = width * aspectRatio;
 
   const totalBox = outlines.find(({ fieldName }) => fieldName === 'grossAmount')?.box;
   const focusBox = fittingWidth < minWidth ? (totalBox ?? valuesBox) : valuesBox;
-  const centeredY = viewport.height / 2 - getCenterY(focusBox) * height;
-  const y = Math.min(Math.max(centeredY, viewport.height - height), PAGE_TOP_MARGIN);
-  return { x: (viewport.width - width) / 2, y, width, height };
+  return positionPage({ width, height: width * aspectRatio }, getCenterY(focusBox), viewport);
 }
 
 function projectBox(box: Box, pageBox: Box): Box {
@@ -104,8 +110,8 @@ export function calculatePreviewLayout(
     pageBox,
     gutterWidth: Math.max(LABEL_GUTTER, (viewport.width - pageBox.width) / 2),
     outlines: [
-      ...stackLabels(leftOutlines, 'left', viewport.height - OUTLINE_PADDING),
-      ...stackLabels(rightOutlines, 'right', viewport.height - BUTTON_CLEARANCE),
+      ...stackLabels(leftOutlines, 'left', viewport.height - BUTTON_CLEARANCE),
+      ...stackLabels(rightOutlines, 'right', viewport.height - OUTLINE_PADDING),
     ],
   };
 }

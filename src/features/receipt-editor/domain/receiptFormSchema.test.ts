@@ -1,7 +1,8 @@
+import type { z } from 'zod';
+
 import { type Language, LANGUAGES } from '@/core/records/fields';
 import { createNumberFormatters } from '@/infrastructure/localization/createNumberFormatters';
 import { createReceiptFormValues } from '@test/editor/createReceiptFormValues';
-import type { z } from 'zod';
 
 import { createAmountCodec } from './amountText';
 import { createReceiptFormSchema } from './receiptFormSchema';
@@ -49,6 +50,7 @@ it.each([
   ['invalidRate', { manualRate: '-1' }],
   ['invalidShare', { businessSharePercent: '101' }],
   ['invalidShare', { businessSharePercent: '33.3' }],
+  ['notRepeatable', { recurrenceInterval: 'monthly' as const, date: null }],
   ['tooLong', { note: 'x'.repeat(2001) }],
 ])('reports %s (%#)', (expectedCode, values) => {
   expect(parseForm(values).error?.issues[0]?.message).toBe(expectedCode);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createParsingSchema } from '@/core/createParsingSchema';
 import type { CurrencyCode } from '@/core/currencies';
 import type { DecimalString } from '@/core/money';
 import { parseDecimalInput } from '@/core/numberInput';
@@ -10,6 +11,7 @@ import {
   receiptSchema,
 } from '@/core/records/receipt';
 import { RECURRENCE_INTERVALS } from '@/core/records/recurringEntry';
+import { canRepeat } from '@/features/recurring/domain/canRepeat';
 
 import type { AmountCodec } from './amountText';
 import { parseRate } from './rateText';
@@ -17,25 +19,19 @@ import { FILING_SOURCES, type ReceiptFormValues, type SubmittedValues } from './
 
 /** The message of each validation issue is one of these codes. */
 export type FormErrorCode =
-  'totalRequired' | 'invalidAmount' | 'invalidRate' | 'invalidShare' | 'invalidVatRate' | 'tooLong';
+  | 'totalRequired'
+  | 'invalidAmount'
+  | 'invalidRate'
+  | 'invalidShare'
+  | 'invalidVatRate'
+  | 'tooLong'
+  | 'notRepeatable';
 
 interface SchemaOptions {
   amountCodec: AmountCodec;
   baseCurrency: CurrencyCode;
   /** A receipt with a file can be completed later; an entry without one cannot. */
   isTotalRequired: boolean;
-}
-
-/** `parseText` returns null for invalid text. */
-function createParsingSchema<TValue>(
-  parseText: (text: string) => TValue | null,
-  errorCode: FormErrorCode,
-): z.ZodType<TValue, string> {
-  return z.string().transform((text, context) => {
-    const value = parseText(text);
-    if (value === null) context.addIssue(errorCode);
-    return value ?? z.NEVER;
-  });
 }
 
 /** Blank text becomes null. */
@@ -64,6 +60,25 @@ export const vatRateFormSchema = z.object({
   vatRate: createParsingSchema(parsePercent, 'invalidVatRate'),
 });
 
+/** The fields that pickers and switches set, which need no parsing. */
+const pickedFieldsSchema = receiptSchema
+  .pick({
+    direction: true,
+    isDirectionConfirmed: true,
+    currency: true,
+    date: true,
+    paymentDate: true,
+    isVatDeductible: true,
+    area: true,
+    folderId: true,
+    category: true,
+  })
+  .extend({
+    filingSource: z.enum(FILING_SOURCES),
+    attachment: z.object({ uri: z.string(), name: z.string() }).nullable(),
+    recurrenceInterval: z.enum(RECURRENCE_INTERVALS).nullable(),
+  });
+
 /** Returns the schema that converts the form's texts to the values of a receipt. */
 export function createReceiptFormSchema({
   amountCodec,
@@ -82,18 +97,7 @@ export function createReceiptFormSchema({
     })
     .transform(({ vatRate, grossAmount, vatAmount }) => ({ vatRate, grossAmount, vatAmount }));
 
-  return receiptSchema
-    .pick({
-      direction: true,
-      isDirectionConfirmed: true,
-      currency: true,
-      date: true,
-      paymentDate: true,
-      isVatDeductible: true,
-      area: true,
-      folderId: true,
-      category: true,
-    })
+  return pickedFieldsSchema
     .extend({
       merchant: createTextSchema(MAX_MERCHANT_LENGTH),
       documentNumber: createTextSchema(MAX_DOCUMENT_NUMBER_LENGTH),
@@ -108,8 +112,9 @@ export function createReceiptFormSchema({
         createParsingSchema((text) => parseRate(text, baseCurrency), 'invalidRate'),
       ),
       businessSharePercent: createParsingSchema(parseIntegerPercent, 'invalidShare'),
-      filingSource: z.enum(FILING_SOURCES),
-      attachment: z.object({ uri: z.string(), name: z.string() }).nullable(),
-      recurrenceInterval: z.enum(RECURRENCE_INTERVALS).nullable(),
+    })
+    .refine((values) => values.recurrenceInterval === null || canRepeat(values), {
+      path: ['recurrenceInterval'],
+      error: 'notRepeatable' satisfies FormErrorCode,
     });
 }

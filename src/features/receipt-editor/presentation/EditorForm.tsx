@@ -14,6 +14,7 @@ import { useDirtyListener } from './form/useDirtyListener';
 import { EditorContext } from './form/useEditor';
 import { useReceiptForm } from './form/useReceiptForm';
 import { useReceiptSubmission } from './form/useReceiptSubmission';
+import { PaymentMatchOffer } from './PaymentMatchOffer';
 import { CollapsedPreview } from './preview/CollapsedPreview';
 import { DocumentPreview } from './preview/DocumentPreview';
 import { RecognitionBanner } from './RecognitionBanner';
@@ -90,6 +91,7 @@ export function EditorForm({
         <Column gap={SPACING.cardGap} onLayout={measureFolderField}>
           <DocumentPreview />
           <RecognitionBanner />
+          {position && <PaymentMatchOffer onAttached={() => onDone(null)} />}
           <ReceiptFields folderFieldRef={folderFieldRef} />
         </Column>
       </FormScreen>

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { AppText } from '@/components/text/AppText';
 import { DeleteReceiptsSheet } from '@/features/receipts/presentation/DeleteReceiptsSheet';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { useEditor } from './form/useEditor';
 import { ShareButton } from './ShareButton';
@@ -49,9 +50,11 @@ export function EditorHeader({
   onDeleted,
 }: EditorHeaderProps): ReactElement {
   const { translate, formatNumber } = useLocalizer();
+  const { isStacked } = useLayout();
   if (isNewEntry) return <ScreenHeader title={translate('editor.titles.new')} onClose={onClose} />;
 
-  const title = translate(position ? 'editor.titles.inbox' : 'editor.titles.filed');
+  // Large text leaves room for the short title only.
+  const title = translate(position && !isStacked ? 'editor.titles.inbox' : 'editor.titles.filed');
   const subtitle =
     position && position.receiptCount > 1
       ? translate('editor.position', {

@@ -3,7 +3,7 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import type { Language } from '@/core/records/fields';
 import type { Receipt } from '@/core/records/receipt';
 import type { ExtractedFields } from '@/core/records/receiptText';
-import { fillField, renderEditor, type EditorDriver } from '@test/editor/renderEditor';
+import { renderEditor, type EditorDriver } from '@test/editor/renderEditor';
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import {
@@ -13,6 +13,7 @@ import {
   createReceiptText,
 } from '@test/factories/records';
 import { storeOriginal } from '@test/factories/storeOriginal';
+import { fillField } from '@test/fillField';
 import { openTestServices, type TestServices } from '@test/openTestServices';
 import { pressControl } from '@test/pressControl';
 
@@ -279,6 +280,32 @@ describe('changes while open', () => {
   });
 });
 
+describe('recurring entries', () => {
+  it('starts a repetition on save', async () => {
+    const { services, saveForm } = await openReceipt({});
+
+    await pressControl('button', /^Repeat/);
+    await pressControl('radio', 'Monthly');
+    await saveForm();
+
+    expect(services.database.recurringEntries.getRecords()).toMatchObject([
+      { interval: 'monthly', startDate: '2026-08-16' },
+    ]);
+  });
+
+  it('points to a fileless entry with the corrected total', async () => {
+    const entry = createReceipt({ merchant: 'Hosting plan', grossAmount: 4900 });
+    const receipt = createReceipt({ fileHash: 'a'.repeat(64), fileType: 'pdf' });
+    await renderEditor(await openTestServices({ receipts: [entry, receipt] }), {
+      receiptId: receipt.id,
+    });
+
+    await fillField('Total', '49');
+
+    expect(screen.getByText(/Hosting plan/)).toBeOnTheScreen();
+  });
+});
+
 describe('attachment', () => {
   it('attaches a file to a new entry', async () => {
     const services = await openTestServices();
@@ -286,6 +313,32 @@ describe('attachment', () => {
     await fillField('Total', '12');
 
     await attachBytes(services, createJpegBytes('Summe 99,00'));
+
+    expect(await saveForm()).toMatchObject([{ grossAmount: 1200, fileType: 'jpeg' }]);
+  });
+
+  it('warns if another receipt has the attached file', async () => {
+    const services = await openTestServices();
+    const bytes = createJpegBytes('Summe 23,80');
+    const receipts = [createReceipt(await storeOriginal(services, bytes))];
+    await services.database.saveChanges(() => ({ receipts }));
+    await renderEditor(services);
+    await fillField('Total', '12');
+    await attachBytes(services, bytes);
+
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText(/with the same file/)).toBeOnTheScreen();
+  });
+
+  it('keeps the file for another attempt after a failed write', async () => {
+    const services = await openTestServices();
+    const { saveForm } = await renderEditor(services);
+    await fillField('Total', '12');
+    await attachBytes(services, createJpegBytes(''));
+    jest.spyOn(services.mediaStore, 'put').mockRejectedValueOnce(new Error('EIO'));
+    await pressControl('button', 'Save');
+    await screen.findByText(/Saved, but without the file/);
 
     expect(await saveForm()).toMatchObject([{ grossAmount: 1200, fileType: 'jpeg' }]);
   });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField } from '@test/editor/renderEditor';
 import { createReceipt } from '@test/factories/records';
 import { UBL_INVOICE } from '@test/factories/sampleInvoices';
 import { storeOriginal } from '@test/factories/storeOriginal';
+import { fillField } from '@test/fillField';
 import { openTestServices, type TestServices } from '@test/openTestServices';
 import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';

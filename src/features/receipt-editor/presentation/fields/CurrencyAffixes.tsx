@@ -36,7 +36,7 @@ export function CurrencyAffixes({
   };
 
   return (
-    <Row style={{ flexShrink: 1 }}>
+    <Row style={{ flexShrink: 1, marginVertical: -1 }}>
       <Affix {...textProps}>{prefix}</Affix>
       <InputSlot>
         <AppText {...textProps} style={{ opacity: 0 }}>

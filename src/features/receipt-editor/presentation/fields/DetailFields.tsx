@@ -7,8 +7,10 @@ import { SelectionRow } from '@/components/selection/SelectionRow';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { AmountField } from './AmountField';
+import { RecurrenceField } from './RecurrenceField';
 import { TextField } from './TextField';
 import { useApplicableDetails } from './useApplicableDetails';
+import { isRepetitionCommon } from '../../domain/getApplicableDetails';
 import { useEditor } from '../form/useEditor';
 import { useFieldMarker } from '../form/useFieldMarker';
 
@@ -64,6 +66,7 @@ function VatDeductionSwitch(): ReactElement {
 
 export function DetailFields(): ReactElement {
   const { translate } = useLocalizer();
+  const { receipt } = useEditor();
   const details = useApplicableDetails();
 
   return (
@@ -80,6 +83,7 @@ export function DetailFields(): ReactElement {
         />
       )}
       {details.hasVatDeduction && <VatDeductionSwitch />}
+      {!isRepetitionCommon(receipt) && <RecurrenceField />}
     </>
   );
 }

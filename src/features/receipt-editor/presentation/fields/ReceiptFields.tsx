@@ -11,13 +11,17 @@ import { AreaField } from './AreaField';
 import { FolderField } from './FolderField';
 import { MoreDetails } from './MoreDetails';
 import { ReceiptCategoryField } from './ReceiptCategoryField';
+import { RecurrenceField } from './RecurrenceField';
 import { TextField } from './TextField';
 import { ValueFields } from './ValueFields';
+import { isRepetitionCommon } from '../../domain/getApplicableDetails';
+import { useEditor } from '../form/useEditor';
 
 /** The values and the filing fields, side by side on a tablet. */
 export function ReceiptFields({ folderFieldRef }: { folderFieldRef: Ref<View> }): ReactElement {
   const { translate } = useLocalizer();
   const { isTablet, isStacked } = useLayout();
+  const { receipt } = useEditor();
   const hasTwoColumns = isTablet && !isStacked;
 
   return (
@@ -38,6 +42,7 @@ export function ReceiptFields({ folderFieldRef }: { folderFieldRef: Ref<View> })
           placeholder={translate('editor.placeholders.note')}
           multiline
         />
+        {isRepetitionCommon(receipt) && <RecurrenceField />}
         <MoreDetails />
       </Column>
     </Column>

@@ -20,14 +20,16 @@ function ReceiptDateField(): ReactElement {
   const { translate } = useLocalizer();
   const { editValues } = useEditor();
   const { markerProps, markVisited } = useFieldMarker('date');
+  const date = useFieldValue('date');
 
   return (
     <DateField
       {...markerProps}
       label={translate('editor.fields.date')}
-      value={useFieldValue('date')}
+      value={date}
+      trailingIcon={null}
       onOpen={markVisited}
-      onChange={(date) => editValues((values) => ({ ...values, date }))}
+      onChange={(value) => editValues((values) => ({ ...values, date: value }))}
     />
   );
 }

@@ -4,5 +4,7 @@ import { useFieldValue } from './useFieldValue';
 import { type AmountCodec, createAmountCodec } from '../../domain/amountText';
 
 export function useAmountCodec(): AmountCodec {
-  return createAmountCodec(useFieldValue('currency'), useLocalizer());
+  const localizer = useLocalizer();
+  const currency = useFieldValue('currency');
+  return createAmountCodec(currency, localizer);
 }

@@ -16,7 +16,7 @@ export interface Editor {
   receiptText: ReceiptText;
   merchantHistory: MerchantHistory;
   control: Control<ReceiptFormValues, unknown, SubmittedValues>;
-  /** Applies `edit`, then updates the VAT amounts that follow other values. */
+  /** Applies `edit`, then updates the VAT values that follow from it. */
   editValues: (edit: ValuesEdit) => void;
 }
 

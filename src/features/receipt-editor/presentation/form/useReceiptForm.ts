@@ -21,6 +21,7 @@ import {
   type ReceiptFormValues,
   type SubmittedValues,
 } from '../../domain/receiptFormValues';
+import { updateVatDeduction } from '../../domain/updateVatDeduction';
 import { recalculateVatLines } from '../../domain/vatLineEdits';
 
 export type ReceiptForm = UseFormReturn<ReceiptFormValues, unknown, SubmittedValues>;
@@ -62,13 +63,17 @@ export function useReceiptForm(
   const form = useForm({ defaultValues, resolver: resolveValues });
   const initialValuesRef = useRef(defaultValues);
 
+  function replaceValues(values: ReceiptFormValues): void {
+    const nextValues = recalculateVatLines(values, localizer);
+    for (const name of listChangedFields(form.getValues(), nextValues)) {
+      const shouldValidate = form.getFieldState(name).invalid;
+      form.setValue(name, nextValues[name], { shouldDirty: true, shouldValidate });
+    }
+  }
+
   function editValues(edit: ValuesEdit): void {
     const values = form.getValues();
-    const editedValues = recalculateVatLines(edit(values), localizer);
-    for (const name of listChangedFields(values, editedValues)) {
-      const shouldValidate = form.getFieldState(name).invalid;
-      form.setValue(name, editedValues[name], { shouldDirty: true, shouldValidate });
-    }
+    replaceValues(updateVatDeduction(values, edit(values), jurisdiction.taxCountry));
   }
 
   const mergeReceipt = useEffectEvent(() => {
@@ -79,9 +84,9 @@ export function useReceiptForm(
     const values = form.getValues();
     initialValuesRef.current = incomingValues;
     form.reset(incomingValues, { keepFieldsRef: true });
-    editValues(() => mergeFormValues({ initialValues, values, incomingValues }, localizer));
+    replaceValues(mergeFormValues({ initialValues, values, incomingValues }, localizer));
   });
-  useEffect(() => mergeReceipt(), [receipt]);
+  useEffect(() => mergeReceipt(), [receipt, baseCurrency]);
 
   const receiptText = storedText ?? createBlankReceiptText(receipt.id);
   return {

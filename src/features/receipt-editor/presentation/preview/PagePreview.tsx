@@ -55,7 +55,7 @@ const PagePlaceholder = styled.View`
 
 const EnlargeBadge = styled.View`
   position: absolute;
-  right: 8px;
+  left: 8px;
   bottom: 8px;
   min-width: ${SIZES.touchTarget}px;
   height: ${SIZES.touchTarget}px;

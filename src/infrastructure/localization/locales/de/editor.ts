@@ -40,6 +40,7 @@ export const editor = {
     invalidRate: 'Gib einen Kurs über 0 ein.',
     invalidShare: 'Gib eine ganze Zahl von 0 bis 100 ein.',
     invalidVatRate: 'Gib einen Satz von 0 bis 100 ein.',
+    notRepeatable: 'Zum Wiederholen braucht es ein Datum und einen Betrag ungleich 0.',
     tooLong: 'Dieser Text ist zu lang. Bitte kürze ihn.',
   },
   sources: {
@@ -56,7 +57,7 @@ export const editor = {
   fileUnder: 'Ablegen unter',
   suggested: 'Vorschlag',
   areaReasons: {
-    history: 'Vorschlag: Hier liegt schon ein Beleg dieses Händlers.',
+    history: 'Vorschlag: wie zuletzt bei diesem Händler.',
     'vat-id': 'Vorschlag, weil der Beleg eine USt-IdNr. enthält.',
     'invoice-word': 'Vorschlag, weil es eine Rechnung ist.',
     none: 'Vorschlag, weil keine USt-IdNr. gefunden wurde.',

@@ -40,6 +40,7 @@ export const editor = {
     invalidRate: 'Enter a rate above 0.',
     invalidShare: 'Enter a whole number from 0 to 100.',
     invalidVatRate: 'Enter a rate from 0 to 100.',
+    notRepeatable: 'To repeat it, enter a date and a total other than 0.',
     tooLong: 'This text is too long. Please shorten it.',
   },
   sources: {

@@ -40,6 +40,7 @@ export const editor = {
     invalidRate: 'Escribe un cambio mayor que 0.',
     invalidShare: 'Escribe un número entero de 0 a 100.',
     invalidVatRate: 'Escribe un tipo de 0 a 100.',
+    notRepeatable: 'Para repetirlo, indica una fecha y un total distinto de 0.',
     tooLong: 'El texto es demasiado largo. Acórtalo.',
   },
   sources: {

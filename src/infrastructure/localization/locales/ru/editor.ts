@@ -5,7 +5,7 @@ export const editor = {
     new: 'Новая запись',
   },
   position: '%{number} из %{total}',
-  saveAndNext: 'Сохранить и далее',
+  saveAndNext: 'Готово, далее',
   filed: 'Сохранено в папке «%{folder}»',
   keptInInbox: 'Сохранено во Входящих',
   invalidForm: 'Пока не сохранено. Проверьте отмеченные поля.',
@@ -40,6 +40,7 @@ export const editor = {
     invalidRate: 'Введите курс больше 0.',
     invalidShare: 'Введите целое число от 0 до 100.',
     invalidVatRate: 'Введите ставку от 0 до 100.',
+    notRepeatable: 'Для повтора укажите дату и ненулевую сумму.',
     tooLong: 'Текст слишком длинный. Сократите его.',
   },
   sources: {
@@ -54,7 +55,7 @@ export const editor = {
   },
   checkCurrency: 'Проверьте валюту',
   fileUnder: 'Куда отнести',
-  suggested: 'Совет',
+  suggested: 'Предложено',
   areaReasons: {
     history: 'Сюда вы уже относили чеки этого продавца.',
     'vat-id': 'Предложено: в чеке указан налоговый номер.',
