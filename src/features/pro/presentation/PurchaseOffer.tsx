@@ -4,9 +4,9 @@ import styled from 'styled-components/native';
 import { LogoMark } from '@/components/artwork/LogoMark';
 import { IconButton } from '@/components/buttons/IconButton';
 import { GradientCard } from '@/components/cards/GradientCard';
+import { IconTile } from '@/components/icons/IconTile';
 import { Column } from '@/components/layout/Column';
 import { ListRow } from '@/components/lists/ListRow';
-import { IconTile } from '@/components/icons/IconTile';
 import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 

@@ -6,17 +6,16 @@ import { StatusBadge } from '@/components/badges/StatusBadge';
 import { ListRow } from '@/components/lists/ListRow';
 import { PRO_FEATURE_ICONS } from '@/features/pro/presentation/proFeatureIcons';
 import { ProRow } from '@/features/pro/presentation/ProRow';
+import { useCloudAccount } from '@/features/sync/presentation/cloud/useCloudAccount';
 import { useSyncStore } from '@/features/sync/presentation/useSyncStore';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
-
-import { useHasCloudAccount } from './useHasCloudAccount';
 
 const STATUS_TONES = { idle: 'success', syncing: 'accent', paused: 'warning' } as const;
 
 export function SyncRow({ mode }: { mode: 'cloud' | 'nas' }): ReactElement {
   const navigation = useNavigation();
   const { translate } = useLocalizer();
-  const hasCloudAccount = useHasCloudAccount();
+  const { hasCloudAccount } = useCloudAccount();
   const status = useStore(useSyncStore(), (state) => (state.mode === mode ? state.status : 'off'));
   // Turning sync off and deleting cloud data stay possible without Pro.
   const isUngated = status !== 'off' || (mode === 'cloud' && hasCloudAccount);
