@@ -5,6 +5,8 @@ import type { AppServices } from '@/infrastructure/services/appServices';
 
 import { createJpegBytes } from '../factories/documentBytes';
 
+export type ReceiptWithFile = Receipt & { fileHash: string };
+
 interface Device {
   services: AppServices;
 }
@@ -27,7 +29,7 @@ export async function editNote(device: Device, id: string, note: string): Promis
 export async function addReceiptWithFile(
   { services }: Device,
   printedText: string,
-): Promise<Receipt & { fileHash: string }> {
+): Promise<ReceiptWithFile> {
   const bytes = createJpegBytes(printedText);
   const fileHash = await services.crypto.computeSha256(bytes);
   const receipt = { ...createNewReceipt(services, 'camera'), fileHash, fileType: 'jpeg' as const };

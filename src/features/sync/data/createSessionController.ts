@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
+import type { DocumentKey } from '@/infrastructure/services/syncServices';
 
 import { startSyncSession, type SyncSession } from './startSyncSession';
 import { createInitialSyncState, type SyncState } from '../domain/syncState';
@@ -10,6 +11,7 @@ interface SessionController {
   startSync(): void;
   stopSync(): void;
   syncNow(): Promise<void>;
+  dismissReport(key: DocumentKey): Promise<void>;
   /** Aborts the current run, runs `operation` once it has ended, and starts a new session. */
   runWhileSuspended(operation: () => Promise<void>): Promise<void>;
 }
@@ -62,6 +64,10 @@ export function createSessionController(
 
     async syncNow() {
       await session?.syncNow();
+    },
+
+    async dismissReport(key) {
+      await session?.dismissReport(key);
     },
 
     async runWhileSuspended(operation) {

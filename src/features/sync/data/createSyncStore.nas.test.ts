@@ -267,3 +267,14 @@ describe('after 60 days with a wrong password, during which both devices added a
     expect(listReceipts(tablet)).toHaveLength(3);
   });
 });
+
+it('does not report a damaged change file again after its dismissal', async () => {
+  await uploadToNas(null);
+  await phone.store.getState().syncNow();
+
+  await phone.store.getState().dismissReport({ collection: 'receipts', id: 'unidentified' });
+  const { store } = await relaunchDevice(phone);
+  await store.getState().syncNow();
+
+  expect(store.getState().reportedRecords).toEqual([]);
+});

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
-import type { NasLogin } from '@/infrastructure/services/syncServices';
+import type { DocumentKey, NasLogin } from '@/infrastructure/services/syncServices';
 
 import { createSessionController } from './createSessionController';
 import { getPauseCause } from './syncFailures';
@@ -25,6 +25,8 @@ interface SyncActions {
   stopSync(): void;
   /** Resolves when the run has ended, whether or not it succeeded. */
   syncNow(): Promise<void>;
+  /** Waits for the current run. A later run that meets the problem again reports it again. */
+  dismissReport(key: DocumentKey): Promise<SyncActionResult>;
   turnOnCloud(): Promise<SyncActionResult>;
   joinCloud(recoveryCode: string): Promise<SyncActionResult>;
   /** `recoveryCode` is null until the new code exists. Signs out the other devices. */
@@ -70,6 +72,7 @@ export function createSyncStore(services: AppServices): SyncStore {
     startSync: controller.startSync,
     stopSync: controller.stopSync,
     syncNow: controller.syncNow,
+    dismissReport: (key) => runAction(() => controller.dismissReport(key)),
     turnOnCloud: () => changeSetup(() => turnOnCloud(services)),
     joinCloud: (recoveryCode) => changeSetup(() => joinCloud(services, recoveryCode)),
     replaceRecoveryCode: () => changeSetup(() => requestNewRecoveryCode(services)),

@@ -5,7 +5,13 @@ import { type NasConnection, SyncError } from '@/infrastructure/services/syncSer
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createMemoryNasServer, NAS_LOGIN } from '@test/fakes/createMemoryNasServer';
-import { addReceiptWithFile, editNote, listReceipts } from '@test/sync/deviceReceipts';
+import {
+  addReceiptWithFile,
+  editNote,
+  getReceipt,
+  listReceipts,
+  type ReceiptWithFile,
+} from '@test/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
@@ -174,5 +180,64 @@ describe('after a device without the file has moved a receipt from the cloud to 
     await syncInOrder(phone, tablet);
 
     expect(await tablet.services.mediaStore.has(fileHash)).toBe(true);
+  });
+});
+
+describe('during a download of several files', () => {
+  /** Runs `operation` while the tablet receives its first file. */
+  function runDuringFirstDownload(operation: () => Promise<unknown>): void {
+    const { mediaStore } = tablet.services;
+    jest.spyOn(mediaStore, 'put').mockImplementationOnce(async (fileHash, bytes) => {
+      await mediaStore.put(fileHash, bytes);
+      await operation();
+    });
+  }
+
+  let receipts: [ReceiptWithFile, ReceiptWithFile];
+
+  beforeEach(async () => {
+    receipts = [
+      await addReceiptWithFile(phone, 'Kiosk'),
+      await addReceiptWithFile(phone, 'Bakery'),
+    ];
+    await phone.runSync();
+  });
+
+  it('uploads an edit before the next file', async () => {
+    const [{ id }] = receipts;
+    runDuringFirstDownload(async () => {
+      await editNote(tablet, id, 'Ink');
+      jest.spyOn(nas.mediaStore, 'get').mockRejectedValue(new SyncError('timeout', 'GET failed'));
+    });
+
+    await expect(tablet.runSync()).rejects.toThrow('GET failed');
+    await phone.runSync();
+
+    expect(getReceipt(phone, id).note).toBe('Ink');
+  });
+
+  it('also downloads the file of a receipt that arrives with such an upload', async () => {
+    const { fileHash } = await addReceiptWithFile(phone, 'Pharmacy');
+    runDuringFirstDownload(async () => {
+      await phone.runSync();
+      await editNote(tablet, receipts[0].id, 'Ink');
+    });
+
+    await tablet.runSync();
+
+    expect(await tablet.services.mediaStore.has(fileHash)).toBe(true);
+  });
+
+  it('skips the file of a receipt that is purged', async () => {
+    const ids = receipts.map(({ id }) => id);
+    const get = jest.spyOn(nas.mediaStore, 'get');
+    runDuringFirstDownload(async () => {
+      await deleteReceipts(tablet.services, ids);
+      await purgeReceipts(tablet.services, ids);
+    });
+
+    await tablet.runSync();
+
+    expect(get).toHaveBeenCalledTimes(1);
   });
 });

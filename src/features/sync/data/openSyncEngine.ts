@@ -3,6 +3,7 @@ import type { AppServices } from '@/infrastructure/services/appServices';
 import type { MediaStore } from '@/infrastructure/services/storageServices';
 import type { SyncTarget } from '@/infrastructure/services/syncServices';
 
+import { createPendingChangeDetector } from './createPendingChangeDetector';
 import { downloadRecords } from './downloadRecords';
 import { isDocumentReadable } from './localDocuments';
 import { openSyncMetadata, type SyncMetadata } from './openSyncMetadata';
@@ -24,6 +25,8 @@ export interface SyncConnection {
 export interface SyncRunOptions {
   signal?: AbortSignal;
   onFileProgress?: (progress: FileProgress) => void;
+  /** Called after records were exchanged between two file transfers. */
+  onRecordsExchanged?: () => void;
 }
 
 export interface SyncEngine {
@@ -41,6 +44,22 @@ async function exchangeRecords(run: SyncRun): Promise<void> {
     // Moves the cursor past the uploads, and fetches the versions that made an upload stale.
     await downloadRecords(run);
   }
+}
+
+/** A first download can take hours, so local edits are exchanged between its transfers. */
+async function exchangeFiles(run: SyncRun, { onRecordsExchanged }: SyncRunOptions): Promise<void> {
+  const { nasMediaStore } = run;
+  if (nasMediaStore === null) return;
+
+  const detectPendingChange = createPendingChangeDetector(run);
+  await reconcileFiles(run, {
+    nasMediaStore,
+    async onBeforeTransfer() {
+      if (!detectPendingChange()) return;
+      await exchangeRecords(run);
+      onRecordsExchanged?.();
+    },
+  });
 }
 
 export async function openSyncEngine(services: AppServices): Promise<SyncEngine> {
@@ -94,7 +113,7 @@ export async function openSyncEngine(services: AppServices): Promise<SyncEngine>
     async runSync(connection, options = {}) {
       const run = await createRun(connection, options);
       await exchangeRecords(run);
-      if (run.nasMediaStore !== null) await reconcileFiles(run, run.nasMediaStore);
+      await exchangeFiles(run, options);
       await purgeSyncedDeletions(run);
     },
 

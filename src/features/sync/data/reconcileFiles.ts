@@ -17,6 +17,12 @@ interface FileTransfer {
   isOnDevice: boolean;
 }
 
+interface ReconcileOptions {
+  nasMediaStore: MediaStore;
+  /** May change the receipts. */
+  onBeforeTransfer: () => Promise<void>;
+}
+
 async function listFileTransfers(run: SyncRun): Promise<FileTransfer[]> {
   const { services, metadata, cache } = run;
   const transfers: FileTransfer[] = [];
@@ -57,24 +63,41 @@ function clearProblemsOfRemovedFiles({ services, metadata }: SyncRun): Promise<v
   return metadata.updateVersions('receipts', versionUpdates);
 }
 
-/**
- * Downloads the files that the device lacks, and uploads those that the NAS lacks. The latter
- * happens after a switch from cloud sync, when another device uploaded a receipt without its file.
- */
-export async function reconcileFiles(run: SyncRun, nasMediaStore: MediaStore): Promise<void> {
-  const transfers = await listFileTransfers(run);
+async function runFileTransfers(
+  run: SyncRun,
+  transfers: readonly FileTransfer[],
+  { nasMediaStore, onBeforeTransfer }: ReconcileOptions,
+): Promise<void> {
+  const { receipts } = run.services.database;
   let completedCount = 0;
   for (const batch of chunk(transfers, TRANSFERS_PER_WRITE)) {
     const versionUpdates: SyncedVersionUpdate[] = [];
     try {
       for (const transfer of batch) {
         run.reportFileProgress({ completedCount, totalCount: transfers.length });
-        versionUpdates.push(await runFileTransfer(run, nasMediaStore, transfer));
+        await onBeforeTransfer();
+        const isFileReferenced = receipts.getRecord(transfer.id)?.fileHash === transfer.fileHash;
+        if (isFileReferenced) {
+          versionUpdates.push(await runFileTransfer(run, nasMediaStore, transfer));
+        }
         completedCount += 1;
       }
     } finally {
       await run.metadata.updateVersions('receipts', versionUpdates);
     }
+  }
+}
+
+/**
+ * Downloads the files that the device lacks, and uploads those that the NAS lacks. The latter
+ * happens after a switch from cloud sync, when another device uploaded a receipt without its file.
+ */
+export async function reconcileFiles(run: SyncRun, options: ReconcileOptions): Promise<void> {
+  let transfers = await listFileTransfers(run);
+  while (transfers.length > 0) {
+    await runFileTransfers(run, transfers, options);
+    // Contains only the receipts that arrived or changed during the transfers.
+    transfers = await listFileTransfers(run);
   }
   await clearProblemsOfRemovedFiles(run);
 }

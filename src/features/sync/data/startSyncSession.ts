@@ -6,6 +6,7 @@ import {
 } from '@/features/settings/data/deviceSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { subscribeToForeground } from '@/infrastructure/services/subscribeToForeground';
+import type { DocumentKey } from '@/infrastructure/services/syncServices';
 
 import { readRecoveryCode } from './cloudAccount';
 import { openSyncEngine, type SyncEngine } from './openSyncEngine';
@@ -25,6 +26,7 @@ interface SyncSessionOptions {
 export interface SyncSession {
   /** Resolves when a run that started after this call has ended, whether or not it succeeded. */
   syncNow(): Promise<void>;
+  dismissReport(key: DocumentKey): Promise<void>;
   stopSession(): void;
 }
 
@@ -66,6 +68,7 @@ export function startSyncSession(
     const target = await syncWithTarget(services, engine, {
       signal,
       onFileProgress: (fileProgress) => publishState({ fileProgress }),
+      onRecordsExchanged: () => publishState(getBacklog()),
       onCloudSetupComplete: async () =>
         publishState({ recoveryCode: await readRecoveryCode(services) }),
     });
@@ -119,6 +122,13 @@ export function startSyncSession(
 
   return {
     syncNow,
+
+    async dismissReport({ collection, id }) {
+      await runMutex.runExclusive(() =>
+        engine?.metadata.updateVersions(collection, [{ id, problem: null }]),
+      );
+      publishState(getBacklog());
+    },
 
     stopSession() {
       abortController.abort();
