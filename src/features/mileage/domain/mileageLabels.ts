@@ -8,12 +8,12 @@ import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 
 import type { TripUnits } from './tripUnits';
 
-/** `42 km` */
+/** `42 km`, with a no-break space. */
 export function formatDistance(
   { distance, distanceUnit }: Pick<Trip, 'distance' | 'distanceUnit'>,
   { translate, formatNumber }: Localizer,
 ): string {
-  return `${formatNumber(distance)} ${translate(`mileage.units.${distanceUnit}`)}`;
+  return `${formatNumber(distance)}\u00a0${translate(`mileage.units.${distanceUnit}`)}`;
 }
 
 /** `€0.30 / km` */

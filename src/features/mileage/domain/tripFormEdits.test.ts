@@ -69,6 +69,12 @@ describe('chooseRoute', () => {
     });
   });
 
+  it('copies the rate if the vehicle has no default rate', () => {
+    expect(chooseRoute({ ...trip, vehicle: 'bike' }, [])(values, context).ratePerUnit).toBe(
+      '0.655',
+    );
+  });
+
   it('keeps a typed purpose', () => {
     expect(chooseRoute(trip, [trip])({ ...values, purpose: 'Delivery' }, context).purpose).toBe(
       'Delivery',

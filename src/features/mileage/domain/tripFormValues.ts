@@ -85,11 +85,14 @@ export function createTripValues(trip: Trip, context: TripFormContext): TripForm
   };
 }
 
-/** Returns the values of `trip` on `date`, at the default rate of that date. */
+/** Returns the values of `trip` on `date`, at the default rate of that date if there is one. */
 export function createRepeatedValues(
   trip: Trip,
   date: CalendarDate,
   context: TripFormContext,
 ): TripFormValues {
-  return applyDefaultRate({ ...createTripValues(trip, context), date }, context);
+  const values = { ...createTripValues(trip, context), date };
+  const hasDefaultRate = getDefaultRate(values, context).source !== 'unknown';
+  const isOwnRateKept = !hasDefaultRate && trip.currency === context.currency;
+  return isOwnRateKept ? values : applyDefaultRate(values, context);
 }

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { type FieldErrors, useFormState } from 'react-hook-form';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { useAsyncAction } from '@/components/forms/useAsyncAction';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/core/routes';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
 import { createRecordId } from '@/infrastructure/storage/createRecordId';
+import { playHaptic } from '@/infrastructure/theme/playHaptic';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { AllowancePreview } from './editor/AllowancePreview';
@@ -50,8 +51,14 @@ export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'
     closeEditor();
   }
 
+  /** An invalid text field receives the focus, but the property field may be off screen. */
+  function reportErrors({ folderId }: FieldErrors): void {
+    if (folderId) showError(translate('mileage.errors.propertyRequired'));
+    else playHaptic('error');
+  }
+
   const [submitForm, isSaving] = useAsyncAction(() =>
-    form.handleSubmit(saveValues, () => showError(translate('mileage.invalidForm')))(),
+    form.handleSubmit(saveValues, reportErrors)(),
   );
 
   return (

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import maxBy from 'lodash/maxBy';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import difference from 'lodash/difference';
+import { useEffect, useState } from 'react';
 
 import { getYear } from '@/core/calendarDate';
 import type { Trip } from '@/core/records/trip';
@@ -21,17 +21,20 @@ interface MileageYear {
 
 /** While the screen is covered, the selection follows a saved trip so that the list shows it. */
 export function useMileageYear(): MileageYear {
-  const records = useRecords(useServices().database.trips);
+  const navigation = useNavigation();
+  const { database } = useServices();
+  const records = useRecords(database.trips);
   const currentYear = useCurrentYear();
-  const isFocused = useIsFocused();
   const [selectedYear, setSelectedYear] = useState(currentYear);
 
-  const lastSavedTrip = maxBy(records, 'updatedAt');
-  const [followedTrip, setFollowedTrip] = useState(lastSavedTrip);
-  if (lastSavedTrip && lastSavedTrip !== followedTrip) {
-    setFollowedTrip(lastSavedTrip);
-    if (!isFocused) setSelectedYear(getYear(lastSavedTrip.date));
-  }
+  useEffect(
+    () =>
+      database.trips.store.subscribe((state, previousState) => {
+        const [savedTrip] = difference(state.records, previousState.records);
+        if (savedTrip && !navigation.isFocused()) setSelectedYear(getYear(savedTrip.date));
+      }),
+    [database, navigation],
+  );
 
   const trips = listActiveTrips(records);
   const years = listTripYears(trips, currentYear);

@@ -18,7 +18,6 @@ export const mileage = {
   newTrip: 'Neue Fahrt',
   saveTrip: 'Fahrt speichern',
   repeatTrip: 'Heute erneut',
-  invalidForm: 'Prüf die markierten Felder.',
   saved: 'Fahrt gespeichert',
   allowance: 'Pauschale',
   yearAllowance: 'Pauschale %{year}',

@@ -18,7 +18,6 @@ export const mileage = {
   newTrip: 'New trip',
   saveTrip: 'Save trip',
   repeatTrip: 'Repeat today',
-  invalidForm: 'Check the marked fields.',
   saved: 'Trip saved',
   allowance: 'Allowance',
   yearAllowance: 'Allowance in %{year}',

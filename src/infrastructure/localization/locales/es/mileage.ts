@@ -18,7 +18,6 @@ export const mileage = {
   newTrip: 'Nuevo trayecto',
   saveTrip: 'Guardar trayecto',
   repeatTrip: 'Repetir hoy',
-  invalidForm: 'Revisa los campos marcados.',
   saved: 'Trayecto guardado',
   allowance: 'Compensación',
   yearAllowance: 'Compensación en %{year}',
