@@ -9,7 +9,7 @@ import type { Database } from '@/infrastructure/storage/openDatabase';
 import { saveChangesWithResult } from '@/infrastructure/storage/saveChangesWithResult';
 
 import { correctStaleOccurrence, createOccurrence, getOccurrenceId } from '../domain/occurrences';
-import { listOccurrenceDates } from '../domain/schedule';
+import { isAfterEndDate, listOccurrenceDates } from '../domain/schedule';
 
 /** An occurrence does not count if its folder is deleted or its payment may already be filed. */
 function moveToInboxIfUncertain(database: Database, occurrence: Receipt): Receipt {
@@ -30,9 +30,12 @@ function planOccurrence(
   if (!database.receipts.isRecordReadable(id)) return null;
 
   const storedReceipt = database.receipts.getRecord(id);
-  if (storedReceipt) return correctStaleOccurrence(entry, date, storedReceipt);
-  if (entry.endDate !== null && date > entry.endDate) return null;
-  return moveToInboxIfUncertain(database, createOccurrence(entry, date));
+  if (!storedReceipt && isAfterEndDate(entry, date)) return null;
+
+  const receipt = storedReceipt
+    ? correctStaleOccurrence(entry, date, storedReceipt)
+    : createOccurrence(entry, date);
+  return receipt && moveToInboxIfUncertain(database, receipt);
 }
 
 /** Stores every occurrence up to today that has no record yet. Resolves with the added receipts. */

@@ -7,6 +7,8 @@ import type { RecurringEntry } from '@/core/records/recurringEntry';
 import { isActiveRecord, USER_EDIT_INCREMENT_MS } from '@/core/records/syncedRecord';
 import { createTombstone } from '@/features/receipts/domain/trash';
 
+import { isAfterEndDate } from './schedule';
+
 /** Depends on the month only, so that a changed interval or day cannot add a second receipt. */
 export function getOccurrenceId(entry: RecurringEntry, date: CalendarDate): string {
   return createDeterministicId(`occurrence/${entry.id}/${date.slice(0, 'YYYY-MM'.length)}`);
@@ -50,7 +52,7 @@ export function correctStaleOccurrence(
   const isEdited = receipt.updatedAt >= getInitialUpdatedAt(entry.editCount + 1);
   if (isEdited || !isActiveRecord(receipt)) return null;
 
-  if (entry.endDate !== null && date > entry.endDate) {
+  if (isAfterEndDate(entry, date)) {
     return createTombstone({ ...receipt, deletedAt: receipt.createdAt });
   }
   const hasOldTemplate = receipt.updatedAt < getInitialUpdatedAt(entry.editCount);

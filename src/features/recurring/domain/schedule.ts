@@ -33,3 +33,7 @@ export function listOccurrenceDates(schedule: Schedule, lastDate: CalendarDate):
 export function getNextOccurrenceDate(schedule: Schedule, today: CalendarDate): CalendarDate {
   return getOccurrenceDate(schedule, listOccurrenceDates(schedule, today).length + 1);
 }
+
+export function isAfterEndDate({ endDate }: RecurringEntry, date: CalendarDate): boolean {
+  return endDate !== null && date > endDate;
+}
