@@ -1,5 +1,7 @@
 import type { FileSystem } from '@/infrastructure/services/storageServices';
 
+import { FileMap } from './FileMap';
+
 export interface MemoryFileSystem extends FileSystem {
   files: Map<string, Uint8Array>;
   /** A write of more bytes fails. Writes do not reduce it. */
@@ -7,11 +9,7 @@ export interface MemoryFileSystem extends FileSystem {
 }
 
 export function createMemoryFileSystem(rootUri = 'file:///app/'): MemoryFileSystem {
-  const files = new Map<string, Uint8Array>();
-
-  function listUris(directoryUri: string): string[] {
-    return [...files.keys()].filter((uri) => uri.startsWith(directoryUri));
-  }
+  const files = new FileMap();
 
   function getBytes(uri: string): Uint8Array {
     const bytes = files.get(uri);
@@ -48,11 +46,12 @@ export function createMemoryFileSystem(rootUri = 'file:///app/'): MemoryFileSyst
     },
 
     async removeDirectory(directoryUri) {
-      for (const uri of listUris(directoryUri)) files.delete(uri);
+      for (const uri of files.listUris(directoryUri)) files.delete(uri);
     },
 
     async listFileNames(directoryUri) {
-      return listUris(directoryUri)
+      return files
+        .listUris(directoryUri)
         .map((uri) => uri.slice(directoryUri.length))
         .filter((relativePath) => !relativePath.includes('/'))
         .map(decodeURIComponent);
