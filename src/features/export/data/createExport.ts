@@ -1,7 +1,7 @@
 import { getLocalCalendarDate } from '@/core/calendarDate';
 import { FILE_FORMATS } from '@/core/fileFormats';
 import { type TaskControl, throwIfAborted } from '@/core/taskControl';
-import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
+import { getFigureSource } from '@/features/summary/data/getFigureSource';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { createShareableFile } from '@/infrastructure/storage/createShareableFile';
@@ -27,13 +27,7 @@ export async function createExport(
   control: TaskControl<ExportProgress>,
 ): Promise<ExportedFile> {
   const { database, clock } = services;
-  const source = {
-    receipts: database.receipts.getRecords(),
-    trips: database.trips.getRecords(),
-    folders: database.folders.getRecords(),
-    taxSettings: getTaxSettings(database),
-  };
-  const content = createExportContent(source, options);
+  const content = createExportContent(getFigureSource(database), options);
   const creationDate = getLocalCalendarDate(clock.getTimestamp());
 
   async function writeFile(outputUri: string): Promise<FileProblems> {
