@@ -18,10 +18,9 @@ export function RecognitionPreview({ receipt }: { receipt: Receipt }): ReactElem
   const preview = usePreview(receipt, 'page');
   const page = preview?.kind === 'ready' ? preview : null;
   const { width, height } = page ?? MAX_SIZE;
-  const maxHeight = Math.min(
-    MAX_SIZE.height,
-    useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO,
-  );
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  // Larger text needs more of the window.
+  const maxHeight = Math.min(MAX_SIZE.height, (windowHeight * MAX_WINDOW_HEIGHT_RATIO) / fontScale);
   const scale = Math.min(MAX_SIZE.width / width, maxHeight / height);
 
   return (

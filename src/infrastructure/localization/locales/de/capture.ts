@@ -3,7 +3,7 @@ export const capture = {
     title: 'Beleg hinzufügen',
     scan: { title: 'Mit Kamera scannen', subtitle: 'Erkennt die Ränder für dich' },
     photos: { title: 'Aus Fotos wählen', subtitle: 'Eins oder mehrere auf einmal' },
-    documents: { title: 'Datei importieren', subtitle: 'PDF, Bild oder E-Rechnung bis 25 MB' },
+    documents: { title: 'Datei importieren', subtitle: 'PDF, Bild oder XML, bis 25\u00a0MB' },
     manual: { title: 'Manuell eingeben', subtitle: 'Für Miete und alles ohne Beleg' },
     privacyNote: 'Der Text wird auf diesem Gerät gelesen',
   },
@@ -17,8 +17,8 @@ export const capture = {
     turnTorchOff: 'Licht ausschalten',
     hint: 'Nimm den ganzen Beleg ins Bild',
     pagesTaken: {
-      one: '%{count} Seite. Scanne weiter oder tippe auf „Fertig“.',
-      other: '%{count} Seiten. Scanne weiter oder tippe auf „Fertig“.',
+      one: '%{count} Seite aufgenommen. Noch eine?',
+      other: '%{count} Seiten aufgenommen. Noch eine?',
     },
     failed: {
       title: 'Die Kamera startet nicht',
@@ -41,7 +41,8 @@ export const capture = {
     },
     joining: 'Seiten werden zusammengefügt',
     joinFailures: {
-      tooLarge: 'Zusammen sind die Seiten größer als 25 MB. Füge sie als einzelne Belege hinzu.',
+      tooLarge:
+        'Zusammen sind die Seiten größer als 25\u00a0MB. Füge sie als einzelne Belege hinzu.',
       diskFull: 'Zum Zusammenfügen fehlt Speicherplatz. Gib etwas frei und versuch es noch einmal.',
       failed:
         'Die Seiten ließen sich nicht zusammenfügen. Versuch es noch einmal oder füge sie als einzelne Belege hinzu.',
@@ -69,7 +70,7 @@ export const capture = {
   failures: {
     tooLarge: {
       title: 'Diese Datei ist zu groß',
-      message: 'Dateien dürfen bis zu 25 MB groß sein.',
+      message: 'Dateien dürfen bis zu 25\u00a0MB groß sein.',
     },
     empty: {
       title: 'Diese Datei ist leer',

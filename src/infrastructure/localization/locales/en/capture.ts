@@ -3,7 +3,7 @@ export const capture = {
     title: 'Add a receipt',
     scan: { title: 'Scan with camera', subtitle: 'Finds the edges for you' },
     photos: { title: 'Choose from photos', subtitle: 'One or several at once' },
-    documents: { title: 'Import file', subtitle: 'PDF, image or e-invoice, up to 25 MB' },
+    documents: { title: 'Import file', subtitle: 'PDF, image or e-invoice, up to 25\u00a0MB' },
     manual: { title: 'Enter manually', subtitle: 'For rent or anything without a receipt' },
     privacyNote: 'Text is read on this device',
   },
@@ -40,7 +40,7 @@ export const capture = {
     },
     joining: 'Joining the pages',
     joinFailures: {
-      tooLarge: 'Together these pages are larger than 25 MB. Add them as separate receipts.',
+      tooLarge: 'Together these pages are larger than 25\u00a0MB. Add them as separate receipts.',
       diskFull: 'There isn’t enough storage to join the pages. Free up some space and try again.',
       failed: 'Couldn’t join the pages. Try again, or add them as separate receipts.',
     },
@@ -65,7 +65,7 @@ export const capture = {
     skip: 'Enter details myself',
   },
   failures: {
-    tooLarge: { title: 'This file is too large', message: 'Files can be up to 25 MB.' },
+    tooLarge: { title: 'This file is too large', message: 'Files can be up to 25\u00a0MB.' },
     empty: {
       title: 'This file is empty',
       message: 'It has no content. Download or save it again.',

@@ -3,7 +3,7 @@ export const capture = {
     title: 'Añadir un recibo',
     scan: { title: 'Escanear con la cámara', subtitle: 'Detecta los bordes por ti' },
     photos: { title: 'Elegir de tus fotos', subtitle: 'Una o varias a la vez' },
-    documents: { title: 'Importar archivo', subtitle: 'PDF, imagen o XML, hasta 25 MB' },
+    documents: { title: 'Importar archivo', subtitle: 'PDF, imagen o XML, hasta 25\u00a0MB' },
     manual: { title: 'Introducir a mano', subtitle: 'Para alquileres y pagos sin recibo' },
     privacyNote: 'El texto se lee en este dispositivo',
   },
@@ -41,7 +41,7 @@ export const capture = {
     },
     joining: 'Uniendo las páginas',
     joinFailures: {
-      tooLarge: 'Juntas, las páginas ocupan más de 25 MB. Añádelas como recibos por separado.',
+      tooLarge: 'Juntas, las páginas ocupan más de 25\u00a0MB. Añádelas como recibos por separado.',
       diskFull: 'No hay espacio para unir las páginas. Libera espacio e inténtalo de nuevo.',
       failed: 'No se pudieron unir las páginas. Inténtalo de nuevo o añádelas por separado.',
     },
@@ -68,7 +68,7 @@ export const capture = {
   failures: {
     tooLarge: {
       title: 'El archivo es demasiado grande',
-      message: 'Los archivos pueden ocupar hasta 25 MB.',
+      message: 'Los archivos pueden ocupar hasta 25\u00a0MB.',
     },
     empty: {
       title: 'El archivo está vacío',
