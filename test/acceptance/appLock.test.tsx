@@ -13,8 +13,8 @@ it('keeps the content hidden if the prompt is cancelled after 60 s in the backgr
   await screen.findByRole('switch', { name: 'App lock', checked: true });
   jest.spyOn(services.deviceAuthenticator, 'authenticateUser').mockResolvedValue('rejected');
 
-  await act(async () => sendToBackground(services, 61_000));
+  act(() => sendToBackground(services, 61_000));
 
-  expect(screen.getByRole('heading', { name: 'Bonfolio is locked' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Bonfolio is locked' })).toBeOnTheScreen();
   expect(screen.queryByText('Settings')).not.toBeOnTheScreen();
 });

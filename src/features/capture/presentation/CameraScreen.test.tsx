@@ -46,7 +46,7 @@ describe('without a document scanner', () => {
   it('does not return to the camera from the editor', async () => {
     await pressControl('button', 'Take photo');
     await pressControl('button', 'Done');
-    await screen.findByRole('heading', { name: 'Review receipt' });
+    await screen.findByLabelText('Total');
 
     await pressControl('button', 'Close');
 
@@ -77,7 +77,7 @@ describe('without a document scanner', () => {
   });
 
   it('explains a camera that does not start', async () => {
-    await act(async () => CameraPreview.mock.lastCall?.[0].onError());
+    act(() => CameraPreview.mock.lastCall?.[0].onError());
 
     expect(screen.getByRole('heading', { name: 'The camera didn’t start' })).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('without camera permission', () => {
     });
 
     await pressControl('button', 'Open settings');
-    await act(async () => sendToBackground(services, 10_000));
+    act(() => sendToBackground(services, 10_000));
 
     expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   });

@@ -68,7 +68,7 @@ describe('a scan of several pages', () => {
 
   it('becomes one receipt with the values of all pages', async () => {
     await pressControl('button', /^One receipt/);
-    await screen.findByRole('heading', { name: 'Review receipt' });
+    await screen.findByLabelText('Total');
 
     expect(await readStoredReceipts()).toMatchObject([
       { merchant: 'Hofladen Weber', grossAmount: 1240, fileType: 'pdf', source: 'camera' },

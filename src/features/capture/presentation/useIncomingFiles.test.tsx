@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createIncomingFile } from '@test/factories/createIncomingFile';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
@@ -16,7 +16,7 @@ it('opens a shared file from its toast', async () => {
 
   await pressControl('button', 'Review');
 
-  expect(await screen.findByRole('heading', { name: 'Review receipt' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Total')).toBeOnTheScreen();
 });
 
 it('confirms a file that is shared before onboarding, without offering a review', async () => {
@@ -42,7 +42,7 @@ it('reports an unreadable file whose name is unknown', async () => {
   const services = await openTestServices();
   await renderApp(services);
 
-  await act(async () => services.incomingFileSource.receiveFiles([], ['']));
+  services.incomingFileSource.receiveFiles([], ['']);
 
   expect(await screen.findByText('A shared file')).toBeOnTheScreen();
 });

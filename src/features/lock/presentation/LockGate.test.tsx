@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { createIncomingFile } from '@test/factories/createIncomingFile';
@@ -24,8 +24,9 @@ async function unlockApp(): Promise<void> {
   await pressControl('button', 'Unlock');
 }
 
-function lockApp(): Promise<void> {
-  return act(async () => sendToBackground(services, 61_000));
+async function lockApp(): Promise<void> {
+  act(() => sendToBackground(services, 61_000));
+  await screen.findByText(LOCK_TITLE);
 }
 
 async function openManualEntry(): Promise<void> {
@@ -36,21 +37,22 @@ async function openManualEntry(): Promise<void> {
 }
 
 async function shareFileIn(): Promise<void> {
-  const file = await createIncomingFile(services);
-  await act(async () => services.incomingFileSource.receiveFiles([file]));
+  const { incomingFileSource } = services;
+  incomingFileSource.receiveFiles([await createIncomingFile(services)]);
+  await waitFor(async () => expect(await incomingFileSource.listIncomingFiles()).toEqual([]));
 }
 
-function pressBackButton(): Promise<void> {
-  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+function pressBackButton(): void {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 describe('after a cancelled prompt', () => {
   it('stays locked after Back and a return within 60 s', async () => {
     await renderApp(services);
 
-    await pressBackButton();
-    await pressBackButton();
-    await act(async () => sendToBackground(services, 10_000));
+    pressBackButton();
+    pressBackButton();
+    act(() => sendToBackground(services, 10_000));
 
     expect(screen.getByRole('heading')).toHaveTextContent(LOCK_TITLE);
   });
@@ -78,7 +80,7 @@ describe('after unlocking', () => {
     fireEvent.changeText(await screen.findByLabelText('Merchant'), 'Hofladen Weber');
     await lockApp();
 
-    await pressBackButton();
+    pressBackButton();
     await unlockApp();
 
     expect(await screen.findByLabelText('Merchant')).toHaveDisplayValue('Hofladen Weber');
@@ -88,7 +90,7 @@ describe('after unlocking', () => {
     services.incomingFileSource.receiveFiles([await createIncomingFile(services)]);
     await renderApp(services);
 
-    await act(async () => sendToBackground(services, 1000));
+    act(() => sendToBackground(services, 1000));
     await unlockApp();
 
     const { database } = await reopenTestServices(services);
@@ -108,7 +110,7 @@ describe('after unlocking', () => {
   it('covers the content in the app switcher', async () => {
     await openManualEntry();
 
-    await act(async () => services.appLifecycle.changeState('inactive'));
+    act(() => services.appLifecycle.changeState('inactive'));
 
     expect(screen.queryByLabelText('Merchant')).not.toBeOnTheScreen();
   });
