@@ -27,8 +27,9 @@ captureScreens('editor', { seed: 'demo' }, async (tour) => {
   await saveScreenshot('vat-rate');
   await pressControl('button', translate('common.close'));
 
-  await pressControl('button', translate('editor.moreDetails'));
+  await page.getByText(translate('editor.moreDetails')).scrollIntoViewIfNeeded();
   await saveScreenshot('scrolled');
+  await pressControl('button', translate('editor.moreDetails'));
   await page.mouse.wheel(0, 2000);
   await saveScreenshot('details');
 

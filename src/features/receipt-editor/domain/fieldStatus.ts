@@ -4,7 +4,7 @@ import { listLowConfidenceFields } from '@/features/extraction/domain/listLowCon
 
 const OUTLINED_FIELD_NAMES = ['merchant', 'date', 'grossAmount', 'vatLines'] as const;
 
-export type FieldStatus = 'recognized' | 'exact' | 'lowConfidence';
+type FieldStatus = 'recognized' | 'exact' | 'lowConfidence';
 
 export interface SourceOutline {
   fieldName: (typeof OUTLINED_FIELD_NAMES)[number];

@@ -26,7 +26,7 @@ export interface LabeledOutline extends SourceOutline {
 }
 
 /** All boxes are in points, relative to the viewport. */
-export interface PreviewLayout {
+interface PreviewLayout {
   pageBox: Box;
   /** The width that is cut off, or left empty, on each side of the viewport. */
   gutterWidth: number;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
@@ -6,6 +7,9 @@ import { ActionBar } from '@/components/screen/ActionBar';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { DestinationRow } from './DestinationRow';
+
+/** Below this window width, the arrow would push the buttons onto two rows. */
+const MIN_ARROW_WIDTH = 360;
 
 interface EditorActionBarProps {
   nextReceiptId: string | null;
@@ -22,6 +26,7 @@ export function EditorActionBar({
 }: EditorActionBarProps): ReactElement {
   const { translate } = useLocalizer();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const hasArrow = useWindowDimensions().width >= MIN_ARROW_WIDTH;
   const hasNext = nextReceiptId !== null;
 
   return (
@@ -35,7 +40,7 @@ export function EditorActionBar({
       {hasNext && (
         <ActionButton
           label={translate('editor.saveAndNext')}
-          trailingIcon="arrow-right"
+          trailingIcon={hasArrow ? 'arrow-right' : undefined}
           isLoading={isSaving}
           onPress={() => onSubmit(nextReceiptId)}
         />

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPickedFile } from '@test/factories/createPickedFile';
+import { createJpegBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
 import { UBL_INVOICE } from '@test/factories/sampleInvoices';
 import { storeOriginal } from '@test/factories/storeOriginal';
 import { fillField } from '@test/fillField';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
 import { pressControl } from '@test/pressControl';
 import { renderApp } from '@test/renderApp';
 
@@ -73,4 +75,56 @@ it('shares the original file', async () => {
   await pressControl('button', 'Share the original');
 
   expect(shareFile).toHaveBeenCalledWith(expect.stringMatching(/\.xml$/), 'application/xml');
+});
+
+describe('attachment', () => {
+  async function enterEntryWithFile(services: TestServices, bytes: Uint8Array): Promise<void> {
+    const file = await createPickedFile(services, 'photo.jpg', bytes);
+    jest.spyOn(services.filePicker, 'pickDocuments').mockResolvedValue([file]);
+    await renderApp(services);
+    await pressControl('button', 'Add receipt');
+    await pressControl('button', /^Enter manually/);
+    await fillField('Total', '12');
+    await pressControl('button', /Attach a file/);
+    await pressControl('button', /Choose a file/);
+  }
+
+  it('is saved with a new entry, whose values stay', async () => {
+    const services = await openTestServices();
+    await enterEntryWithFile(services, createJpegBytes('Summe 99,00'));
+
+    await pressControl('button', 'Save');
+
+    await screen.findByText('Saved to your Inbox');
+    const { database } = await reopenTestServices(services);
+    expect(database.receipts.getRecords()).toMatchObject([{ grossAmount: 1200, fileType: 'jpeg' }]);
+  });
+
+  it('causes a duplicate warning if another receipt has the same file', async () => {
+    await enterEntryWithFile(await openInvoiceServices(), Buffer.from(UBL_INVOICE));
+
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText(/with the same file/)).toBeOnTheScreen();
+  });
+
+  it('is kept for another attempt after a failed write', async () => {
+    const services = await openTestServices();
+    await enterEntryWithFile(services, createJpegBytes(''));
+    jest.spyOn(services.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('EIO'));
+    await pressControl('button', 'Save');
+    await screen.findByText(/Saved, but without the file/);
+
+    await pressControl('button', 'Save');
+
+    await screen.findByText('Saved to your Inbox');
+    const { database } = await reopenTestServices(services);
+    expect(database.receipts.getRecords()).toMatchObject([{ fileType: 'jpeg' }]);
+  });
+
+  it('is refused at once if it is empty', async () => {
+    await enterEntryWithFile(await openTestServices(), new Uint8Array());
+
+    expect(await screen.findByText(/This file is empty/)).toBeOnTheScreen();
+  });
 });
