@@ -2,6 +2,7 @@ import trimEnd from 'lodash/trimEnd';
 import { BEST_SPEED, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
 import { createParentDirectories } from './createParentDirectories';
+import { runDiskWrite } from './runDiskWrite';
 import type { ArchiveOptions, Archiver } from '../services/storageServices';
 
 /** The library strips the scheme of a URI but does not percent-decode it. */
@@ -15,7 +16,7 @@ async function runWithProgress(
 ): Promise<void> {
   const subscription = subscribe(({ progress }) => onProgress?.(progress));
   try {
-    await runOperation();
+    await runDiskWrite(runOperation);
   } finally {
     subscription.remove();
   }
@@ -23,12 +24,12 @@ async function runWithProgress(
 
 export const nativeArchiver: Archiver = {
   async zipDirectory(directoryUri, archiveUri, { onProgress, signal } = {}) {
-    createParentDirectories(archiveUri);
     // Images and PDFs are already compressed, so a higher level would only cost time.
     const options = { compressionLevel: BEST_SPEED, signal };
-    await runWithProgress(onProgress, () =>
-      zip(convertToPath(directoryUri), convertToPath(archiveUri), options),
-    );
+    await runWithProgress(onProgress, () => {
+      createParentDirectories(archiveUri);
+      return zip(convertToPath(directoryUri), convertToPath(archiveUri), options);
+    });
   },
 
   async unzipArchive(archiveUri, directoryUri, { onProgress, signal } = {}) {

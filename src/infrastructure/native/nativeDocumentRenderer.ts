@@ -7,14 +7,17 @@ import {
 import { Platform } from 'react-native';
 
 import { limitImageSize } from './limitImageSize';
+import { runDiskWrite } from './runDiskWrite';
 import { textRecognitionModule } from '../../../modules/text-recognition/textRecognitionModule';
 import type { DocumentRenderer, RenderedImage } from '../services/captureServices';
 
 const JPEG_QUALITY = 0.85;
 
 async function saveJpeg(bitmap: ImageRef): Promise<RenderedImage> {
-  // Android would encode the transparent background of a PNG as black.
-  if (Platform.OS === 'android') await textRecognitionModule.fillBackground(bitmap);
+  // On Android, saveAsync encodes transparency as black and can leave a truncated file on a full
+  // disk without an error.
+  if (Platform.OS === 'android') return textRecognitionModule.saveJpeg(bitmap);
+
   const { uri, width, height } = await bitmap.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
@@ -41,12 +44,12 @@ export const nativeDocumentRenderer: DocumentRenderer = {
     try {
       const size = await runWithBitmap(context, (bitmap) => limitImageSize(bitmap, maxDimension));
       context.resize(size);
-      return await runWithBitmap(context, saveJpeg);
+      return await runDiskWrite(() => runWithBitmap(context, saveJpeg));
     } finally {
       context.release();
     }
   },
 
   renderPdfPage: (uri, pageIndex, maxDimension) =>
-    textRecognitionModule.renderPdfPage(uri, pageIndex, maxDimension),
+    runDiskWrite(() => textRecognitionModule.renderPdfPage(uri, pageIndex, maxDimension)),
 };
