@@ -8,7 +8,7 @@ import { useTimingValue } from '@/infrastructure/theme/useTimingValue';
 
 import { HeaderRow } from './HeaderRow';
 import { IsScrolledContext } from './useScreenScroll';
-import { AppText } from '../text/AppText';
+import { FittedText } from '../text/FittedText';
 
 interface LargeScreenHeaderProps {
   title: string;
@@ -27,9 +27,9 @@ export function LargeScreenHeader({ title, actions }: LargeScreenHeaderProps): R
   return (
     <HeaderRow>
       <Animated.View style={[{ flex: 1, transformOrigin: 'left center' }, scaleStyle]}>
-        <AppText role="heading" variant="titleLarge" numberOfLines={1} adjustsFontSizeToFit>
+        <FittedText role="heading" variant="titleLarge">
           {title}
-        </AppText>
+        </FittedText>
       </Animated.View>
       {actions}
     </HeaderRow>

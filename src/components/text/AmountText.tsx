@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
-import { AppText, type AppTextProps } from './AppText';
+import type { AppTextProps } from './AppText';
+import { FittedText } from './FittedText';
 
 const MIN_FONT_SCALE = 0.75;
 
@@ -29,12 +30,9 @@ export function AmountText({
   const fontScale = clamp(fullSizeLength / sizingLength, MIN_FONT_SCALE, 1);
 
   return (
-    <AppText
+    <FittedText
       variant={variant}
       weight={600}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      minimumFontScale={MIN_FONT_SCALE}
       style={[
         { fontSize: TEXT_VARIANTS[variant].fontSize * fontScale },
         isTabular && { fontVariant: ['tabular-nums'] },
@@ -43,6 +41,6 @@ export function AmountText({
       {...textProps}
     >
       {children}
-    </AppText>
+    </FittedText>
   );
 }

@@ -42,7 +42,8 @@ export function getTextStyle(
     fontFamily: `${fontFamily}_${weight}`,
     fontSize: isOnest && variant === 'titleLarge' ? ONEST_TITLE_LARGE_SIZE : fontSize,
     lineHeight,
-    letterSpacing: isOnest ? ONEST_LETTER_SPACING : 0,
+    // On iOS, a letter spacing of 0 disables kerning.
+    letterSpacing: isOnest ? ONEST_LETTER_SPACING : undefined,
     ...(variant === 'overline' && OVERLINE_STYLE),
   };
 }
