@@ -5,6 +5,7 @@ import type { IconName } from '@/core/iconName';
 import { RADIUS } from '@/infrastructure/theme/metrics';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
+import { useAnnouncement } from './useAnnouncement';
 import { type LabeledAction, LinkButton } from '../buttons/LinkButton';
 import { Icon } from '../icons/Icon';
 import { Column } from '../layout/Column';
@@ -43,6 +44,7 @@ export function Banner({
   const isActionInline =
     !isStacked && action !== undefined && action.label.length <= MAX_INLINE_ACTION_LENGTH;
   const actionButton = action && <LinkButton {...action} color={`${tone}Text`} isInline />;
+  useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <Container gap={10} $tone={tone}>
@@ -51,7 +53,7 @@ export function Banner({
         <Column
           accessible
           role={isProblem ? 'alert' : undefined}
-          aria-live={isProblem ? 'polite' : undefined}
+          aria-live={tone === 'warning' ? 'polite' : undefined}
         >
           {Boolean(title) && (
             <AppText weight={600} color={`${tone}Text`}>

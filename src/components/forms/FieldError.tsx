@@ -1,13 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Column } from '../layout/Column';
 import { IconLabel } from '../text/IconLabel';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

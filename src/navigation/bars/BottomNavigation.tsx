@@ -11,6 +11,7 @@ import {
 import { BottomBarBackground } from './BottomBarBackground';
 import { BottomTab } from './BottomTab';
 import { SCAN_BUTTON_LAYOUT, ScanButton } from './ScanButton';
+import { TabList } from './TabList';
 import { type NavigationBarProps, useTabItems } from './useTabItems';
 
 const { overhang } = SCAN_BUTTON_LAYOUT;
@@ -30,7 +31,7 @@ export function BottomNavigation(props: NavigationBarProps): ReactElement | null
   return (
     <View pointerEvents="box-none" style={{ height, marginTop: -overhang }}>
       <BottomBarBackground height={height} />
-      <Tabs role="tablist">
+      <Tabs>
         {tabItems.map((tabItem) => (
           <BottomTab key={tabItem.label} {...tabItem} />
         ))}
@@ -40,7 +41,7 @@ export function BottomNavigation(props: NavigationBarProps): ReactElement | null
   );
 }
 
-const Tabs = styled.View`
+const Tabs = styled(TabList)`
   height: ${BOTTOM_BAR_CONTENT_HEIGHT}px;
   flex-direction: row;
   margin: ${overhang}px 84px 0 8px;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { IconLabel } from '@/components/text/IconLabel';
 import type { IconName } from '@/core/iconName';
 import { RADIUS } from '@/infrastructure/theme/metrics';
@@ -15,8 +16,10 @@ interface StatusPillProps {
 
 /** A status line for a dark background. */
 export function StatusPill({ icon, isSuccess, children }: StatusPillProps): ReactElement {
+  useAnnouncement(children);
+
   return (
-    <Pill aria-live="polite">
+    <Pill>
       <IconLabel
         icon={isSuccess ? 'check-circle' : icon}
         iconColor={isSuccess ? 'onGradientSuccess' : 'accent'}
