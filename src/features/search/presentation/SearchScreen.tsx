@@ -1,5 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 
+import { KeyboardSpacer } from '@/components/layout/KeyboardSpacer';
 import { SectionHeader } from '@/components/screen/SectionHeader';
 import { CardSeparator } from '@/features/receipt-list/presentation/CardSeparator';
 import { SelectableListScreen } from '@/features/receipt-list/presentation/SelectableListScreen';
@@ -71,6 +72,7 @@ export function SearchScreen(): ReactElement {
             detail={totalLabel}
           />
         }
+        ListFooterComponent={KeyboardSpacer}
         emptyState={
           <SearchEmptyState
             isLoading={entries === null}
