@@ -60,7 +60,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CameraDenied" component={CameraDeniedScreen} />
             <Stack.Screen name="Recognition" component={RecognitionScreen} />
             <Stack.Screen name="ReceiptEditor" component={ReceiptEditorScreen} />
-            <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+            {/* From iOS 26, a drag anywhere navigates back, which conflicts with panning. */}
+            <Stack.Screen
+              name="DocumentViewer"
+              component={DocumentViewerScreen}
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="TripEditor" component={TripEditorScreen} />
           </Stack.Group>
         </>
