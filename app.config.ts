@@ -111,7 +111,8 @@ const permissionPlugins: ExpoConfig['plugins'] = [
       locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // Never shown. The library links Core Motion, so App Store Connect requires the text.
+      motionUsagePermission: permissionTexts.NSMotionUsageDescription,
     },
   ],
 ];

@@ -12,16 +12,19 @@ function replaceInFile(path: string, searchText: string, replacement: string): v
   writeFileSync(path, contents.replaceAll(searchText, replacement));
 }
 
+function addControllerMembers(controllerPath: string, swiftSource: string): void {
+  const classDeclaration = 'class ShareViewController: UIViewController {';
+  replaceInFile(controllerPath, classDeclaration, classDeclaration + swiftSource);
+}
+
 /**
  * Attachments load concurrently, and the template closes the extension when the one with the last
  * index has loaded, which loses every slower one.
  */
 function waitForAllAttachments(controllerPath: string): void {
-  const classDeclaration = 'class ShareViewController: UIViewController {';
-  replaceInFile(
+  addControllerMembers(
     controllerPath,
-    classDeclaration,
-    `${classDeclaration}
+    `
   var loadedAttachmentCount = 0
 
   func countLoadedAttachment() -> Int {
@@ -37,13 +40,48 @@ function waitForAllAttachments(controllerPath: string): void {
   );
 }
 
+/** An app can share a PDF from memory, and the template accepts only a file URL. */
+function acceptPdfData(controllerPath: string): void {
+  addControllerMembers(
+    controllerPath,
+    `
+  func loadPdfUrl(from attachment: NSItemProvider) async throws -> URL? {
+    let item = try await attachment.loadItem(forTypeIdentifier: pdfContentType)
+    guard let data = item as? Data else {
+      return item as? URL
+    }
+    let url = FileManager.default.temporaryDirectory.appendingPathComponent(UUID().uuidString + ".pdf")
+    try data.write(to: url)
+    return url
+  }
+`,
+  );
+  replaceInFile(
+    controllerPath,
+    'attachment.loadItem(forTypeIdentifier: self.pdfContentType) as? URL',
+    'self.loadPdfUrl(from: attachment)',
+  );
+}
+
+/** The template leaves a second copy in the app group, where it would outlive its receipt. */
+function relocateScreenshotFiles(controllerPath: string): void {
+  replaceInFile(
+    controllerPath,
+    'let screenshotPath = containerURL',
+    'let screenshotPath = FileManager.default.temporaryDirectory',
+  );
+}
+
 /** Edits the iOS share extension that expo-share-intent has generated. */
 const withShareExtensionFixes: ConfigPlugin = (config) =>
   withFinalizedMod(config, [
     'ios',
     (modConfig): typeof modConfig => {
       const directory = join(modConfig.modRequest.platformProjectRoot, 'ShareExtension');
-      waitForAllAttachments(join(directory, 'ShareViewController.swift'));
+      const controllerPath = join(directory, 'ShareViewController.swift');
+      waitForAllAttachments(controllerPath);
+      acceptPdfData(controllerPath);
+      relocateScreenshotFiles(controllerPath);
       // The library's name option also names the Xcode target, which cannot equal the app's.
       replaceInFile(join(directory, 'ShareExtension-Info.plist'), ' - Share Extension', '');
       return modConfig;

@@ -10,6 +10,7 @@ const PERMISSION_KEYS = [
   'NSFaceIDUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const XCODE_PROJECT = 'Bonfolio.xcodeproj/project.pbxproj';
@@ -37,7 +38,7 @@ it('has the bundle identifier for which the server verifies purchases', () => {
 });
 
 describe('permissions', () => {
-  it('declares only those that a feature uses', () => {
+  it('declares only those that a feature or a linked framework requires', () => {
     const keys = Object.keys(readInfoPlist()).filter((key) => key.endsWith('UsageDescription'));
 
     expect(keys).toEqual(PERMISSION_KEYS);
@@ -113,6 +114,18 @@ describe('share extension', () => {
   it('waits for all attachments before it opens the app', () => {
     expect(project.readText('ShareExtension/ShareViewController.swift')).toContain(
       'if self.countLoadedAttachment() == content.attachments?.count {',
+    );
+  });
+
+  it('accepts a PDF that has no file URL', () => {
+    expect(project.readText('ShareExtension/ShareViewController.swift')).toContain(
+      'if let url = try? await self.loadPdfUrl(from: attachment) {',
+    );
+  });
+
+  it('writes its copy of a screenshot to the temporary directory', () => {
+    expect(project.readText('ShareExtension/ShareViewController.swift')).toContain(
+      'let screenshotPath = FileManager.default.temporaryDirectory.appendingPathComponent(',
     );
   });
 });
