@@ -13,7 +13,7 @@ import type { VatRateSection, VatRow } from '../../domain/report/summaryReport';
 
 const AMOUNT_COLUMNS = ['net', 'vat', 'gross'] as const;
 const RATE_CELL_STYLE = { width: 50 };
-const AMOUNT_CELL_STYLE = { flex: 1 };
+const AMOUNT_CELL_STYLES = { net: { flex: 10 }, vat: { flex: 10 }, gross: { flex: 11 } };
 
 export interface VatRatesProps {
   section: VatRateSection;
@@ -23,8 +23,9 @@ export interface VatRatesProps {
 function TableRow({ row, section, onOpenRow }: VatRatesProps & { row: VatRow }): ReactElement {
   const { formatMoney } = useLocalizer();
   const isTotal = row === section.totalLine;
-  const textProps = { variant: 'label', weight: isTotal ? 600 : 400 } as const;
+  const textProps = { variant: 'caption', weight: isTotal ? 600 : 400 } as const;
   const cells = AMOUNT_COLUMNS.map((column) => ({
+    column,
     title: section.columnTitles[column],
     text: formatMoney(row[`${column}Amount`], section.currency),
   }));
@@ -38,8 +39,14 @@ function TableRow({ row, section, onOpenRow }: VatRatesProps & { row: VatRow }):
       <AppText {...textProps} style={RATE_CELL_STYLE}>
         {row.label}
       </AppText>
-      {cells.map(({ title, text }) => (
-        <AmountText key={title} {...textProps} isTabular align="right" style={AMOUNT_CELL_STYLE}>
+      {cells.map(({ column, text }) => (
+        <AmountText
+          key={column}
+          {...textProps}
+          isTabular
+          align="right"
+          style={AMOUNT_CELL_STYLES[column]}
+        >
           {text}
         </AmountText>
       ))}
@@ -57,7 +64,7 @@ export function VatRateTable({ section, onOpenRow }: VatRatesProps): ReactElemen
           {section.columnTitles.rate}
         </AppText>
         {AMOUNT_COLUMNS.map((column) => (
-          <AppText key={column} {...titleProps} align="right" style={AMOUNT_CELL_STYLE}>
+          <AppText key={column} {...titleProps} align="right" style={AMOUNT_CELL_STYLES[column]}>
             {section.columnTitles[column]}
           </AppText>
         ))}
