@@ -1,5 +1,4 @@
 import { nativeAppLifecycle } from '@/infrastructure/native/nativeAppLifecycle';
-import { nativeClock } from '@/infrastructure/native/nativeClock';
 import type { Clock } from '@/infrastructure/services/deviceServices';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from '@test/fakes/createFakeAppLifecycle';
 
@@ -19,8 +18,8 @@ export function createLifecycleStandIn({ store, saveState }: StandInContext): Li
   return {
     appLifecycle,
     clock: {
-      getTimestamp: () => nativeClock.getTimestamp() + store.getState().clockOffsetMs,
-      getMonotonicTime: () => nativeClock.getMonotonicTime() + store.getState().clockOffsetMs,
+      getTimestamp: () => Date.now() + store.getState().clockOffsetMs,
+      getMonotonicTime: () => performance.now() + store.getState().clockOffsetMs,
     },
 
     async sendToBackground(durationMs) {

@@ -1,6 +1,7 @@
+import { monotonicClockModule } from '../../../modules/monotonic-clock/monotonicClockModule';
 import type { Clock } from '../services/deviceServices';
 
 export const nativeClock: Clock = {
   getTimestamp: () => Date.now(),
-  getMonotonicTime: () => performance.now(),
+  getMonotonicTime: () => monotonicClockModule.getElapsedMilliseconds(),
 };

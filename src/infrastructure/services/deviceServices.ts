@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/core/calendarDate';
 export interface Clock {
   /** Milliseconds since the Unix epoch. The user can change it. */
   getTimestamp(): number;
-  /** Milliseconds from an arbitrary origin. It never decreases, but may pause during sleep. */
+  /** Milliseconds from an arbitrary origin. It never decreases, and continues during sleep. */
   getMonotonicTime(): number;
 }
 

@@ -153,3 +153,28 @@ describe('after unlocking', () => {
     },
   );
 });
+
+describe('the timeout', () => {
+  beforeEach(async () => {
+    await launchApp(true);
+    await unlockApp();
+  });
+
+  it('elapses after exactly one minute', () => {
+    sendToBackground(services, 60_000);
+
+    expect(store.getState().phase).toBe('locked');
+  });
+
+  it('elapses although the clock was set back', () => {
+    const { appLifecycle, clock } = services;
+    const startTimestamp = clock.getTimestamp();
+    appLifecycle.changeState('background');
+    clock.advanceTime(90_000);
+
+    clock.setTimestamp(startTimestamp);
+    appLifecycle.changeState('active');
+
+    expect(store.getState().phase).toBe('locked');
+  });
+});

@@ -10,7 +10,8 @@ import type {
   LifecycleState,
 } from '@/infrastructure/services/deviceServices';
 
-import { type ClockReading, hasLockTimeoutElapsed } from '../domain/hasLockTimeoutElapsed';
+/** Measured with the monotonic clock, so that setting the device's clock back cannot skip it. */
+const LOCK_TIMEOUT_MS = 60_000;
 
 interface LockState {
   /**
@@ -33,7 +34,7 @@ export type LockStore = StoreApi<LockState>;
 export function createLockStore(services: AppServices): LockStore {
   const { appLifecycle, clock, database, deviceAuthenticator } = services;
   const deferredActions: (() => void)[] = [];
-  let backgroundStart: ClockReading | null = null;
+  let backgroundStartTime: number | null = null;
   let pendingPrompt: Promise<AuthenticationResult> | null = null;
 
   const store = createStore<LockState>(() => ({
@@ -44,10 +45,6 @@ export function createLockStore(services: AppServices): LockStore {
     isContentHidden,
     runWhenUnlocked,
   }));
-
-  function readClock(): ClockReading {
-    return { timestamp: clock.getTimestamp(), monotonicTime: clock.getMonotonicTime() };
-  }
 
   function isContentHidden(): boolean {
     return store.getState().phase !== 'unlocked';
@@ -65,8 +62,9 @@ export function createLockStore(services: AppServices): LockStore {
 
   function handleForeground(): void {
     const isTimedOut =
-      backgroundStart !== null && hasLockTimeoutElapsed(backgroundStart, readClock());
-    backgroundStart = null;
+      backgroundStartTime !== null &&
+      clock.getMonotonicTime() - backgroundStartTime >= LOCK_TIMEOUT_MS;
+    backgroundStartTime = null;
     if (isTimedOut) store.setState({ phase: 'locked' });
     else if (store.getState().phase === 'covered') revealContent();
   }
@@ -76,7 +74,7 @@ export function createLockStore(services: AppServices): LockStore {
       handleForeground();
     } else if (getDeviceSettings(database).lockEnabled) {
       // System prompts make the app inactive, so only the background starts the timeout.
-      if (state === 'background') backgroundStart ??= readClock();
+      if (state === 'background') backgroundStartTime ??= clock.getMonotonicTime();
       if (!isContentHidden()) store.setState({ phase: 'covered' });
     }
   }
@@ -89,7 +87,7 @@ export function createLockStore(services: AppServices): LockStore {
     const result = await pendingPrompt;
     if (result !== 'rejected') {
       // Android's passcode screen puts the app in the background. That time must not lock it again.
-      if (backgroundStart) backgroundStart = readClock();
+      if (backgroundStartTime !== null) backgroundStartTime = clock.getMonotonicTime();
       revealContent();
     }
     return result;
