@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { Button } from 'react-native';
 
 import { pressControl } from '@test/pressControl';
 import { renderComponent } from '@test/renderComponent';
 
 import { useLastFocusedValue } from './useLastFocusedValue';
+import { LinkButton } from '../buttons/LinkButton';
 
 interface ValueProps {
   value: { title: string };
@@ -18,15 +18,15 @@ const Stack = createNativeStackNavigator();
 function FirstScreen({ value }: ValueProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Button
-      title={useLastFocusedValue(value).title}
+    <LinkButton
+      label={useLastFocusedValue(value).title}
       onPress={() => navigation.navigate('Search')}
     />
   );
 }
 
 function SecondScreen(): ReactElement {
-  return <Button title="BACK" onPress={useNavigation().goBack} />;
+  return <LinkButton label="Back" onPress={useNavigation().goBack} />;
 }
 
 function TestNavigator({ value }: ValueProps): ReactElement {
@@ -39,21 +39,21 @@ function TestNavigator({ value }: ValueProps): ReactElement {
 }
 
 async function changeValueWhileHidden(): Promise<void> {
-  await renderComponent(<TestNavigator value={{ title: 'OLD' }} />);
-  await pressControl('button', 'OLD');
-  await screen.rerenderAsync(<TestNavigator value={{ title: 'NEW' }} />);
+  await renderComponent(<TestNavigator value={{ title: 'Old' }} />);
+  await pressControl('button', 'Old');
+  await screen.rerenderAsync(<TestNavigator value={{ title: 'New' }} />);
 }
 
 it('keeps the previous value while the screen is hidden', async () => {
   await changeValueWhileHidden();
 
-  expect(screen.getByText('OLD', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('Old', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('returns the new value once the screen is focused again', async () => {
   await changeValueWhileHidden();
 
-  await pressControl('button', 'BACK');
+  await pressControl('button', 'Back');
 
-  expect(screen.getByText('NEW')).toBeOnTheScreen();
+  expect(screen.getByText('New')).toBeOnTheScreen();
 });
