@@ -1,3 +1,4 @@
+import { interceptWrites } from './interceptWrites';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createMemoryArchiver } from '../fakes/createMemoryArchiver';
 
@@ -19,42 +20,14 @@ export function injectFault(
 ): FaultInjection {
   let writeCount = 0;
 
-  function interceptWrite<TArguments extends unknown[]>(
-    runWrite: (...args: TArguments) => Promise<void>,
-  ): (...args: TArguments) => Promise<void> {
-    return async (...args) => {
-      const index = writeCount++;
-      const isFaulty = mode === 'kill' ? index >= writeIndex : index === writeIndex;
-      if (isFaulty) throw new Error(`Injected fault at writeIndex ${index}`);
-      await runWrite(...args);
-    };
-  }
-
-  const setEntries = interceptWrite(services.keyValueStorage.multiSet);
-  const keyValueStorage: FakeServices['keyValueStorage'] = {
-    ...services.keyValueStorage,
-    multiRemove: interceptWrite(services.keyValueStorage.multiRemove),
-    // Each entry is a write of its own, because multiSet is not atomic on iOS.
-    async multiSet(entries) {
-      for (const entry of entries) await setEntries([entry]);
-    },
-  };
-  const fileSystem = {
-    ...services.fileSystem,
-    writeBytes: interceptWrite(services.fileSystem.writeBytes),
-    copyFile: interceptWrite(services.fileSystem.copyFile),
-    moveFile: interceptWrite(services.fileSystem.moveFile),
-    removeFile: interceptWrite(services.fileSystem.removeFile),
-    removeDirectory: interceptWrite(services.fileSystem.removeDirectory),
-  };
-  const incomingFileSource = {
-    ...services.incomingFileSource,
-    removeIncomingFile: interceptWrite(services.incomingFileSource.removeIncomingFile),
-  };
-  const archiver = createMemoryArchiver(fileSystem);
+  const storage = interceptWrites(services, () => {
+    const index = writeCount++;
+    const isFaulty = mode === 'kill' ? index >= writeIndex : index === writeIndex;
+    if (isFaulty) throw new Error(`Injected fault at writeIndex ${index}`);
+  });
 
   return {
-    services: { ...services, keyValueStorage, fileSystem, incomingFileSource, archiver },
+    services: { ...services, ...storage, archiver: createMemoryArchiver(storage.fileSystem) },
     hasTriggered: () => writeCount > writeIndex,
   };
 }
