@@ -1,6 +1,7 @@
 import type { Receipt } from '@/core/records/receipt';
 import { stampAutomaticChange } from '@/core/records/syncedRecord';
 import type { ExtractionResult } from '@/features/extraction/domain/extractReceiptFields';
+import { type CrashGuard, createCrashGuard } from '@/features/receipts/data/createCrashGuard';
 import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
 import { getReceiptText, listTextChanges } from '@/features/receipts/data/receiptTexts';
 import type { MerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
@@ -15,6 +16,10 @@ interface RecognitionOptions {
   history: MerchantHistory;
   /** Receives null when reading starts, and then the progress after each page. */
   onProgress: (progress: ReadProgress | null) => void;
+}
+
+function createRecognitionGuard({ fileSystem }: AppServices, fileHash: string): CrashGuard {
+  return createCrashGuard(fileSystem, fileHash, 'recognition');
 }
 
 function createFailureChanges(receipt: Receipt): DatabaseChanges {
@@ -50,13 +55,16 @@ export async function recognizeReceipt(
   { history, onProgress }: RecognitionOptions,
 ): Promise<void> {
   const { database } = services;
+  const { fileHash } = pendingReceipt;
   const original = await findLocalOriginal(services, pendingReceipt);
-  if (!original) return;
+  if (fileHash === null || !original) return;
 
   onProgress(null);
   const { taxCountry } = getTaxSettings(database).jurisdiction;
   const request = { ...original, taxCountry, onProgress };
-  const extraction = await readStoredFile(services, request).catch(() => null);
+  const extraction = await createRecognitionGuard(services, fileHash)
+    .runAttempt(() => readStoredFile(services, request))
+    .catch(() => null);
   await database.saveChanges(() => {
     const receipt = database.receipts.getRecord(pendingReceipt.id);
     if (receipt?.recognitionStatus !== 'pending') return {};
@@ -66,11 +74,15 @@ export async function recognizeReceipt(
 }
 
 /** Returns a receipt whose recognition has failed to the queue. */
-export function resetFailedRecognition(
-  { database }: AppServices,
+export async function resetFailedRecognition(
+  services: AppServices,
   receiptId: string,
 ): Promise<void> {
-  return database.saveChanges(() => {
+  const { database } = services;
+  const fileHash = database.receipts.getRecord(receiptId)?.fileHash;
+  if (fileHash) await createRecognitionGuard(services, fileHash).resetAttempts();
+
+  await database.saveChanges(() => {
     const receipt = database.receipts.getRecord(receiptId);
     if (receipt?.recognitionStatus !== 'failed') return {};
     return { receipts: [stampAutomaticChange({ ...receipt, recognitionStatus: 'pending' })] };

@@ -2,6 +2,7 @@ import type { FileType } from '@/core/records/receipt';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { RenderedPdfPage } from '@/infrastructure/services/captureServices';
 
+import { createCrashGuard } from './createCrashGuard';
 import type { LocalOriginal } from './findLocalOriginal';
 import { getPreviewDirectoryUri } from './getPreviewDirectoryUri';
 import { renderPage } from './renderPage';
@@ -40,10 +41,12 @@ export async function createPreviewFile(
   original: LocalOriginal,
   request: PreviewRequest,
 ): Promise<RenderedPdfPage> {
-  const options = { pageIndex: request.pageIndex, maxDimension: MAX_DIMENSIONS[request.size] };
-  const page = await renderPage(documentRenderer, original, options);
+  const { fileHash, size, pageIndex } = request;
+  const options = { pageIndex, maxDimension: MAX_DIMENSIONS[size] };
+  const crashGuard = createCrashGuard(fileSystem, fileHash, `${size}_${pageIndex}`);
+  const page = await crashGuard.runAttempt(() => renderPage(documentRenderer, original, options));
   const fileName = `${getFileNamePrefix(request)}${page.width}_${page.height}_${page.pageCount}.jpg`;
-  const uri = getPreviewDirectoryUri(fileSystem, request.fileHash) + fileName;
+  const uri = getPreviewDirectoryUri(fileSystem, fileHash) + fileName;
   await fileSystem.moveFile(page.uri, uri);
   return { ...page, uri };
 }
