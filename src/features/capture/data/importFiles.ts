@@ -40,7 +40,9 @@ async function importBatch(
     } else {
       const receipt = createNewReceipt(services, source);
       const { fileHash, fileType } = result;
-      const id = file.id ?? receipt.id;
+      // A receipt cannot be saved under an id whose partition is unreadable.
+      const id =
+        file.id && services.database.receipts.isRecordReadable(file.id) ? file.id : receipt.id;
       receiptsByFile.set(file, {
         ...receipt,
         id,
