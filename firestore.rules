@@ -89,7 +89,7 @@ service cloud.firestore {
         && data.isDirectionConfirmed is bool
         && (data.baseCurrency == null || isCurrencyCode(data.baseCurrency))
         && (data.fxRateToBase == null || isDecimal(data.fxRateToBase))
-        && data.fxRateSource in [null, 'service', 'manual']
+        && data.fxRateSource in [null, 'service', 'provisional', 'manual']
         && (data.baseAmount == null || data.baseAmount is int)
         && data.status in ['inbox', 'filed']
         && isArea(data.suggestedArea)

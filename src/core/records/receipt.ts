@@ -66,7 +66,8 @@ export const receiptSchema = syncedRecordSchema.extend({
   baseCurrency: currencyCodeSchema.nullable(),
   /** Units of `currency` per unit of `baseCurrency`. */
   fxRateToBase: positiveDecimalStringSchema.nullable(),
-  fxRateSource: z.enum(['service', 'manual']).nullable(),
+  /** `provisional` is an earlier day's rate, fetched before that of `date` was published. */
+  fxRateSource: z.enum(['service', 'provisional', 'manual']).nullable(),
   baseAmount: z.int().nullable(),
 
   status: z.enum(['inbox', 'filed']),

@@ -13,11 +13,14 @@ const RATE_TIMEOUT_MS = 8000;
 
 /** `unreachable` covers an offline device, a timeout and a failing service. */
 export type RateResult =
-  { kind: 'found'; quote: ExchangeRateQuote } | { kind: 'notFound' } | { kind: 'unreachable' };
+  | { kind: 'found'; quote: ExchangeRateQuote; isProvisional: boolean }
+  | { kind: 'notFound' }
+  | { kind: 'unreachable' };
 
 async function fetchQuote(
   source: ExchangeRateSource,
   request: ExchangeRateRequest,
+  now: number,
 ): Promise<RateResult> {
   // Only these three values leave the device, whatever other properties `request` has.
   const { date, currency, baseCurrency } = request;
@@ -25,7 +28,7 @@ async function fetchQuote(
     const response = source.fetchRate({ date, currency, baseCurrency });
     const quote = await applyTimeout(response, RATE_TIMEOUT_MS);
     if (!quote || !isQuoteApplicable(quote, request)) return { kind: 'notFound' };
-    return { kind: 'found', quote };
+    return { kind: 'found', quote, isProvisional: isQuoteProvisional(quote, request, now) };
   } catch {
     return { kind: 'unreachable' };
   }
@@ -38,14 +41,13 @@ export async function lookUpRate(
 ): Promise<RateResult> {
   const id = getRateId(request);
   const cachedRate = database.fxRates.getRecord(id);
-  if (cachedRate) return { kind: 'found', quote: cachedRate };
+  if (cachedRate) return { kind: 'found', quote: cachedRate, isProvisional: false };
 
   const fetchedAt = clock.getTimestamp();
-  const today = getLocalCalendarDate(fetchedAt);
-  if (request.date > today) return { kind: 'notFound' };
+  if (request.date > getLocalCalendarDate(fetchedAt)) return { kind: 'notFound' };
 
-  const result = await fetchQuote(exchangeRateSource, request);
-  const isFinal = result.kind === 'found' && !isQuoteProvisional(result.quote, request, today);
+  const result = await fetchQuote(exchangeRateSource, request, fetchedAt);
+  const isFinal = result.kind === 'found' && !result.isProvisional;
   if (isFinal && database.fxRates.isRecordReadable(id)) {
     const fxRate = { ...result.quote, id, baseCurrency: request.baseCurrency, fetchedAt };
     await database.saveChanges(() => ({ fxRates: [fxRate] }));

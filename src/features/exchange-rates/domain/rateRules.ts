@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { type CalendarDate, convertToLocalDate } from '@/core/calendarDate';
@@ -21,11 +22,16 @@ export function isQuoteApplicable(quote: ExchangeRateQuote, request: ExchangeRat
   return quote.currency === request.currency && ageInDays >= 0 && ageInDays <= MAX_QUOTE_AGE_DAYS;
 }
 
+/** Both feeds publish a day's rate before that day ends in UTC, whatever the device's time zone. */
+export function isPastPublicationDeadline(date: CalendarDate, now: number): boolean {
+  return now >= Date.parse(date) + millisecondsInDay;
+}
+
 /** Returns true if the rate for the requested day may still be published. */
 export function isQuoteProvisional(
   quote: ExchangeRateQuote,
   request: ExchangeRateRequest,
-  today: CalendarDate,
+  now: number,
 ): boolean {
-  return quote.date < request.date && request.date >= today;
+  return quote.date < request.date && !isPastPublicationDeadline(request.date, now);
 }

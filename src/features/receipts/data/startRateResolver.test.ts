@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Receipt } from '@/core/records/receipt';
 import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import { createReceipt } from '@test/factories/records';
@@ -59,6 +61,29 @@ describe('startRateResolver', () => {
     await startResolver();
 
     await updateTaxSettings(services, { baseCurrency: 'CHF' });
+    await flushPromises();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseCurrency: 'CHF' }]);
+  });
+
+  it('keeps a manual rate when the base currency changes and changes back', async () => {
+    await saveReceipt(services, { openedReceipt: usdReceipt, values: { manualRate: '2' } });
+    await startResolver();
+
+    for (const baseCurrency of ['CHF', 'EUR']) {
+      await updateTaxSettings(services, { baseCurrency });
+      await flushPromises();
+    }
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseAmount: 5400 }]);
+  });
+
+  it('replaces a manual rate to a previous base currency once the receipt is saved', async () => {
+    await saveReceipt(services, { openedReceipt: usdReceipt, values: { manualRate: '2' } });
+    await updateTaxSettings(services, { baseCurrency: 'CHF' });
+    await startResolver();
+
+    await saveReceipt(services, { openedReceipt: usdReceipt, values: {} });
     await flushPromises();
 
     expect(services.database.receipts.getRecords()).toMatchObject([{ baseCurrency: 'CHF' }]);
@@ -133,5 +158,40 @@ describe('startRateResolver', () => {
     await storeReceipts(createReceipt({ currency: 'GBP' }));
 
     expect(fetchRate).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("startRateResolver before the day's rate is published", () => {
+  beforeEach(async () => {
+    fetchRate.mockResolvedValueOnce({ date: '2026-12-17', currency: 'USD', rate: '1.2' });
+    await storeReceipts({ ...usdReceipt, date: '2026-12-18' });
+    await startResolver();
+  });
+
+  it("converts at the previous day's rate", () => {
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseAmount: 9000 }]);
+  });
+
+  it('sends no further request on the same day', async () => {
+    await enterForeground();
+
+    expect(fetchRate).toHaveBeenCalledTimes(1);
+  });
+
+  it('converts at the published rate on the next day', async () => {
+    services.clock.advanceTime(millisecondsInDay);
+
+    await enterForeground();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseAmount: 10000 }]);
+  });
+
+  it('keeps the provisional rate while the service is unreachable', async () => {
+    services.clock.advanceTime(millisecondsInDay);
+    fetchRate.mockRejectedValue(new Error('Offline'));
+
+    await enterForeground();
+
+    expect(services.database.receipts.getRecords()).toMatchObject([{ baseAmount: 9000 }]);
   });
 });

@@ -33,7 +33,8 @@ export function startRateResolver(
 
   async function resolveDueRates(signal: AbortSignal): Promise<void> {
     const { baseCurrency } = getTaxSettings(database);
-    const dueRates = listMissingRates(database.receipts.getRecords(), baseCurrency).filter(
+    const receipts = database.receipts.getRecords();
+    const dueRates = listMissingRates(receipts, baseCurrency, clock.getTimestamp()).filter(
       isRateDue,
     );
     // Deferred in advance, so that a run that ends early is not repeated by the next save.

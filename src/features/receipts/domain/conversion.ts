@@ -53,7 +53,7 @@ function recalculateBaseAmount(receipt: Receipt): Receipt {
 export function updateConversion(previousReceipt: Receipt, receipt: Receipt): Receipt {
   const hasCurrencyChanged = receipt.currency !== previousReceipt.currency;
   const isFetchedRateStale =
-    receipt.fxRateSource === 'service' && receipt.date !== previousReceipt.date;
+    receipt.fxRateSource !== 'manual' && receipt.date !== previousReceipt.date;
   if (hasCurrencyChanged || isFetchedRateStale) return clearRate(receipt);
   return recalculateBaseAmount(receipt);
 }

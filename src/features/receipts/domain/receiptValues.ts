@@ -56,9 +56,13 @@ export function getReceiptValues(receipt: Receipt, baseCurrency: CurrencyCode): 
 /** Returns the `values` that differ from `initialValues`. */
 export function getChangedValues(
   initialValues: ReceiptValues,
-  values: ReceiptValues,
+  values: Partial<ReceiptValues>,
 ): ReceiptChanges {
-  const changedNames = VALUE_NAMES.filter((name) => !isEqual(values[name], initialValues[name]));
+  const changedNames = VALUE_NAMES.filter(
+    (name) => name in values && !isEqual(values[name], initialValues[name]),
+  );
+  // The same number for another currency is a different rate.
+  if (changedNames.includes('currency')) changedNames.push('manualRate');
   return pick(values, changedNames);
 }
 
@@ -93,9 +97,11 @@ export function applyReceiptChanges(
     recognitionStatus: recognitionStatus === 'failed' ? 'skipped' : recognitionStatus,
     needsReview: false,
   };
-  if (manualRate === undefined) return updateConversion(receipt, editedReceipt);
-  if (manualRate === null) return clearRate(editedReceipt);
-  return applyRate(editedReceipt, { baseCurrency, rate: manualRate, source: 'manual' });
+  if (manualRate)
+    return applyRate(editedReceipt, { baseCurrency, rate: manualRate, source: 'manual' });
+  // The editor shows the daily rate in place of a manual rate to a previous base currency.
+  if (manualRate === null || isRateMissing(receipt, baseCurrency)) return clearRate(editedReceipt);
+  return updateConversion(receipt, editedReceipt);
 }
 
 /** A field with origin `user` is neither highlighted nor overwritten by recognition. */

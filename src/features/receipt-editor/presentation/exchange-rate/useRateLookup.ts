@@ -23,7 +23,7 @@ function findStoredRate(receipt: Receipt, request: ExchangeRateRequest): Decimal
     receipt.date === request.date &&
     receipt.currency === request.currency &&
     receipt.baseCurrency === request.baseCurrency;
-  return isSameRequest && receipt.fxRateSource === 'service' ? receipt.fxRateToBase : null;
+  return isSameRequest && receipt.fxRateSource !== 'manual' ? receipt.fxRateToBase : null;
 }
 
 async function fetchRate(

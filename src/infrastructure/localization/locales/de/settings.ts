@@ -60,7 +60,7 @@ export const settings = {
       other: '%{count} Belege brauchen einen neuen Kurs',
     },
     warningMessage:
-      'Wechselkurse werden für jedes Datum online abgerufen und ersetzen von dir eingegebene. Ohne Kurs zählt ein Beleg nicht zu den Summen.',
+      'Wechselkurse werden für jedes Datum online abgerufen. Hast du den Kurs selbst eingegeben, öffne den Beleg und speichere ihn erneut. Ohne neuen Kurs zählt ein Beleg nicht zu den Summen.',
   },
   theme: {
     appearance: 'Darstellung',

@@ -60,7 +60,7 @@ export const settings = {
       other: '%{count} receipts need a new rate',
     },
     warningMessage:
-      'Exchange rates are looked up online for each date and replace any you typed. A receipt is left out of totals until it has one.',
+      'Exchange rates are looked up online for each date. Where you typed the rate, open the receipt and save it again. A receipt is left out of totals until it has a new rate.',
   },
   theme: {
     appearance: 'Appearance',

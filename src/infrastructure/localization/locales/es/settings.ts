@@ -60,7 +60,7 @@ export const settings = {
       other: '%{count} recibos necesitan otro tipo de cambio',
     },
     warningMessage:
-      'El cambio de cada fecha se consulta en línea y sustituye al que hayas escrito. Hasta tenerlo, el recibo no cuenta en los totales.',
+      'El cambio de cada fecha se consulta en línea. Si lo escribiste tú, abre el recibo y vuelve a guardarlo. Sin el nuevo cambio, el recibo no cuenta en los totales.',
   },
   theme: {
     appearance: 'Apariencia',
