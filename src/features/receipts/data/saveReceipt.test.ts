@@ -1,6 +1,6 @@
 import { parseDecimalInput } from '@/core/numberInput';
 import type { Receipt } from '@/core/records/receipt';
-import { createFolder, createReceipt } from '@test/factories/records';
+import { createFiledReceipt, createFolder, createReceipt } from '@test/factories/records';
 import { openTestServices, reopenTestServices } from '@test/openTestServices';
 
 import { createManualReceipt } from './createNewReceipt';
@@ -116,7 +116,8 @@ describe('saveReceipt with a foreign currency', () => {
     ['service', { currency: 'EUR' }, null],
     ['service', { date: '2026-08-17' }, null],
     ['service', { grossAmount: 5400 }, 5000],
-    ['manual', { currency: 'GBP' }, null],
+    ['manual', { currency: 'GBP', manualRate: null }, null],
+    ['manual', { currency: 'CHF', manualRate: '1.08' }, 10000],
     ['manual', { date: '2026-08-17' }, 10000],
     ['manual', { manualRate: null }, null],
   ] as const)(
@@ -162,6 +163,29 @@ describe('saveReceipt after a concurrent change', () => {
     const receipt = await editReceipt(usdReceipt, {}, tombstone);
 
     expect(receipt).toMatchObject({ deletedAt: null, isPurged: false, grossAmount: 10800 });
+  });
+});
+
+describe('saveReceipt with a file for an entry that has none', () => {
+  it.each([
+    ['asks before filing it', { values: { folderId: folder.id } }, 'duplicate'],
+    [
+      'files it once confirmed',
+      { values: { folderId: folder.id }, isDuplicateConfirmed: true },
+      'saved',
+    ],
+    ['keeps it in the Inbox without asking', { values: {} }, 'saved'],
+  ])('%s', async (_description, edit, expectedKind) => {
+    const entry = createFiledReceipt(folder, { merchant: 'Office supplies' });
+    const openedReceipt = createReceipt({ fileHash: 'a'.repeat(64), fileType: 'pdf' });
+    const services = await openTestServices({
+      folders: [folder],
+      receipts: [entry, openedReceipt],
+    });
+
+    const result = await saveReceipt(services, { openedReceipt, ...edit });
+
+    expect(result.kind).toBe(expectedKind);
   });
 });
 

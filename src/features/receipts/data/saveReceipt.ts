@@ -12,6 +12,7 @@ import {
 import { returnToInboxIfOrphaned } from './orphanedReceipts';
 import { getReceiptText, listTextChanges } from './receiptTexts';
 import { type Duplicate, findDuplicate } from '../domain/duplicates';
+import { findPaymentDuplicate } from '../domain/paymentMatches';
 import {
   applyReceiptChanges,
   getChangedValues,
@@ -45,6 +46,19 @@ function applyFolderArea(database: Database, receipt: Receipt): Receipt {
   return folder ? { ...receipt, area: folder.area } : returnToInboxIfOrphaned(database, receipt);
 }
 
+function findUnconfirmedDuplicate(
+  database: Database,
+  previousReceipt: Receipt,
+  receipt: Receipt,
+): Duplicate | null {
+  const receipts = database.receipts.getRecords();
+  const isNewlyFiled = previousReceipt.status === 'inbox' && receipt.status === 'filed';
+  return (
+    findDuplicate(receipt, receipts) ??
+    (isNewlyFiled ? findPaymentDuplicate(receipt, receipts) : null)
+  );
+}
+
 function planSave(
   { database, clock }: AppServices,
   { openedReceipt, values, isDuplicateConfirmed = false }: ReceiptEdit,
@@ -52,7 +66,7 @@ function planSave(
   const { baseCurrency } = getTaxSettings(database);
   const currentReceipt = getCurrentReceipt(database, openedReceipt);
   const initialValues = getReceiptValues(openedReceipt, baseCurrency);
-  const changedValues = getChangedValues(initialValues, { ...initialValues, ...values });
+  const changedValues = getChangedValues(initialValues, values);
   const changes = resolveMoneyConflict(changedValues, initialValues, currentReceipt);
   const editedReceipt = applyFolderArea(database, {
     ...applyReceiptChanges(currentReceipt, changes, baseCurrency),
@@ -61,7 +75,7 @@ function planSave(
   // Backup and sync would refuse a record that violates the schema.
   const receipt = receiptSchema.parse(stampUserEdit(editedReceipt, clock.getTimestamp()));
 
-  const duplicate = findDuplicate(receipt, database.receipts.getRecords());
+  const duplicate = findUnconfirmedDuplicate(database, currentReceipt, receipt);
   if (duplicate) return { result: { kind: 'duplicate', duplicate } };
 
   const text = markUserFields(getReceiptText(database, receipt.id), changes);

@@ -2,7 +2,7 @@ import type { Receipt } from '@/core/records/receipt';
 
 import { type Duplicate, findDuplicates } from './duplicates';
 import { groupReceipts } from './groupReceipts';
-import { findFiledPayment, findFilelessEntry } from './paymentMatches';
+import { findPaymentDuplicate } from './paymentMatches';
 
 /** Extends `findDuplicates` to payments that may be recorded already, for filing without the editor. */
 export function findInboxDuplicates(
@@ -10,9 +10,7 @@ export function findInboxDuplicates(
   receipts: readonly Receipt[],
 ): Map<string, Duplicate> {
   const duplicates = findDuplicates(inboxReceipts, receipts);
-  const candidates = inboxReceipts.filter(
-    (receipt) => !duplicates.has(receipt.id) && !receipt.isDuplicateConfirmed,
-  );
+  const candidates = inboxReceipts.filter((receipt) => !duplicates.has(receipt.id));
   const grossAmounts = new Set(candidates.map((candidate) => candidate.grossAmount));
   const receiptsByAmount = groupReceipts(receipts, ({ grossAmount }) =>
     grossAmounts.has(grossAmount) ? String(grossAmount) : null,
@@ -20,9 +18,8 @@ export function findInboxDuplicates(
 
   for (const candidate of candidates) {
     const matches = receiptsByAmount.get(String(candidate.grossAmount)) ?? [];
-    const existingReceipt =
-      findFilelessEntry(candidate, matches) ?? findFiledPayment(candidate, matches);
-    if (existingReceipt) duplicates.set(candidate.id, { existingReceipt, reason: 'samePayment' });
+    const duplicate = findPaymentDuplicate(candidate, matches);
+    if (duplicate) duplicates.set(candidate.id, duplicate);
   }
   return duplicates;
 }

@@ -4,6 +4,7 @@ import minBy from 'lodash/minBy';
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
 
+import type { Duplicate } from './duplicates';
 import { getMerchantKey } from './getMerchantKey';
 
 const MAX_DAY_DIFFERENCE = 10;
@@ -54,4 +55,16 @@ export function findFiledPayment(
     const isSimilarDocument = match.fileHash !== null && match.category === occurrence.category;
     return isSimilarDocument || getMerchantKey(match.merchant) === merchantKey;
   });
+}
+
+/** Returns the record that may already count the payment of `receipt`, unless that is confirmed. */
+export function findPaymentDuplicate(
+  receipt: Receipt,
+  receipts: readonly Receipt[],
+): Duplicate | null {
+  if (receipt.isDuplicateConfirmed) return null;
+
+  const existingReceipt =
+    findFilelessEntry(receipt, receipts) ?? findFiledPayment(receipt, receipts);
+  return existingReceipt && { existingReceipt, reason: 'samePayment' };
 }
