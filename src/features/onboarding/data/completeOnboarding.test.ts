@@ -3,6 +3,7 @@ import { createDefaultFolders } from '@/features/folders/domain/defaultFolders';
 import { getTaxSettings, updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import { createLocalizer } from '@/infrastructure/localization/createLocalizer';
 import { openFreshInstall } from '@test/backup/openFreshInstall';
+import { openTestServices } from '@test/openTestServices';
 
 import { completeOnboarding } from './completeOnboarding';
 import type { TaxSetup } from '../domain/taxSetup';
@@ -76,4 +77,12 @@ it('keeps a renamed default folder that is already stored', async () => {
     .getRecords()
     .filter((folder) => folder.area === 'rental');
   expect(rentalFolders).toMatchObject([{ name: 'Lindenweg 12' }]);
+});
+
+it('keeps the tax settings of a download that ended onboarding first', async () => {
+  const services = await openTestServices({ taxSettings: { baseCurrency: 'EUR' } });
+
+  await completeOnboarding(services, createTaxSetup('US'), translate);
+
+  expect(getTaxSettings(services.database).baseCurrency).toBe('EUR');
 });

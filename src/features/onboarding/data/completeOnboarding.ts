@@ -1,5 +1,5 @@
 import { createDefaultFolders } from '@/features/folders/domain/defaultFolders';
-import { createTaxSettingRecords } from '@/features/settings/domain/taxSettings';
+import { createTaxSettingRecords, isOnboarded } from '@/features/settings/domain/taxSettings';
 import type { Translate } from '@/infrastructure/localization/createLocalizer';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
@@ -22,8 +22,12 @@ export function completeOnboarding(
   const folders = createDefaultFolders(taxSetup.jurisdiction, translate);
   const taxSettings = createTaxSettingRecords(createInitialTaxSettings(taxSetup, currentYear));
 
-  return database.saveChanges(() => ({
-    folders: folders.filter(({ id }) => !isEdited(database.folders.getRecord(id))),
-    taxSettings: taxSettings.filter(({ id }) => !isEdited(database.taxSettings.getRecord(id))),
-  }));
+  return database.saveChanges(() => {
+    // Replacing a downloaded value at the same `updatedAt` would never be uploaded.
+    if (isOnboarded(database.taxSettings.getRecords())) return {};
+    return {
+      folders: folders.filter(({ id }) => !isEdited(database.folders.getRecord(id))),
+      taxSettings: taxSettings.filter(({ id }) => !isEdited(database.taxSettings.getRecord(id))),
+    };
+  });
 }
