@@ -55,15 +55,18 @@ function listEntries({ breakdowns, excludedReceipts }: Totals): ExportEntry[] {
     }));
 }
 
-/** All folders mean no filter, which also includes the trips of an area that has no folder. */
+/**
+ * All folders mean no filter, which also includes the trips of an area that has no folder. Private
+ * trips are exported only together with a private folder.
+ */
 export function createExportScope(
   source: FigureSource,
   { period, folderIds }: Pick<ExportOptions, 'period' | 'folderIds'>,
 ): FigureScope {
-  const hasAllFolders = source.folders
-    .filter(isActiveRecord)
-    .every(({ id }) => folderIds.includes(id));
-  return { period, area: 'overall', folderIds: hasAllFolders ? undefined : folderIds };
+  const folders = source.folders.filter(isActiveRecord);
+  const hasAllFolders = folders.every(({ id }) => folderIds.includes(id));
+  const isUnfiltered = hasAllFolders && folders.some(({ area }) => area === 'private');
+  return { period, area: 'overall', folderIds: isUnfiltered ? undefined : folderIds };
 }
 
 export function createExportContent(source: FigureSource, options: ExportOptions): ExportContent {
