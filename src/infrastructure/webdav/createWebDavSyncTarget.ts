@@ -11,7 +11,7 @@ import {
 } from './changeFiles';
 import type { WebDavClient } from './createWebDavClient';
 import type { Crypto } from '../services/deviceServices';
-import type { ChangePage, SyncTarget } from '../services/syncServices';
+import { type ChangePage, SyncError, type SyncTarget } from '../services/syncServices';
 
 const DATA_SET_ID_PATH = `${CHANGES_PATH}data-set-id.txt`;
 export const SEGMENT_FILE_COUNT = 100;
@@ -28,13 +28,20 @@ function parseCursor(cursor: string | null): Cursor {
   return JSON.parse(cursor) as Cursor;
 }
 
+/** Resolves with null if the server no longer has everything that the cursor has passed. */
 async function downloadPage(
   client: WebDavClient,
   { segmentNumber, readFileNames }: Cursor,
-): Promise<ChangePage> {
+): Promise<ChangePage | null> {
   // Checked before the listing: no upload is confirmed in a segment that has a successor.
-  const isSegmentClosed = segmentNumber < (await getLastSegmentNumber(client));
+  const lastSegmentNumber = await getLastSegmentNumber(client);
+  const isSegmentClosed = segmentNumber < lastSegmentNumber;
   const files = await listCompleteChangeFiles(client, segmentNumber);
+  const hasReadFiles = readFileNames.every((fileName) =>
+    files.some(({ name }) => name === fileName),
+  );
+  if (segmentNumber > lastSegmentNumber || !hasReadFiles) return null;
+
   const unreadFiles = files.filter(({ name }) => !readFileNames.includes(name));
   const pageFiles = unreadFiles.slice(0, PAGE_FILE_COUNT);
 
@@ -85,8 +92,16 @@ export function createWebDavSyncTarget(client: WebDavClient, crypto: Crypto): Sy
 
   return {
     getDataSetId: async () => (await readDataSetId()) ?? createDataSetId(),
-    downloadChanges: (cursor) => downloadPage(client, parseCursor(cursor)),
     subscribeToChanges: () => () => {},
+
+    async downloadChanges(cursor) {
+      const page = await downloadPage(client, parseCursor(cursor));
+      if (page) return page;
+
+      // The NAS was restored from an older snapshot. A new id makes every device upload again.
+      await createDataSetId();
+      throw new SyncError('serverError', 'A change file that the cursor has passed is missing');
+    },
 
     async uploadDocuments(documents) {
       await writeChangeFile(new TextEncoder().encode(JSON.stringify(documents)));
