@@ -14,7 +14,7 @@ interface StatusCardProps {
   tone: Tone;
   title: string;
   message: string;
-  action: ActionButtonProps;
+  action?: ActionButtonProps;
   /** Shown below the message. */
   children?: ReactNode;
 }
@@ -42,7 +42,7 @@ export function StatusCard({
         </Column>
         {children}
       </Column>
-      <ActionButton {...action} />
+      {action && <ActionButton {...action} />}
     </Card>
   );
 }

@@ -9,11 +9,13 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { AppText } from '@/components/text/AppText';
 import { IconLabel } from '@/components/text/IconLabel';
+import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { RADIUS, SIZES, SPACING } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
 
 import { SidebarTab } from './SidebarTab';
+import { TabList } from './TabList';
 import { type NavigationBarProps, useTabItems } from './useTabItems';
 
 const SIDEBAR_WIDTH = 220;
@@ -21,6 +23,7 @@ const SIDEBAR_WIDTH = 220;
 export function NavigationSidebar(props: NavigationBarProps): ReactElement {
   const { insets, onScanPress } = props;
   const { translate } = useLocalizer();
+  const syncMode = useDeviceSetting('syncMode');
   const tabItems = useTabItems(props);
 
   return (
@@ -49,15 +52,19 @@ export function NavigationSidebar(props: NavigationBarProps): ReactElement {
           label={translate('navigation.addReceipt')}
           onPress={onScanPress}
         />
-        <Column role="tablist" gap={4} style={{ flexGrow: 1, paddingTop: 4 }}>
+        <TabList gap={4} style={{ flexGrow: 1, paddingTop: 4 }}>
           {tabItems.map((tabItem) => (
             <SidebarTab key={tabItem.label} {...tabItem} />
           ))}
-        </Column>
+        </TabList>
         <Column style={{ paddingHorizontal: SPACING.rowGap }}>
-          <IconLabel icon="shield-check-outline">
-            {translate('navigation.storedOnDevice')}
-          </IconLabel>
+          {syncMode === 'off' ? (
+            <IconLabel icon="shield-check-outline">
+              {translate('navigation.storedOnDevice')}
+            </IconLabel>
+          ) : (
+            <IconLabel icon="sync">{translate(`sync.activeMode.${syncMode}`)}</IconLabel>
+          )}
         </Column>
       </ScrollView>
     </Container>

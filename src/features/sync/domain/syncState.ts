@@ -25,7 +25,7 @@ export interface SyncState {
   pendingRecordCount: number;
   /** The receipts whose file the NAS is not known to have. Always 0 with cloud sync. */
   pendingFileCount: number;
-  /** Set while files are transferred for receipts that are already synced. */
+  /** Set while files are transferred to or from the NAS. */
   fileProgress: FileProgress | null;
   reportedRecords: readonly ReportedRecord[];
   /** Null unless cloud sync is on and the code has been created. */
