@@ -5,7 +5,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { startLoopbackServer } from '@test/startLoopbackServer';
+import { startLoopbackServer } from '@test/support/startLoopbackServer';
 
 import { EMULATOR_PROJECT_ID, RATE_FEED_PORT } from '../dev/firebase/emulatorSettings';
 import { serveRateFeeds } from '../dev/firebase/serveRateFeeds';

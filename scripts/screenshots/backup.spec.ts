@@ -1,7 +1,7 @@
-import { createBackupBytes } from '@test/backup/backupBytes';
-import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
 import { detachMostFiles } from '@test/browser/support/detachMostFiles';
 import { createReceipt } from '@test/factories/records';
+import { createBackupBytes } from '@test/support/backup/backupBytes';
+import { openPopulatedDevice } from '@test/support/backup/openPopulatedDevice';
 
 import { captureScreens, type ScreenTour } from './captureScreens';
 

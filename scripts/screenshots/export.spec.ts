@@ -1,4 +1,4 @@
-import { MISSING_FILE } from '@test/export/openExportServices';
+import { MISSING_FILE } from '@test/support/export/openExportServices';
 
 import { captureScreens } from './captureScreens';
 

@@ -1,4 +1,4 @@
-import { flushPromises } from '@test/flushPromises';
+import { flushPromises } from '@test/support/flushPromises';
 
 import { createBackgroundTask } from './createBackgroundTask';
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { sendToBackground } from '@test/sendToBackground';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
+import { sendToBackground } from '@test/support/sendToBackground';
 
 it('keeps the content hidden if the prompt is cancelled after 60 s in the background', async () => {
   const services = await openTestServices();

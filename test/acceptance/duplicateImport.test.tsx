@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createPdfBytes } from '@test/factories/documentBytes';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function importAndSave(services: TestServices, bytes: Uint8Array): Promise<void> {
   const file = await createPickedFile(services, 'invoice.pdf', bytes);

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addReceiptWithFile, openExportServices } from '../export/openExportServices';
-import { readArchive } from '../export/readArchive';
+import { addBusinessReceipt, openExportServices } from '../support/export/openExportServices';
+import { readArchive } from '../support/export/readArchive';
 import { createJpegBytes } from '../factories/documentBytes';
-import type { TestServices } from '../openTestServices';
-import { pressControl } from '../pressControl';
-import { renderApp } from '../renderApp';
+import type { TestServices } from '../support/openTestServices';
+import { pressControl } from '../support/screens/pressControl';
+import { renderApp } from '../support/screens/renderApp';
 
 async function pressExportWithoutPro(): Promise<TestServices> {
   const services = await openExportServices();
-  await addReceiptWithFile(services, createJpegBytes('receipt'));
+  await addBusinessReceipt(services, createJpegBytes('receipt'));
   await renderApp(services);
   await pressControl('tab', 'Settings');
   await pressControl('button', /^Export/);

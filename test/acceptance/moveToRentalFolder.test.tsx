@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFolder, createReceipt } from '@test/factories/records';
-import { openTestServices, reopenTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices, reopenTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const MERCHANTS = ['Baumarkt Eichhorn', 'Dachbau Wendt', 'Lumenta Energie'];
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function completeGermanOnboarding(): Promise<void> {
   await renderApp(createFakeServices());

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFiledReceipt, createFolder } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 it('lists no rental folder in "Move to" from a private folder', async () => {
   const privateFolder = createFolder({ name: 'Household', area: 'private' });

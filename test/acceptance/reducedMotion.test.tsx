@@ -5,9 +5,9 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { ChartBar } from '@/features/dashboard/presentation/chart/ChartBar';
 
 import { BUSINESS_FOLDER, createBusinessReceipt } from '../factories/figures';
-import { openTestServices } from '../openTestServices';
-import { pressControl } from '../pressControl';
-import { renderApp } from '../renderApp';
+import { openTestServices } from '../support/openTestServices';
+import { pressControl } from '../support/screens/pressControl';
+import { renderApp } from '../support/screens/renderApp';
 
 /** No animation frame runs until a test advances the timers. The one expense fills the plot. */
 async function openDashboard({ isMotionReduced }: { isMotionReduced: boolean }): Promise<void> {
@@ -16,7 +16,6 @@ async function openDashboard({ isMotionReduced }: { isMotionReduced: boolean }):
     folders: [BUSINESS_FOLDER],
     receipts: [createBusinessReceipt({ grossAmount: 100_000, vatLines: [] })],
   });
-  jest.useFakeTimers();
   await renderApp(services);
 }
 
@@ -27,8 +26,6 @@ function getMaxBarHeight(): number {
   });
   return Math.max(...heights);
 }
-
-afterEach(() => jest.useRealTimers());
 
 describe('with reduced motion', () => {
   it('draws the chart at full height in the first frame', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { BUSINESS_FOLDER, createBusinessReceipt } from '../factories/figures';
-import { openTestServices } from '../openTestServices';
-import { pressControl } from '../pressControl';
-import { renderApp } from '../renderApp';
+import { openTestServices } from '../support/openTestServices';
+import { pressControl } from '../support/screens/pressControl';
+import { renderApp } from '../support/screens/renderApp';
 
 /** Opens the German summary, changes the country in Settings and returns to the summary. */
 async function switchToRussianSelfEmployment(): Promise<void> {
@@ -20,9 +20,6 @@ async function switchToRussianSelfEmployment(): Promise<void> {
   await pressControl('button', 'Save');
   await pressControl('tab', 'Home');
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('replaces the German terms with those of the professional income tax', async () => {
   await switchToRussianSelfEmployment();

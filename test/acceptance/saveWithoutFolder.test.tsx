@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createReceipt } from '@test/factories/records';
-import { fillField } from '@test/fillField';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { fillField } from '@test/support/screens/fillField';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 it('lists a receipt that is saved without a folder in the Inbox and counts it', async () => {
   await renderApp(await openTestServices({ receipts: [createReceipt()] }));

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createJpegBytes } from '@test/factories/documentBytes';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 it('shows the date, total and VAT of a scanned receipt in the editor', async () => {
   const services = await openTestServices();

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createTrip } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 it('adds the allowance of 42 km at 0.30 to the year total', async () => {
   const earlierTrip = createTrip({ date: '2026-03-02', distance: '100', allowance: 3000 });

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import sumBy from 'lodash/sumBy';
 
 import { test } from './support/test';
-import { readArchive } from '../export/readArchive';
-import { readPdfImageSizes, readPdfText } from '../export/readPdf';
+import { readArchive } from '../support/export/readArchive';
+import { readPdfImageSizes, readPdfText } from '../support/export/readPdf';
 
 const EURO_FORMAT = new Intl.NumberFormat('en', { style: 'currency', currency: 'EUR' });
 

@@ -2,8 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { createSyncStore, type SyncStore } from '@/features/sync/data/createSyncStore';
 import { createReceipt } from '@test/factories/records';
-import { openTestServices, type SeedData, type TestServices } from '@test/openTestServices';
-import { editNote, getReceipt, listReceipts } from '@test/sync/deviceReceipts';
+import { openTestServices, type SeedData, type TestServices } from '@test/support/openTestServices';
+import { editNote, getReceipt, listReceipts } from '@test/support/sync/deviceReceipts';
 
 import { createDevice, createPurchaseProof, shutDownDevices } from './support/testDevices';
 

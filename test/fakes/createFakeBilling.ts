@@ -1,7 +1,7 @@
 import { createEmitter } from '@/core/createEmitter';
 import type { Billing, PurchaseResult } from '@/infrastructure/services/billing';
 
-export type StoreState = 'owned' | 'notOwned' | 'error';
+type StoreState = 'owned' | 'notOwned' | 'error';
 
 export interface FakeBilling extends Billing {
   storeState: StoreState;

@@ -1,4 +1,4 @@
-import { reopenTestServices, type TestServices } from '../openTestServices';
+import { reopenTestServices, type TestServices } from '../support/openTestServices';
 
 /** Overwrites the partition that holds `receiptId` with invalid JSON, and restarts the app. */
 export async function corruptReceiptPartition(

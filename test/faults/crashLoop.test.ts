@@ -6,7 +6,11 @@ import type { PreviewRequest } from '@/features/receipts/data/previewFiles';
 import { createJpegBytes } from '../factories/documentBytes';
 import { createReceipt } from '../factories/records';
 import { storeOriginal } from '../factories/storeOriginal';
-import { openTestServices, reopenTestServices, type TestServices } from '../openTestServices';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '../support/openTestServices';
 
 const receipt = createReceipt({ recognitionStatus: 'pending', grossAmount: null });
 let device: TestServices;

@@ -3,7 +3,11 @@ import { saveReceipt } from '@/features/receipts/data/saveReceipt';
 
 import { createPickedPhotos } from '../factories/createPickedPhotos';
 import { createReceipt } from '../factories/records';
-import { openTestServices, reopenTestServices, type TestServices } from '../openTestServices';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '../support/openTestServices';
 
 describe('with a full disk', () => {
   it.each([

@@ -8,7 +8,7 @@ import { listMissingFileHashes } from './listMissingFileHashes';
 import { runWithEachFault } from './runWithEachFault';
 import { createIncomingFile } from '../factories/createIncomingFile';
 import { createPickedPhotos } from '../factories/createPickedPhotos';
-import { openTestServices, type TestServices } from '../openTestServices';
+import { openTestServices, type TestServices } from '../support/openTestServices';
 
 async function importPhotos(services: TestServices): ReturnType<typeof importFiles> {
   const files = await createPickedPhotos(services, ['Summe 23,80', 'Total 23,80']);

@@ -15,7 +15,7 @@ import { createJpegBytes } from '../factories/documentBytes';
 import { createFolder, createReceipt, createReceiptText } from '../factories/records';
 import { storeOriginal } from '../factories/storeOriginal';
 import { TEST_TIMESTAMP } from '../fakes/createFakeClock';
-import { openTestServices, type TestServices } from '../openTestServices';
+import { openTestServices, type TestServices } from '../support/openTestServices';
 
 interface Scenario {
   name: string;

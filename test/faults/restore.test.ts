@@ -5,13 +5,12 @@ import { corruptReceiptPartition } from './corruptStorage';
 import { FAULT_MODES } from './injectFault';
 import { listMissingFileHashes } from './listMissingFileHashes';
 import { runWithEachFault } from './runWithEachFault';
-import { createBackupBytes, restoreBackupBytes } from '../backup/backupBytes';
-import { openFreshInstall } from '../backup/openFreshInstall';
-import { openPopulatedDevice } from '../backup/openPopulatedDevice';
-import { readDeviceData } from '../backup/readDeviceData';
-import { saveReceiptWithOriginal } from '../backup/saveReceiptWithOriginal';
+import { createBackupBytes, restoreBackupBytes } from '../support/backup/backupBytes';
+import { openPopulatedDevice } from '../support/backup/openPopulatedDevice';
+import { readDeviceData } from '../support/backup/readDeviceData';
+import { saveReceiptWithOriginal } from '../factories/saveReceiptWithOriginal';
 import { createReceipt } from '../factories/records';
-import { openTestServices, type TestServices } from '../openTestServices';
+import { openFreshInstall, openTestServices, type TestServices } from '../support/openTestServices';
 
 let source: TestServices;
 let backupBytes: Uint8Array;

@@ -1,5 +1,5 @@
 import { type FaultMode, injectFault } from './injectFault';
-import { reopenTestServices, type TestServices } from '../openTestServices';
+import { reopenTestServices, type TestServices } from '../support/openTestServices';
 
 interface FaultScenario<TResult> {
   /** Creates the initial state. It is called once per fault. */

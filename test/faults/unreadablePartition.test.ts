@@ -2,7 +2,7 @@ import { importFiles } from '@/features/capture/data/importFiles';
 
 import { corruptReceiptPartition } from './corruptStorage';
 import { createIncomingFile } from '../factories/createIncomingFile';
-import { openTestServices } from '../openTestServices';
+import { openTestServices } from '../support/openTestServices';
 
 it('imports a shared file whose id belongs to an unreadable partition', async () => {
   const intactServices = await openTestServices();

@@ -5,7 +5,7 @@ import { countPendingRecords, listReportedRecords } from '@/features/sync/data/s
 
 import type { SimulationResult } from './runSchedule';
 import type { Schedule } from './schedules';
-import { listReceipts } from '../sync/deviceReceipts';
+import { listReceipts } from '../support/sync/deviceReceipts';
 
 /** The fields that the user operations set and no automatic change touches, short of a purge. */
 const USER_FIELD_NAMES = ['deletedAt', 'note', 'fileHash', 'name', 'purpose', 'value'];

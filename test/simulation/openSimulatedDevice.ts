@@ -4,8 +4,8 @@ import type { Disturbance, Step } from './schedules';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { interceptRequests } from '../fakes/interceptRequests';
 import { interceptWrites } from '../faults/interceptWrites';
-import type { SeedData } from '../openTestServices';
-import { type EngineDevice, openEngineDevice } from '../sync/openEngineDevice';
+import type { SeedData } from '../support/openTestServices';
+import { type EngineDevice, openEngineDevice } from '../support/sync/openEngineDevice';
 
 class InjectedFault extends Error {}
 

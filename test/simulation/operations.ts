@@ -15,7 +15,7 @@ import { isInTrash } from '@/features/receipts/domain/trash';
 import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
-import { addReceiptWithFile, editNote, getReceipt } from '../sync/deviceReceipts';
+import { addReceiptWithFile, editNote, getReceipt } from '../support/sync/deviceReceipts';
 
 interface OperationInput {
   /** Selects among the records that the operation applies to. Few values cause many conflicts. */

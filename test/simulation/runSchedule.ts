@@ -12,8 +12,8 @@ import { createFakeClock, TEST_TIMESTAMP } from '../fakes/createFakeClock';
 import { createMemoryCloudTarget } from '../fakes/createMemoryCloudTarget';
 import { createMemoryNasServer, NAS_LOGIN } from '../fakes/createMemoryNasServer';
 import { nodeCrypto } from '../fakes/nodeCrypto';
-import type { SeedData } from '../openTestServices';
-import { type EngineDevice, openEngineDevice } from '../sync/openEngineDevice';
+import type { SeedData } from '../support/openTestServices';
+import { type EngineDevice, openEngineDevice } from '../support/sync/openEngineDevice';
 
 /** Small, so that other devices write between the pages of one download. */
 const CLOUD_PAGE_SIZE = 2;

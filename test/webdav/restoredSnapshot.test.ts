@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { createNasConnection } from '@/infrastructure/webdav/createNasConnection';
 import { nodeCrypto } from '@test/fakes/nodeCrypto';
-import { addReceiptWithFile } from '@test/sync/deviceReceipts';
-import { openEngineDevice, syncInOrder } from '@test/sync/openEngineDevice';
+import { addReceiptWithFile } from '@test/support/sync/deviceReceipts';
+import { openEngineDevice, syncInOrder } from '@test/support/sync/openEngineDevice';
 
 import { type RcloneServer, startRcloneServer } from './startRcloneServer';
 

@@ -1,8 +1,12 @@
 import { createNasConnection } from '@/infrastructure/webdav/createNasConnection';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { nodeCrypto } from '@test/fakes/nodeCrypto';
-import { addReceiptWithFile, editNote, getReceipt } from '@test/sync/deviceReceipts';
-import { type EngineDevice, openSyncedDevices, syncInOrder } from '@test/sync/openEngineDevice';
+import { addReceiptWithFile, editNote, getReceipt } from '@test/support/sync/deviceReceipts';
+import {
+  type EngineDevice,
+  openSyncedDevices,
+  syncInOrder,
+} from '@test/support/sync/openEngineDevice';
 
 import { type RcloneServer, startRcloneServer } from './startRcloneServer';
 

@@ -4,7 +4,7 @@ import type { Services } from '@/infrastructure/services/services';
 
 import { createDiskArchiver } from './createDiskArchiver';
 import { createDiskFileSystem } from './createDiskFileSystem';
-import { createTestDirectory } from './createTestDirectory';
+import { createTestDirectory } from '@test/support/createTestDirectory';
 
 const DIRECTORY_URI = 'file:///app/content/';
 const ARCHIVE_URI = 'file:///app/archive.zip';

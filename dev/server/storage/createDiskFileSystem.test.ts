@@ -1,5 +1,5 @@
 import { createDiskFileSystem } from './createDiskFileSystem';
-import { createTestDirectory } from './createTestDirectory';
+import { createTestDirectory } from '@test/support/createTestDirectory';
 
 const ROOT_URI = 'file:///app/';
 const BYTES = Uint8Array.of(1, 2, 3);

@@ -1,7 +1,7 @@
 import { jwtVerify, UnsecuredJWT } from 'jose';
 import { generateKeyPairSync } from 'node:crypto';
 
-import { setUpMockApi } from '@test/setUpMockApi';
+import { setUpMockApi } from '@test/support/setUpMockApi';
 
 import { createAppleVerifier } from './createAppleVerifier';
 import { APPLICATION_ID, PRO_PRODUCT_ID } from './purchaseProof';

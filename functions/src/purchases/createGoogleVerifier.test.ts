@@ -1,4 +1,4 @@
-import { setUpMockApi } from '@test/setUpMockApi';
+import { setUpMockApi } from '@test/support/setUpMockApi';
 
 import { createGoogleVerifier } from './createGoogleVerifier';
 import { APPLICATION_ID, PRO_PRODUCT_ID } from './purchaseProof';

@@ -1,4 +1,4 @@
-import { setUpMockApi } from '@test/setUpMockApi';
+import { setUpMockApi } from '@test/support/setUpMockApi';
 
 import { createBankOfRussiaFeed } from './createBankOfRussiaFeed';
 import type { FeedQuote } from './rateFeed';

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import { setUpMockApi } from '@test/setUpMockApi';
+import { setUpMockApi } from '@test/support/setUpMockApi';
 
 import { createBankOfRussiaFeed } from './createBankOfRussiaFeed';
 import { createEcbFeed } from './createEcbFeed';

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { Banner } from './Banner';
 

@@ -2,8 +2,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { DatePickerProps } from '@/infrastructure/services/deviceServices';
-import { openTestServices } from '@test/openTestServices';
-import { renderComponent } from '@test/renderComponent';
+import { openTestServices } from '@test/support/openTestServices';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { DateField } from './DateField';
 import { ActionButton } from '../buttons/ActionButton';

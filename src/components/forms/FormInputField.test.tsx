@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { FormInputField } from './FormInputField';
 import { ActionButton } from '../buttons/ActionButton';

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { useAsyncAction } from './useAsyncAction';
 import { ActionButton } from '../buttons/ActionButton';

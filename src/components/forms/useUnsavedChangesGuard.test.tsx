@@ -6,7 +6,7 @@ import {
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 import { ActionButton } from '../buttons/ActionButton';

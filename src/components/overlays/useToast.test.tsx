@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { useToast } from './useToast';
 import { ActionButton } from '../buttons/ActionButton';

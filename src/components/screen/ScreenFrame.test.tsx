@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenNoticeContext } from './ScreenNotice';

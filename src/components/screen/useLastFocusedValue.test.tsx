@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { pressControl } from '@test/pressControl';
-import { renderComponent } from '@test/renderComponent';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { useLastFocusedValue } from './useLastFocusedValue';
 import { LinkButton } from '../buttons/LinkButton';

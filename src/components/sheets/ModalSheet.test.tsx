@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ModalSheet } from './ModalSheet';
 import { InputField } from '../forms/InputField';
@@ -84,9 +84,7 @@ describe('with animations', () => {
   beforeEach(async () => {
     jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(false);
     await renderComponent(createSheet(true, 'Delete 3 receipts?'));
-    jest.useFakeTimers();
   });
-  afterEach(() => jest.useRealTimers());
 
   it('retains its content during the exit animation', async () => {
     await screen.rerenderAsync(createSheet(false, 'Delete 0 receipts?'));

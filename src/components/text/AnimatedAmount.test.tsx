@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { AnimatedAmount } from './AnimatedAmount';
 
@@ -12,11 +12,8 @@ async function renderAmountChange({
 }): Promise<void> {
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(isMotionReduced);
   await renderComponent(<AnimatedAmount amount={100} formatAmount={String} />);
-  jest.useFakeTimers();
   await screen.rerenderAsync(<AnimatedAmount amount={900} formatAmount={String} />);
 }
-
-afterEach(() => jest.useRealTimers());
 
 it('shows a new amount at once with reduced motion', async () => {
   await renderAmountChange({ isMotionReduced: true });

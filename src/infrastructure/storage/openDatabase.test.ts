@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { createFolder, createReceipt, createReceiptText } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { openDatabase } from './openDatabase';
 import { UnreadablePartitionError } from './storageErrors';

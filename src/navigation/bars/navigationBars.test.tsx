@@ -4,7 +4,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { useHiddenBottomBar } from '@/components/screen/useHiddenBottomBar';
-import { renderComponent } from '@test/renderComponent';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { BottomNavigation } from './BottomNavigation';
 import { NavigationSidebar } from './NavigationSidebar';

@@ -3,16 +3,16 @@ import times from 'lodash/times';
 
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import { InsufficientSpaceError } from '@/infrastructure/storage/freeSpace';
-import { createBackupBytes } from '@test/backup/backupBytes';
-import { readManifest } from '@test/backup/editArchive';
-import { listCacheUris } from '@test/backup/listCacheUris';
-import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
-import { saveReceiptWithOriginal } from '@test/backup/saveReceiptWithOriginal';
 import { createTaskControl } from '@test/factories/createTaskControl';
 import { createReceipt } from '@test/factories/records';
+import { saveReceiptWithOriginal } from '@test/factories/saveReceiptWithOriginal';
 import { TEST_TIMESTAMP } from '@test/fakes/createFakeClock';
 import { corruptOriginal, corruptReceiptPartition } from '@test/faults/corruptStorage';
-import { openTestServices } from '@test/openTestServices';
+import { createBackupBytes } from '@test/support/backup/backupBytes';
+import { readManifest } from '@test/support/backup/editArchive';
+import { openPopulatedDevice } from '@test/support/backup/openPopulatedDevice';
+import { listCacheUris } from '@test/support/listCacheUris';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { createBackup } from './createBackup';
 import { shareBackup } from './shareBackup';

@@ -1,10 +1,13 @@
-import { createBackupBytes, restoreBackupBytes } from '@test/backup/backupBytes';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
-import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
-import { readDeviceData } from '@test/backup/readDeviceData';
 import { createReceipt, createTrip } from '@test/factories/records';
 import { corruptReceiptPartition } from '@test/faults/corruptStorage';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { createBackupBytes, restoreBackupBytes } from '@test/support/backup/backupBytes';
+import { openPopulatedDevice } from '@test/support/backup/openPopulatedDevice';
+import { readDeviceData } from '@test/support/backup/readDeviceData';
+import {
+  openFreshInstall,
+  openTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 import type { RestorePlan } from './planRestore';
 

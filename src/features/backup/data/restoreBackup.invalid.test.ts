@@ -2,12 +2,12 @@ import { strToU8, zipSync } from 'fflate';
 import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 
-import { createBackupBytes, restoreBackupBytes } from '@test/backup/backupBytes';
-import { appendRecordFile, editEntries, editManifest } from '@test/backup/editArchive';
-import { listCacheUris } from '@test/backup/listCacheUris';
-import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
-import { readDeviceData } from '@test/backup/readDeviceData';
 import { createTrip } from '@test/factories/records';
+import { createBackupBytes, restoreBackupBytes } from '@test/support/backup/backupBytes';
+import { appendRecordFile, editEntries, editManifest } from '@test/support/backup/editArchive';
+import { openPopulatedDevice } from '@test/support/backup/openPopulatedDevice';
+import { readDeviceData } from '@test/support/backup/readDeviceData';
+import { listCacheUris } from '@test/support/listCacheUris';
 
 import type { InvalidBackupReason } from '../domain/InvalidBackupError';
 

@@ -2,14 +2,17 @@ import { markDeleted, stampUserEdit } from '@/core/records/syncedRecord';
 import { addDueOccurrences } from '@/features/recurring/data/addDueOccurrences';
 import { startCatchUp } from '@/features/recurring/data/startCatchUp';
 import { createOccurrence } from '@/features/recurring/domain/occurrences';
-import { createBackupBytes, restoreBackupBytes } from '@test/backup/backupBytes';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
 import { createFolder } from '@test/factories/records';
 import { createRentEntry, listGeneratedDates } from '@test/factories/recurringRent';
 import { createFakeClock } from '@test/fakes/createFakeClock';
 import { runWithEachFault } from '@test/faults/runWithEachFault';
-import { flushPromises } from '@test/flushPromises';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { createBackupBytes, restoreBackupBytes } from '@test/support/backup/backupBytes';
+import { flushPromises } from '@test/support/flushPromises';
+import {
+  openFreshInstall,
+  openTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 const BACKUP_TIMESTAMP = new Date(2026, 3, 20).getTime();
 

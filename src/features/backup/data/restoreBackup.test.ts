@@ -8,17 +8,20 @@ import { purgeReceipts } from '@/features/receipts/data/purgeReceipts';
 import { saveReceipt } from '@/features/receipts/data/saveReceipt';
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
-import { createBackupBytes, restoreBackupBytes } from '@test/backup/backupBytes';
-import { editEntries } from '@test/backup/editArchive';
-import { listCacheUris } from '@test/backup/listCacheUris';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
-import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
-import { readDeviceData } from '@test/backup/readDeviceData';
-import { saveReceiptWithOriginal } from '@test/backup/saveReceiptWithOriginal';
 import { createFiledReceipt, createFolder, createReceipt } from '@test/factories/records';
+import { saveReceiptWithOriginal } from '@test/factories/saveReceiptWithOriginal';
 import { TEST_TIMESTAMP } from '@test/fakes/createFakeClock';
 import { corruptOriginal } from '@test/faults/corruptStorage';
-import { openTestServices, reopenTestServices } from '@test/openTestServices';
+import { createBackupBytes, restoreBackupBytes } from '@test/support/backup/backupBytes';
+import { editEntries } from '@test/support/backup/editArchive';
+import { openPopulatedDevice } from '@test/support/backup/openPopulatedDevice';
+import { readDeviceData } from '@test/support/backup/readDeviceData';
+import { listCacheUris } from '@test/support/listCacheUris';
+import {
+  openFreshInstall,
+  openTestServices,
+  reopenTestServices,
+} from '@test/support/openTestServices';
 
 describe('on a fresh install', () => {
   it('restores every record, text and original', async () => {

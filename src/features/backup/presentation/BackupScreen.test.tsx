@@ -1,15 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
 
-import { createBackupBytes } from '@test/backup/backupBytes';
-import { listCacheUris } from '@test/backup/listCacheUris';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
-import { openPopulatedDevice } from '@test/backup/openPopulatedDevice';
-import { saveReceiptWithOriginal } from '@test/backup/saveReceiptWithOriginal';
 import { createPickedFile } from '@test/factories/createPickedFile';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { saveReceiptWithOriginal } from '@test/factories/saveReceiptWithOriginal';
+import { createBackupBytes } from '@test/support/backup/backupBytes';
+import { openPopulatedDevice } from '@test/support/backup/openPopulatedDevice';
+import { listCacheUris } from '@test/support/listCacheUris';
+import {
+  openFreshInstall,
+  openTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function openBackupScreen(services: TestServices): Promise<void> {
   await renderApp(services);

@@ -5,7 +5,11 @@ import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createPdfBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 import { createRecognitionStore } from './createRecognitionStore';
 import { importFiles } from './importFiles';

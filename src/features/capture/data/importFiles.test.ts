@@ -6,7 +6,11 @@ import { createPickedFile } from '@test/factories/createPickedFile';
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createMemoryFileSystem } from '@test/fakes/createMemoryFileSystem';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 import { importFiles } from './importFiles';
 

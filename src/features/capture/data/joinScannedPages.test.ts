@@ -1,6 +1,6 @@
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { readPrintedPages } from '@test/factories/documentBytes';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { joinScannedPages } from './joinScannedPages';
 

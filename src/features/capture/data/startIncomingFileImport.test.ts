@@ -1,5 +1,5 @@
 import { createIncomingFile } from '@test/factories/createIncomingFile';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { startIncomingFileImport } from './startIncomingFileImport';
 

@@ -6,10 +6,10 @@ import type { CameraPreviewProps } from '@/infrastructure/services/deviceService
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createJpegBytes } from '@test/factories/documentBytes';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { sendToBackground } from '@test/sendToBackground';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
+import { sendToBackground } from '@test/support/sendToBackground';
 
 let services: TestServices;
 

@@ -6,9 +6,13 @@ import type { PickedFile } from '@/infrastructure/services/captureServices';
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createFolder } from '@test/factories/records';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const PAGE_TEXTS = ['Hofladen Weber\n16.08.26', 'Honig 8,90\nEier 3,50', 'Summe 12,40'];
 const TRUNCATED_JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 0);

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createIncomingFile } from '@test/factories/createIncomingFile';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function queueSharedFile(services: FakeServices): Promise<FakeServices> {
   services.incomingFileSource.receiveFiles([await createIncomingFile(services)]);

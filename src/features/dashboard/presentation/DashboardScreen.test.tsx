@@ -4,9 +4,9 @@ import times from 'lodash/times';
 import type { Receipt } from '@/core/records/receipt';
 import { BUSINESS_FOLDER, createBusinessReceipt, PRIVATE_FOLDER } from '@test/factories/figures';
 import { createFiledReceipt, createReceipt } from '@test/factories/records';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const AUGUST_EXPENSE = createBusinessReceipt();
 const JULY_INCOME = createBusinessReceipt({
@@ -24,9 +24,6 @@ async function renderDashboard(receipts: Receipt[]): Promise<TestServices> {
   await screen.findByRole('heading', { name: 'Overview' });
   return services;
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('without receipts', () => {
   it('starts a scan', async () => {

@@ -1,12 +1,12 @@
-import { saveReceiptWithOriginal } from '@test/backup/saveReceiptWithOriginal';
 import { createTaskControl } from '@test/factories/createTaskControl';
 import { createPdfBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
+import { saveReceiptWithOriginal } from '@test/factories/saveReceiptWithOriginal';
 import { storeOriginal } from '@test/factories/storeOriginal';
 import { TEST_TIMESTAMP } from '@test/fakes/createFakeClock';
 import { corruptOriginal, corruptReceiptPartition } from '@test/faults/corruptStorage';
-import { flushPromises } from '@test/flushPromises';
-import { openTestServices } from '@test/openTestServices';
+import { flushPromises } from '@test/support/flushPromises';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { checkData } from './checkData';
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveReceiptWithOriginal } from '@test/backup/saveReceiptWithOriginal';
+import { saveReceiptWithOriginal } from '@test/factories/saveReceiptWithOriginal';
 import { corruptOriginal, corruptReceiptPartition } from '@test/faults/corruptStorage';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { renderComponent } from '@test/renderComponent';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { DataCheckScreen } from './DataCheckScreen';
 

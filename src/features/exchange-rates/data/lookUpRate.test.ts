@@ -1,4 +1,8 @@
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 import { lookUpRate } from './lookUpRate';
 

@@ -1,13 +1,10 @@
 import sortBy from 'lodash/sortBy';
 
-import {
-  addReceiptWithFile,
-  listCachedFileUris,
-  openExportServices,
-} from '@test/export/openExportServices';
-import { runExport } from '@test/export/runExport';
 import { createJpegBytes } from '@test/factories/documentBytes';
-import type { TestServices } from '@test/openTestServices';
+import { addBusinessReceipt, openExportServices } from '@test/support/export/openExportServices';
+import { runExport } from '@test/support/export/runExport';
+import { listCacheUris } from '@test/support/listCacheUris';
+import type { TestServices } from '@test/support/openTestServices';
 
 import { EXPORT_FORMATS } from '../domain/exportOptions';
 
@@ -15,8 +12,8 @@ let services: TestServices;
 
 beforeEach(async () => {
   services = await openExportServices();
-  await addReceiptWithFile(services, createJpegBytes('first'));
-  await addReceiptWithFile(services, createJpegBytes('second'));
+  await addBusinessReceipt(services, createJpegBytes('first'));
+  await addBusinessReceipt(services, createJpegBytes('second'));
 });
 
 it.each([
@@ -32,7 +29,7 @@ describe.each(EXPORT_FORMATS)('a %s export', (format) => {
   it('leaves only the exported file in the cache', async () => {
     const { uri } = await runExport(services, { format, includesImages: true });
 
-    expect(listCachedFileUris(services)).toEqual([uri]);
+    expect(listCacheUris(services)).toEqual([uri]);
   });
 
   it('reports progress that never decreases', async () => {
@@ -74,7 +71,7 @@ it.each([
     });
 
     await expect(exportPromise).rejects.toThrow('cancelled');
-    expect(listCachedFileUris(services)).toEqual([]);
+    expect(listCacheUris(services)).toEqual([]);
   },
 );
 
@@ -88,5 +85,5 @@ it('removes a partial archive after a failure', async () => {
 
   await expect(runExport(services)).rejects.toThrow('EIO');
 
-  expect(listCachedFileUris(services)).toEqual([]);
+  expect(listCacheUris(services)).toEqual([]);
 });

@@ -3,11 +3,11 @@ import sumBy from 'lodash/sumBy';
 import { LANGUAGES } from '@/core/records/fields';
 import type { Receipt } from '@/core/records/receipt';
 import { applyRate } from '@/features/receipts/domain/conversion';
-import { openExportServices } from '@test/export/openExportServices';
-import { readArchive } from '@test/export/readArchive';
-import { runExport } from '@test/export/runExport';
 import { createBusinessReceipt, PRIVATE_FOLDER } from '@test/factories/figures';
 import { createFiledReceipt, createTrip } from '@test/factories/records';
+import { openExportServices } from '@test/support/export/openExportServices';
+import { readArchive } from '@test/support/export/readArchive';
+import { runExport } from '@test/support/export/runExport';
 
 async function exportRows(
   receipts: Receipt[],

@@ -1,23 +1,23 @@
 import times from 'lodash/times';
 
-import {
-  addReceiptWithFile,
-  MISSING_FILE,
-  openExportServices,
-} from '@test/export/openExportServices';
-import { readArchive } from '@test/export/readArchive';
-import { readPdfText } from '@test/export/readPdf';
-import { runExport } from '@test/export/runExport';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createBusinessReceipt } from '@test/factories/figures';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import type { TestServices } from '@test/openTestServices';
+import {
+  addBusinessReceipt,
+  MISSING_FILE,
+  openExportServices,
+} from '@test/support/export/openExportServices';
+import { readArchive } from '@test/support/export/readArchive';
+import { readPdfText } from '@test/support/export/readPdf';
+import { runExport } from '@test/support/export/runExport';
+import type { TestServices } from '@test/support/openTestServices';
 
 const JPEG_BYTES = createJpegBytes('original');
 
 it('contains the originals, the CSV files and the summary', async () => {
   const services = await openExportServices();
-  await addReceiptWithFile(services, JPEG_BYTES, { date: '2026-01-01' });
+  await addBusinessReceipt(services, JPEG_BYTES, { date: '2026-01-01' });
 
   const { bytes } = await runExport(services);
 
@@ -31,11 +31,11 @@ it('contains the originals, the CSV files and the summary', async () => {
 
 it('refers each of two equal receipts to its own unchanged original', async () => {
   const services = await openExportServices();
-  await addReceiptWithFile(services, Buffer.from('first'), {
+  await addBusinessReceipt(services, Buffer.from('first'), {
     merchant: 'Taller 24/7',
     createdAt: 1,
   });
-  await addReceiptWithFile(services, Buffer.from('second'), {
+  await addBusinessReceipt(services, Buffer.from('second'), {
     merchant: 'Taller 24/7',
     createdAt: 2,
   });
@@ -74,7 +74,7 @@ describe('a file that is on another device', () => {
 
 it('reports a file that cannot be copied', async () => {
   const services = await openExportServices();
-  await addReceiptWithFile(services, JPEG_BYTES);
+  await addBusinessReceipt(services, JPEG_BYTES);
   jest.spyOn(services.fileSystem, 'copyFile').mockRejectedValue(new Error('EIO'));
 
   const { fileProblems } = await runExport(services);
@@ -84,7 +84,7 @@ it('reports a file that cannot be copied', async () => {
 
 it('requires free space for the copies and for the archive', async () => {
   const services = await openExportServices();
-  await addReceiptWithFile(services, new Uint8Array(3_000_000));
+  await addBusinessReceipt(services, new Uint8Array(3_000_000));
   services.fileSystem.freeByteCount = 25_000_000;
 
   await expect(runExport(services)).rejects.toMatchObject({ missingByteCount: 1_000_000 });

@@ -2,18 +2,18 @@ import times from 'lodash/times';
 
 import { importFiles } from '@/features/capture/data/importFiles';
 import { moveReceipts } from '@/features/receipts/data/moveReceipts';
-import {
-  addReceiptWithFile,
-  MISSING_FILE,
-  openExportServices,
-} from '@test/export/openExportServices';
-import { readPdfImageSizes, readPdfPages, readPdfText } from '@test/export/readPdf';
-import { runExport } from '@test/export/runExport';
 import { addExifOrientation } from '@test/factories/addExifOrientation';
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createJpegBytes, createPdfBytes } from '@test/factories/documentBytes';
 import { BUSINESS_FOLDER, createBusinessReceipt } from '@test/factories/figures';
-import type { TestServices } from '@test/openTestServices';
+import {
+  addBusinessReceipt,
+  MISSING_FILE,
+  openExportServices,
+} from '@test/support/export/openExportServices';
+import { readPdfImageSizes, readPdfPages, readPdfText } from '@test/support/export/readPdf';
+import { runExport } from '@test/support/export/runExport';
+import type { TestServices } from '@test/support/openTestServices';
 
 import { createDocumentRenderer } from '../../../../dev/server/documents/createDocumentRenderer';
 
@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 it('shows each page of a PDF under the number of its receipt', async () => {
-  await addReceiptWithFile(services, await createPdfBytes('first', 'second'), { fileType: 'pdf' });
+  await addBusinessReceipt(services, await createPdfBytes('first', 'second'), { fileType: 'pdf' });
 
   const { bytes } = await runExport(services, WITH_IMAGES);
 
@@ -40,7 +40,7 @@ it('shows each page of a PDF under the number of its receipt', async () => {
 
 it('embeds a HEIC photo as the JPEG that the renderer returns', async () => {
   const heicBytes = Buffer.from('\0\0\0\x18ftypheic<printed>receipt</printed>');
-  await addReceiptWithFile(services, heicBytes, { fileType: 'heic' });
+  await addBusinessReceipt(services, heicBytes, { fileType: 'heic' });
 
   const { bytes } = await runExport(services, WITH_IMAGES);
 
@@ -48,7 +48,7 @@ it('embeds a HEIC photo as the JPEG that the renderer returns', async () => {
 });
 
 it('embeds no image unless images are requested', async () => {
-  await addReceiptWithFile(services, JPEG_BYTES);
+  await addBusinessReceipt(services, JPEG_BYTES);
 
   const { bytes } = await runExport(services, { format: 'pdf' });
 
@@ -59,7 +59,7 @@ it.each([
   [10, []],
   [11, ['pagesOmitted']],
 ])('reports for a PDF of %d pages the problems %j', async (pageCount, expectedProblems) => {
-  await addReceiptWithFile(services, await createPdfBytes(...times(pageCount, String)), {
+  await addBusinessReceipt(services, await createPdfBytes(...times(pageCount, String)), {
     fileType: 'pdf',
   });
 
@@ -69,8 +69,8 @@ it.each([
 });
 
 it('omits further images once they total 80 MB', async () => {
-  await addReceiptWithFile(services, JPEG_BYTES);
-  await addReceiptWithFile(services, JPEG_BYTES);
+  await addBusinessReceipt(services, JPEG_BYTES);
+  await addBusinessReceipt(services, JPEG_BYTES);
   const { uri } = await createPickedFile(
     services,
     'large.jpg',
@@ -86,7 +86,7 @@ it('omits further images once they total 80 MB', async () => {
 });
 
 it('reports an XML invoice, which has no image', async () => {
-  await addReceiptWithFile(services, Buffer.from('<Invoice/>'), { fileType: 'xml' });
+  await addBusinessReceipt(services, Buffer.from('<Invoice/>'), { fileType: 'xml' });
 
   const { fileProblems } = await runExport(services, WITH_IMAGES);
 
@@ -111,7 +111,7 @@ describe('with a decoding renderer', () => {
     [6, [16, 8]],
     [8, [16, 8]],
   ])('applies EXIF orientation %d', async (orientation, expectedSize) => {
-    await addReceiptWithFile(services, addExifOrientation(JPEG_BYTES, orientation));
+    await addBusinessReceipt(services, addExifOrientation(JPEG_BYTES, orientation));
 
     const { bytes } = await runExport(services, WITH_IMAGES);
 
@@ -133,11 +133,11 @@ describe('with a decoding renderer', () => {
 
   describe('and a truncated image', () => {
     beforeEach(async () => {
-      await addReceiptWithFile(services, JPEG_BYTES.subarray(0, -20), {
+      await addBusinessReceipt(services, JPEG_BYTES.subarray(0, -20), {
         merchant: 'Taxi Nordstern',
         date: '2026-01-05',
       });
-      await addReceiptWithFile(services, JPEG_BYTES);
+      await addBusinessReceipt(services, JPEG_BYTES);
     });
 
     it('names the receipt of that image', async () => {

@@ -1,9 +1,6 @@
 import times from 'lodash/times';
 
 import type { Receipt } from '@/core/records/receipt';
-import { openExportServices } from '@test/export/openExportServices';
-import { readPdfPages } from '@test/export/readPdf';
-import { runExport } from '@test/export/runExport';
 import {
   BUSINESS_FOLDER,
   createBusinessReceipt,
@@ -11,6 +8,9 @@ import {
   RENTAL_FOLDER,
 } from '@test/factories/figures';
 import { createFiledReceipt, createTrip } from '@test/factories/records';
+import { openExportServices } from '@test/support/export/openExportServices';
+import { readPdfPages } from '@test/support/export/readPdf';
+import { runExport } from '@test/support/export/runExport';
 
 async function exportPages(receipts: Receipt[]): Promise<string[]> {
   const services = await openExportServices({ receipts, trips: [createTrip()] });

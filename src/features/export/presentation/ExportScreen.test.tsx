@@ -3,16 +3,13 @@ import times from 'lodash/times';
 
 import type { Receipt } from '@/core/records/receipt';
 import { ProProvider } from '@/features/pro/presentation/ProProvider';
-import {
-  listCachedFileUris,
-  MISSING_FILE,
-  openExportServices,
-} from '@test/export/openExportServices';
 import { createBusinessReceipt, PRIVATE_FOLDER } from '@test/factories/figures';
 import { createFiledReceipt, createReceipt } from '@test/factories/records';
-import type { TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderComponent } from '@test/renderComponent';
+import { MISSING_FILE, openExportServices } from '@test/support/export/openExportServices';
+import { listCacheUris } from '@test/support/listCacheUris';
+import type { TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ExportScreen } from './ExportScreen';
 
@@ -141,6 +138,6 @@ it('shares nothing after a cancellation', async () => {
 
   await pressControl('button', 'Cancel');
 
-  await waitFor(() => expect(listCachedFileUris(services)).toEqual([]));
+  await waitFor(() => expect(listCacheUris(services)).toEqual([]));
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
 });

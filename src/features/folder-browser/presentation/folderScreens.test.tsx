@@ -2,9 +2,13 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Receipt } from '@/core/records/receipt';
 import { createFiledReceipt, createFolder } from '@test/factories/records';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const folder = createFolder({ name: 'Studio' });
 

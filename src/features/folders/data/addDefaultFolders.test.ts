@@ -1,6 +1,6 @@
 import { createLocalizer } from '@/infrastructure/localization/createLocalizer';
 import { createFolder } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { addDefaultFolders } from './addDefaultFolders';
 import { createDefaultFolders, listMissingDefaultFolders } from '../domain/defaultFolders';

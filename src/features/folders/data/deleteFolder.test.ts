@@ -5,7 +5,7 @@ import {
   createTrip,
 } from '@test/factories/records';
 import { TEST_TIMESTAMP } from '@test/fakes/createFakeClock';
-import { openTestServices, type SeedData } from '@test/openTestServices';
+import { openTestServices, type SeedData } from '@test/support/openTestServices';
 
 import { deleteFolder } from './deleteFolder';
 

@@ -5,9 +5,13 @@ import type { Receipt } from '@/core/records/receipt';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createFiledReceipt, createFolder, createReceipt } from '@test/factories/records';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const expenseFolder = createFolder({ name: 'Expenses' });
 const incomeFolder = createFolder({ name: 'Invoices', defaultDirection: 'income' });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { openTestServices } from '@test/openTestServices';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { renderApp } from '@test/support/screens/renderApp';
 
 it('asks for an update when the data is from a newer version', async () => {
   const services = await openTestServices();

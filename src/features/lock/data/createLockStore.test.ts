@@ -1,7 +1,7 @@
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import type { AuthenticationResult } from '@/infrastructure/services/deviceServices';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { sendToBackground } from '@test/sendToBackground';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
+import { sendToBackground } from '@test/support/sendToBackground';
 
 import { createLockStore, type LockStore } from './createLockStore';
 

@@ -2,10 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { createIncomingFile } from '@test/factories/createIncomingFile';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
-import { sendToBackground } from '@test/sendToBackground';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
+import { sendToBackground } from '@test/support/sendToBackground';
 
 const LOCK_TITLE = 'Bonfolio is locked';
 

@@ -1,6 +1,6 @@
 import { createTripFormContext } from '@test/factories/createTripFormContext';
 import { createTrip } from '@test/factories/records';
-import { openTestServices, reopenTestServices } from '@test/openTestServices';
+import { openTestServices, reopenTestServices } from '@test/support/openTestServices';
 
 import { saveTrip } from './saveTrip';
 import { createTripFormSchema } from '../domain/tripFormSchema';

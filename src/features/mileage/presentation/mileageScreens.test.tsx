@@ -5,9 +5,9 @@ import type { RootStackRoutes } from '@/core/routes';
 import { createTrip } from '@test/factories/records';
 import { createFakeClock } from '@test/fakes/createFakeClock';
 import type { FakeServices } from '@test/fakes/createFakeServices';
-import { openTestServices, type SeedData, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderComponent } from '@test/renderComponent';
+import { openTestServices, type SeedData, type TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { MileageRatesScreen } from './MileageRatesScreen';
 import { MileageScreen } from './MileageScreen';

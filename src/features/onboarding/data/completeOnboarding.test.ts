@@ -2,8 +2,7 @@ import type { TaxCountry } from '@/core/records/fields';
 import { createDefaultFolders } from '@/features/folders/domain/defaultFolders';
 import { getTaxSettings, updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import { createLocalizer } from '@/infrastructure/localization/createLocalizer';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
-import { openTestServices } from '@test/openTestServices';
+import { openFreshInstall, openTestServices } from '@test/support/openTestServices';
 
 import { completeOnboarding } from './completeOnboarding';
 import type { TaxSetup } from '../domain/taxSetup';

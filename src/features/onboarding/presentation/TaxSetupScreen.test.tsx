@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
-import type { TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderComponent } from '@test/renderComponent';
+import { openFreshInstall, type TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { TaxSetupScreen } from './TaxSetupScreen';
 

@@ -1,6 +1,10 @@
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
-import { flushPromises } from '@test/flushPromises';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
+import { flushPromises } from '@test/support/flushPromises';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 import { createProStore, type ProStore } from './createProStore';
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { type LockStatus, LockStatusContext } from '@/components/overlays/useLockStatus';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderComponent } from '@test/renderComponent';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ProProvider } from './ProProvider';
 import { ProRow } from './ProRow';

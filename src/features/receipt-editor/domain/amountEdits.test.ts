@@ -1,4 +1,4 @@
-import { createReceiptFormValues, ENGLISH_NOTATION } from '@test/editor/createReceiptFormValues';
+import { createReceiptFormValues, ENGLISH_NOTATION } from '@test/factories/createReceiptFormValues';
 
 import { changeCurrency, toggleRefund } from './amountEdits';
 

@@ -1,5 +1,5 @@
 import type { FilingSuggestion } from '@/features/receipts/domain/createMerchantHistory';
-import { createReceiptFormValues } from '@test/editor/createReceiptFormValues';
+import { createReceiptFormValues } from '@test/factories/createReceiptFormValues';
 import { createFolder, createReceipt, createTaxSettings } from '@test/factories/records';
 
 import {

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { type Language, LANGUAGES } from '@/core/records/fields';
 import { createNumberFormatters } from '@/infrastructure/localization/createNumberFormatters';
-import { createReceiptFormValues } from '@test/editor/createReceiptFormValues';
+import { createReceiptFormValues } from '@test/factories/createReceiptFormValues';
 
 import { createAmountCodec } from './amountText';
 import { createReceiptFormSchema } from './receiptFormSchema';

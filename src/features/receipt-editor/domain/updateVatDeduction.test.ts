@@ -1,4 +1,4 @@
-import { createReceiptFormValues } from '@test/editor/createReceiptFormValues';
+import { createReceiptFormValues } from '@test/factories/createReceiptFormValues';
 
 import { updateVatDeduction } from './updateVatDeduction';
 

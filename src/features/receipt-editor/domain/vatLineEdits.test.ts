@@ -1,5 +1,5 @@
 import type { Receipt } from '@/core/records/receipt';
-import { createReceiptFormValues, ENGLISH_NOTATION } from '@test/editor/createReceiptFormValues';
+import { createReceiptFormValues, ENGLISH_NOTATION } from '@test/factories/createReceiptFormValues';
 
 import { createAmountCodec } from './amountText';
 import type { VatLineValues } from './receiptFormValues';

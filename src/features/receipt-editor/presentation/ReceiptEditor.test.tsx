@@ -3,7 +3,6 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import type { Language } from '@/core/records/fields';
 import type { Receipt } from '@/core/records/receipt';
 import type { ExtractedFields } from '@/core/records/receiptText';
-import { renderEditor, type EditorDriver } from '@test/editor/renderEditor';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import {
   createFiledReceipt,
@@ -12,9 +11,10 @@ import {
   createReceiptText,
 } from '@test/factories/records';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import { fillField } from '@test/fillField';
-import { openTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
+import { fillField } from '@test/support/screens/fillField';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderEditor, type EditorDriver } from '@test/support/screens/renderEditor';
 
 const INCOME_FOLDER = createFolder({ name: 'Rent', area: 'rental', defaultDirection: 'income' });
 

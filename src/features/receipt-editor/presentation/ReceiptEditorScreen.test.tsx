@@ -5,10 +5,14 @@ import { createJpegBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
 import { UBL_INVOICE } from '@test/factories/sampleInvoices';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import { fillField } from '@test/fillField';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { fillField } from '@test/support/screens/fillField';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const RECEIPTS = [
   createReceipt({ merchant: 'Baumarkt Eichhorn', createdAt: 2 }),

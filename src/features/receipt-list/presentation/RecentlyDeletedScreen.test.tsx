@@ -3,9 +3,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { createReceipt } from '@test/factories/records';
 import { TEST_TIMESTAMP } from '@test/fakes/createFakeClock';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function openTrash(elapsedDayCount = 1): Promise<TestServices> {
   const deletedAt = TEST_TIMESTAMP - elapsedDayCount * millisecondsInDay;

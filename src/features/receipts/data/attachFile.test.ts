@@ -1,7 +1,7 @@
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { attachFile } from './attachFile';
 

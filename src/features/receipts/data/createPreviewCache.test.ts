@@ -1,6 +1,6 @@
 import { createPdfBytes } from '@test/factories/documentBytes';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { createPreviewCache, type PreviewCache } from './createPreviewCache';
 import type { PreviewRequest } from './previewFiles';

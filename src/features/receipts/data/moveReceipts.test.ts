@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { createFolder, createReceipt } from '@test/factories/records';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { getReceipts } from './getReceipts';
 import { type CompletedMove, moveReceipts, type MoveRequest, undoMove } from './moveReceipts';

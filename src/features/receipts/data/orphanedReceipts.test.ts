@@ -1,5 +1,5 @@
 import { createFiledReceipt, createFolder } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { returnOrphanedReceiptsToInbox } from './orphanedReceipts';
 

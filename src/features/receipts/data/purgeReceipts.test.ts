@@ -5,8 +5,12 @@ import { createJpegBytes } from '@test/factories/documentBytes';
 import { createReceipt, createReceiptText } from '@test/factories/records';
 import { storeOriginal } from '@test/factories/storeOriginal';
 import { TEST_TIMESTAMP } from '@test/fakes/createFakeClock';
-import { flushPromises } from '@test/flushPromises';
-import { openTestServices, reopenTestServices, type TestServices } from '@test/openTestServices';
+import { flushPromises } from '@test/support/flushPromises';
+import {
+  openTestServices,
+  reopenTestServices,
+  type TestServices,
+} from '@test/support/openTestServices';
 
 import { createPreviewCache } from './createPreviewCache';
 import { purgeExpiredReceipts, purgeReceipts } from './purgeReceipts';

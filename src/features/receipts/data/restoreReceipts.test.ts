@@ -1,6 +1,6 @@
 import { deleteFolder } from '@/features/folders/data/deleteFolder';
 import { createFiledReceipt, createFolder } from '@test/factories/records';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { deleteReceipts } from './deleteReceipts';
 import { restoreReceipts } from './restoreReceipts';

@@ -1,7 +1,7 @@
 import { parseDecimalInput } from '@/core/numberInput';
 import type { Receipt } from '@/core/records/receipt';
 import { createFiledReceipt, createFolder, createReceipt } from '@test/factories/records';
-import { openTestServices, reopenTestServices } from '@test/openTestServices';
+import { openTestServices, reopenTestServices } from '@test/support/openTestServices';
 
 import { createManualReceipt } from './createNewReceipt';
 import { saveReceipt } from './saveReceipt';

@@ -1,7 +1,7 @@
 import { createJpegBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { shareOriginal } from './shareOriginal';
 

@@ -3,8 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Receipt } from '@/core/records/receipt';
 import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import { createReceipt } from '@test/factories/records';
-import { flushPromises } from '@test/flushPromises';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { flushPromises } from '@test/support/flushPromises';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { saveReceipt } from './saveReceipt';
 import { startRateResolver } from './startRateResolver';

@@ -5,13 +5,13 @@ import {
   listGeneratedDates,
   listOccurrences,
 } from '@test/factories/recurringRent';
-import { editNote } from '@test/sync/deviceReceipts';
+import { editNote } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openSyncedDevices,
   syncInOrder,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 import { addDueOccurrences } from './addDueOccurrences';
 import { changeRecurringAmount, endRecurrence } from './editRecurrence';

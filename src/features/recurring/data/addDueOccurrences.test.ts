@@ -4,8 +4,6 @@ import { receiptSchema } from '@/core/records/receipt';
 import { deleteReceipts } from '@/features/receipts/data/deleteReceipts';
 import { purgeReceipts } from '@/features/receipts/data/purgeReceipts';
 import { saveReceipt } from '@/features/receipts/data/saveReceipt';
-import { createBackupBytes, restoreBackupBytes } from '@test/backup/backupBytes';
-import { openFreshInstall } from '@test/backup/openFreshInstall';
 import { createFiledReceipt, createFolder } from '@test/factories/records';
 import {
   createRentEntry,
@@ -13,13 +11,15 @@ import {
   listOccurrences,
 } from '@test/factories/recurringRent';
 import { corruptReceiptPartition } from '@test/faults/corruptStorage';
-import { flushPromises } from '@test/flushPromises';
+import { createBackupBytes, restoreBackupBytes } from '@test/support/backup/backupBytes';
+import { flushPromises } from '@test/support/flushPromises';
 import {
+  openFreshInstall,
   openTestServices,
   reopenTestServices,
   type SeedData,
   type TestServices,
-} from '@test/openTestServices';
+} from '@test/support/openTestServices';
 
 import { addDueOccurrences } from './addDueOccurrences';
 import { startCatchUp } from './startCatchUp';

@@ -6,7 +6,7 @@ import {
   createReceipt,
   createReceiptText,
 } from '@test/factories/records';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { attachToEntry } from './attachToEntry';
 

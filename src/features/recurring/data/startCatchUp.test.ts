@@ -1,7 +1,7 @@
 import { createFiledReceipt, createFolder } from '@test/factories/records';
 import { createRentEntry, listGeneratedDates } from '@test/factories/recurringRent';
-import { flushPromises } from '@test/flushPromises';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { flushPromises } from '@test/support/flushPromises';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { startCatchUp } from './startCatchUp';
 import { startRecurrence } from './startRecurrence';

@@ -1,5 +1,5 @@
 import { createReceipt } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { startRecurrence } from './startRecurrence';
 

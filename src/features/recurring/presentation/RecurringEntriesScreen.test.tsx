@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFolder } from '@test/factories/records';
 import { createRentEntry } from '@test/factories/recurringRent';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderComponent } from '@test/renderComponent';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { RecurringEntriesScreen } from './RecurringEntriesScreen';
 

@@ -1,5 +1,5 @@
 import { createReceipt, createReceiptText } from '@test/factories/records';
-import { openTestServices } from '@test/openTestServices';
+import { openTestServices } from '@test/support/openTestServices';
 
 import { loadSearchEntries } from './loadSearchEntries';
 

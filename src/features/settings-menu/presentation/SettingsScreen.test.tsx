@@ -10,9 +10,9 @@ import {
   reopenTestServices,
   type SeedData,
   type TestServices,
-} from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+} from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function pressSettingsRow(name: string, seedData?: SeedData): Promise<TestServices> {
   const services = await openTestServices(seedData);

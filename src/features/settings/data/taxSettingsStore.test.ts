@@ -1,4 +1,4 @@
-import { openTestServices, reopenTestServices } from '@test/openTestServices';
+import { openTestServices, reopenTestServices } from '@test/support/openTestServices';
 
 import { getTaxSettings, updateTaxSettings } from './taxSettingsStore';
 

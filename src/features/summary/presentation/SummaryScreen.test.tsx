@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import type { Receipt } from '@/core/records/receipt';
 import { BUSINESS_FOLDER, createBusinessReceipt } from '@test/factories/figures';
-import { openTestServices } from '@test/openTestServices';
-import { pressControl } from '@test/pressControl';
-import { renderApp } from '@test/renderApp';
+import { openTestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 const QUARTERLY_RECEIPTS = ['2026-02-01', '2026-05-01', '2026-08-01'].map((date) =>
   createBusinessReceipt({ date }),
@@ -20,9 +20,6 @@ async function openBusinessSummary(
   await pressControl('radio', 'Business');
   await pressControl('button', 'Summary');
 }
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('limits the result to a quarter', async () => {
   await openBusinessSummary(QUARTERLY_RECEIPTS);

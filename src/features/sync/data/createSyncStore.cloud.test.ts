@@ -5,8 +5,8 @@ import {
   relaunchDevice,
   type StoreDevice,
   type SyncTestbed,
-} from '@test/sync/createSyncTestbed';
-import { editNote, getReceipt, listReceipts } from '@test/sync/deviceReceipts';
+} from '@test/support/sync/createSyncTestbed';
+import { editNote, getReceipt, listReceipts } from '@test/support/sync/deviceReceipts';
 
 const receipt = createReceipt();
 let testbed: SyncTestbed;

@@ -11,8 +11,8 @@ import {
   relaunchDevice,
   type StoreDevice,
   type SyncTestbed,
-} from '@test/sync/createSyncTestbed';
-import { addReceiptWithFile, editNote, listReceipts } from '@test/sync/deviceReceipts';
+} from '@test/support/sync/createSyncTestbed';
+import { addReceiptWithFile, editNote, listReceipts } from '@test/support/sync/deviceReceipts';
 
 const receipt = createReceipt();
 let testbed: SyncTestbed;

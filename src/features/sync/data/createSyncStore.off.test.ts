@@ -1,7 +1,7 @@
 import { updateDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import { NAS_LOGIN } from '@test/fakes/createMemoryNasServer';
-import { createSyncTestbed, type StoreDevice } from '@test/sync/createSyncTestbed';
-import { addReceiptWithFile } from '@test/sync/deviceReceipts';
+import { createSyncTestbed, type StoreDevice } from '@test/support/sync/createSyncTestbed';
+import { addReceiptWithFile } from '@test/support/sync/deviceReceipts';
 
 let phone: StoreDevice;
 

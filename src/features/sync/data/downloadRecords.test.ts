@@ -1,13 +1,13 @@
 import { SyncError } from '@/infrastructure/services/syncServices';
 import { createReceipt, createRecurringEntry } from '@test/factories/records';
 import { createReceiptDocument } from '@test/factories/syncDocuments';
-import { listReceipts } from '@test/sync/deviceReceipts';
+import { listReceipts } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openSyncedDevices,
   syncInOrder,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 let phone: EngineDevice;
 let tablet: EngineDevice;

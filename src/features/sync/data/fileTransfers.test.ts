@@ -11,13 +11,13 @@ import {
   getReceipt,
   listReceipts,
   type ReceiptWithFile,
-} from '@test/sync/deviceReceipts';
+} from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openSyncedDevices,
   syncInOrder,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 import { listReportedRecords } from './syncBacklog';
 
@@ -78,6 +78,19 @@ it('replaces a file that the NAS has lost when its receipt is edited', async () 
   await phone.runSync();
 
   expect(await nas.mediaStore.has(fileHash)).toBe(true);
+});
+
+it('reports the progress of file uploads', async () => {
+  await addReceiptWithFile(phone, 'Kiosk');
+  await addReceiptWithFile(phone, 'Bakery');
+  const onFileProgress = jest.fn();
+
+  await phone.runSync({ onFileProgress });
+
+  expect(onFileProgress.mock.calls.flat()).toEqual([
+    { completedCount: 0, totalCount: 2 },
+    { completedCount: 1, totalCount: 2 },
+  ]);
 });
 
 it('reports the progress of file downloads', async () => {

@@ -2,13 +2,13 @@ import times from 'lodash/times';
 
 import type { ChangePage } from '@/infrastructure/services/syncServices';
 import { createReceipt } from '@test/factories/records';
-import { editNote } from '@test/sync/deviceReceipts';
+import { editNote } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openEngineDevice,
   TARGET_KINDS,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 const receipt = createReceipt({ id: 'aa000000-0000-4000-8000-000000000000', merchant: 'Kiosk' });
 const receipts = [receipt, ...times(4999, () => createReceipt())];

@@ -7,13 +7,13 @@ import { createReceipt, createReceiptText } from '@test/factories/records';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { interceptRequests } from '@test/fakes/interceptRequests';
 import { interceptWrites } from '@test/faults/interceptWrites';
-import { addReceiptWithFile, editNote, listReceipts } from '@test/sync/deviceReceipts';
+import { addReceiptWithFile, editNote, listReceipts } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openEngineDevice,
   syncInOrder,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 const SCENARIOS = [
   { name: 'a cloud sync', targetKind: 'cloud', isSwitchingToNas: false, fileCount: 1 },

@@ -1,14 +1,14 @@
 import type { SyncDocument } from '@/core/records/syncDocument';
 import { createReceipt, createReceiptText } from '@test/factories/records';
 import { createReceiptDocument } from '@test/factories/syncDocuments';
-import { editNote, getReceipt, listReceipts } from '@test/sync/deviceReceipts';
+import { editNote, getReceipt, listReceipts } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openEngineDevice,
   openSyncedDevices,
   syncInOrder,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 import { listReportedRecords } from './syncBacklog';
 import { NewerSyncFormatError } from '../domain/parseDownloadedDocument';

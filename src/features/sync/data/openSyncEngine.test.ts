@@ -14,7 +14,7 @@ import {
   createTrip,
 } from '@test/factories/records';
 import { interceptRequests } from '@test/fakes/interceptRequests';
-import { editNote, getReceipt, listReceipts } from '@test/sync/deviceReceipts';
+import { editNote, getReceipt, listReceipts } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
@@ -22,7 +22,7 @@ import {
   openSyncedDevices,
   syncInOrder,
   TARGET_KINDS,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 const receipt = createReceipt({ date: '2026-10-10' });
 const folder = createFolder();

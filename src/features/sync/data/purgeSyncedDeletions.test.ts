@@ -3,13 +3,13 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { deleteReceipts } from '@/features/receipts/data/deleteReceipts';
 import { restoreReceipts } from '@/features/receipts/data/restoreReceipts';
 import { SyncError } from '@/infrastructure/services/syncServices';
-import { addReceiptWithFile, getReceipt } from '@test/sync/deviceReceipts';
+import { addReceiptWithFile, getReceipt } from '@test/support/sync/deviceReceipts';
 import {
   createEmptyTarget,
   type EngineDevice,
   openSyncedDevices,
   syncInOrder,
-} from '@test/sync/openEngineDevice';
+} from '@test/support/sync/openEngineDevice';
 
 let phone: EngineDevice;
 let tablet: EngineDevice;

@@ -12,7 +12,7 @@ import { ServicesContext } from '@/infrastructure/services/useServices';
 import { createTheme } from '@/infrastructure/theme/createTheme';
 import { ReducedMotionProvider } from '@/infrastructure/theme/ReducedMotionProvider';
 
-import { openTestServices, type TestServices } from './openTestServices';
+import { openTestServices, type TestServices } from '../openTestServices';
 
 const THEME = createTheme({ themeName: 'navy', colorScheme: 'light', fontFamily: 'Outfit' });
 

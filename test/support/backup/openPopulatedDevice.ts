@@ -1,6 +1,6 @@
 import { createTombstone } from '@/features/receipts/domain/trash';
 
-import { createJpegBytes } from '../factories/documentBytes';
+import { createJpegBytes } from '../../factories/documentBytes';
 import {
   createFiledReceipt,
   createFolder,
@@ -8,9 +8,9 @@ import {
   createReceiptText,
   createRecurringEntry,
   createTrip,
-} from '../factories/records';
-import { storeOriginal } from '../factories/storeOriginal';
-import { TEST_TIMESTAMP } from '../fakes/createFakeClock';
+} from '../../factories/records';
+import { storeOriginal } from '../../factories/storeOriginal';
+import { TEST_TIMESTAMP } from '../../fakes/createFakeClock';
 import { openTestServices, type TestServices } from '../openTestServices';
 
 /**

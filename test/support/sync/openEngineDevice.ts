@@ -9,9 +9,9 @@ import {
   type SyncRunOptions,
 } from '@/features/sync/data/openSyncEngine';
 
-import type { FakeServices } from '../fakes/createFakeServices';
-import { createMemoryCloudTarget } from '../fakes/createMemoryCloudTarget';
-import { createMemoryNasServer, NAS_LOGIN } from '../fakes/createMemoryNasServer';
+import type { FakeServices } from '../../fakes/createFakeServices';
+import { createMemoryCloudTarget } from '../../fakes/createMemoryCloudTarget';
+import { createMemoryNasServer, NAS_LOGIN } from '../../fakes/createMemoryNasServer';
 import {
   openTestServices,
   reopenTestServices,

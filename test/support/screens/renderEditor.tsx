@@ -7,8 +7,8 @@ import { ReceiptEditor } from '@/features/receipt-editor/presentation/ReceiptEdi
 import { ReceiptsProvider } from '@/features/receipts/presentation/ReceiptsProvider';
 
 import type { TestServices } from '../openTestServices';
-import { pressControl } from '../pressControl';
-import { renderComponent } from '../renderComponent';
+import { pressControl } from './pressControl';
+import { renderComponent } from './renderComponent';
 
 interface EditorOptions {
   /** Omit it for a new entry. */

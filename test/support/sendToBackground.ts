@@ -1,4 +1,4 @@
-import type { FakeServices } from './fakes/createFakeServices';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 /** Leaves the app, advances the clock by `durationMs`, and returns to the app. */
 export function sendToBackground({ appLifecycle, clock }: FakeServices, durationMs: number): void {

@@ -3,7 +3,8 @@ import { createNewReceipt } from '@/features/receipts/data/createNewReceipt';
 import { saveReceipt } from '@/features/receipts/data/saveReceipt';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
-import { createJpegBytes } from '../factories/documentBytes';
+import { createJpegBytes } from '../../factories/documentBytes';
+import { storeOriginal } from '../../factories/storeOriginal';
 
 export type ReceiptWithFile = Receipt & { fileHash: string };
 
@@ -30,10 +31,8 @@ export async function addReceiptWithFile(
   { services }: Device,
   printedText: string,
 ): Promise<ReceiptWithFile> {
-  const bytes = createJpegBytes(printedText);
-  const fileHash = await services.crypto.computeSha256(bytes);
-  const receipt = { ...createNewReceipt(services, 'camera'), fileHash, fileType: 'jpeg' as const };
-  await services.mediaStore.put(fileHash, bytes);
+  const original = await storeOriginal(services, createJpegBytes(printedText));
+  const receipt = { ...createNewReceipt(services, 'camera'), ...original };
   await services.database.saveChanges(() => ({ receipts: [receipt] }));
   return receipt;
 }

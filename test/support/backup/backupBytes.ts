@@ -3,8 +3,8 @@ import type { RestorePlan } from '@/features/backup/data/planRestore';
 import { restoreBackup, type RestoreResult } from '@/features/backup/data/restoreBackup';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
-import { createPickedFile } from '../factories/createPickedFile';
-import { createTaskControl } from '../factories/createTaskControl';
+import { createPickedFile } from '../../factories/createPickedFile';
+import { createTaskControl } from '../../factories/createTaskControl';
 
 export async function createBackupBytes(services: AppServices): Promise<Uint8Array> {
   const { uri } = await createBackup(services, createTaskControl());

@@ -2,11 +2,15 @@ import { updateDeviceSettings } from '@/features/settings/data/deviceSettingsSto
 import { createSyncStore, type SyncStore } from '@/features/sync/data/createSyncStore';
 import { SyncError, type SyncFailureCause } from '@/infrastructure/services/syncServices';
 
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-import { createMemoryCloudServer, type MemoryCloudServer } from '../fakes/createMemoryCloudServer';
-import { createMemoryNasServer, type MemoryNasServer } from '../fakes/createMemoryNasServer';
-import { interceptRequests, type RequestInterceptor } from '../fakes/interceptRequests';
+import type { FakeServices } from '../../fakes/createFakeServices';
 import {
+  createMemoryCloudServer,
+  type MemoryCloudServer,
+} from '../../fakes/createMemoryCloudServer';
+import { createMemoryNasServer, type MemoryNasServer } from '../../fakes/createMemoryNasServer';
+import { interceptRequests, type RequestInterceptor } from '../../fakes/interceptRequests';
+import {
+  openFreshInstall,
   openTestServices,
   reopenTestServices,
   type SeedData,
@@ -95,7 +99,7 @@ export function createSyncTestbed(): SyncTestbed {
 
     async openDeviceBeforeOnboarding() {
       const network = createNetwork();
-      const services = await reopenTestServices(createFakeServices(network.serviceOverrides));
+      const services = await openFreshInstall(network.serviceOverrides);
       await updateDeviceSettings(services.database, { proOwned: true });
       return startDevice(services, network);
     },

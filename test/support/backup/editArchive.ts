@@ -2,7 +2,7 @@ import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
 import { type Manifest, MANIFEST_NAME } from '@/features/backup/domain/manifest';
 
-import { nodeCrypto } from '../fakes/nodeCrypto';
+import { nodeCrypto } from '../../fakes/nodeCrypto';
 
 export function editEntries(bytes: Uint8Array, edit: (entries: Unzipped) => Unzipped): Uint8Array {
   return zipSync(edit(unzipSync(bytes)));

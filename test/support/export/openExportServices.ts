@@ -5,8 +5,8 @@ import {
   createBusinessReceipt,
   PRIVATE_FOLDER,
   RENTAL_FOLDER,
-} from '../factories/figures';
-import { storeOriginal } from '../factories/storeOriginal';
+} from '../../factories/figures';
+import { storeOriginal } from '../../factories/storeOriginal';
 import { openTestServices, type SeedData, type TestServices } from '../openTestServices';
 
 /** Links a receipt to a file that is not in the media store. */
@@ -21,7 +21,7 @@ export function openExportServices(seedData: SeedData = {}): Promise<TestService
 }
 
 /** Adds a business receipt whose original is `bytes`. */
-export async function addReceiptWithFile(
+export async function addBusinessReceipt(
   services: TestServices,
   bytes: Uint8Array,
   { fileType, ...overrides }: Partial<Receipt> & { fileType?: FileType } = {},
@@ -31,8 +31,4 @@ export async function addReceiptWithFile(
     ...overrides,
   });
   await services.database.saveChanges(() => ({ receipts: [receipt] }));
-}
-
-export function listCachedFileUris({ fileSystem }: TestServices): string[] {
-  return [...fileSystem.files.keys()].filter((uri) => uri.startsWith(fileSystem.cacheDirectoryUri));
 }

@@ -5,7 +5,7 @@ import {
 } from '@/features/receipt-editor/domain/receiptFormValues';
 import { createNumberFormatters } from '@/infrastructure/localization/createNumberFormatters';
 
-import { createReceipt } from '../factories/records';
+import { createReceipt } from './records';
 
 export const ENGLISH_NOTATION = createNumberFormatters('en');
 

@@ -1,9 +1,9 @@
 import type { Receipt } from '@/core/records/receipt';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
-import { createJpegBytes } from '../factories/documentBytes';
-import { createReceipt } from '../factories/records';
-import { storeOriginal } from '../factories/storeOriginal';
+import { createJpegBytes } from './documentBytes';
+import { createReceipt } from './records';
+import { storeOriginal } from './storeOriginal';
 
 /** Stores a scanned receipt and a file that no other receipt has. */
 export async function saveReceiptWithOriginal(
