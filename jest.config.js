@@ -26,6 +26,9 @@ function createScreenProject(platform) {
     moduleNameMapper: { ...sharedOptions.moduleNameMapper, '^uuid$': require.resolve('uuid') },
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
+    // Queries wait in simulated time, so machine load cannot time them out, and no timer fires
+    // outside act().
+    fakeTimers: { enableGlobally: true },
     setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.js'],
   };
 }
