@@ -6,18 +6,21 @@ import { DevMenu } from './DevMenu';
 import { MenuChoice } from './MenuChoice';
 import { MENU_COLORS } from './menuColors';
 import { MenuSection } from './MenuSection';
+import { useQueryParameter } from './useQueryParameter';
 import { getBareAppPath } from '../bareAppUrl';
 import type { DevControls } from '../createDevControls';
 import { type ViewportName, VIEWPORTS } from '../viewports';
 
+const VIEWPORT_NAMES = Object.keys(VIEWPORTS) as ViewportName[];
+const FONT_SCALES = [1, 2];
 const MENU_WIDTH = 400;
-const STAGE_MARGIN = 16;
+const PREVIEW_MARGIN = 16;
 const BEZEL_WIDTH = 10;
 
 /** Shows the app in an iframe, so that its window has the size of the selected device. */
 export function DesktopPreview(): ReactElement {
-  const [viewportName, setViewportName] = useState<ViewportName>('phone');
-  const [fontScale, setFontScale] = useState(1);
+  const [viewportName, setViewportName] = useQueryParameter('size', VIEWPORT_NAMES, 'phone');
+  const [fontScale, setFontScale] = useQueryParameter('fontScale', FONT_SCALES, 1);
   const [controls, setControls] = useState<DevControls | null>(null);
   const frameRef = useRef<HTMLIFrameElement>(null);
   const windowSize = useWindowDimensions();
@@ -33,13 +36,13 @@ export function DesktopPreview(): ReactElement {
   const { width, height } = VIEWPORTS[viewportName];
   const scale = Math.min(
     1,
-    (windowSize.width - MENU_WIDTH - 2 * STAGE_MARGIN) / (width + 2 * BEZEL_WIDTH),
-    (windowSize.height - 2 * STAGE_MARGIN) / (height + 2 * BEZEL_WIDTH),
+    (windowSize.width - MENU_WIDTH - 2 * PREVIEW_MARGIN) / (width + 2 * BEZEL_WIDTH),
+    (windowSize.height - 2 * PREVIEW_MARGIN) / (height + 2 * BEZEL_WIDTH),
   );
 
   return (
     <Page>
-      <Stage>
+      <PreviewArea>
         <Bezel style={{ transform: [{ scale }] }}>
           <iframe
             ref={frameRef}
@@ -48,19 +51,19 @@ export function DesktopPreview(): ReactElement {
             style={{ width, height, border: 0, borderRadius: 22, background: 'white' }}
           />
         </Bezel>
-      </Stage>
+      </PreviewArea>
       <Sidebar>
         <DevMenu controls={controls}>
           <MenuSection title="Preview">
             <MenuChoice
               name="size"
-              options={Object.keys(VIEWPORTS) as ViewportName[]}
+              options={VIEWPORT_NAMES}
               value={viewportName}
               onSelect={setViewportName}
             />
             <MenuChoice
               name="fontScale"
-              options={[1, 2]}
+              options={FONT_SCALES}
               value={fontScale}
               onSelect={setFontScale}
             />
@@ -76,11 +79,11 @@ const Page = styled.View`
   flex-direction: row;
 `;
 
-const Stage = styled.View`
+const PreviewArea = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
-  background-color: ${MENU_COLORS.stage};
+  background-color: ${MENU_COLORS.previewArea};
 `;
 
 const Bezel = styled.View`

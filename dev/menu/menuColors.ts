@@ -1,6 +1,6 @@
 /** The menu renders outside the app's theme, and is always dark so that it looks like a tool. */
 export const MENU_COLORS = {
-  stage: '#e2e7f0',
+  previewArea: '#e2e7f0',
   bezel: '#0d1630',
   panel: '#141b30',
   control: '#27314d',

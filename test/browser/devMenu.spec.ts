@@ -18,6 +18,17 @@ test('gives the app the window of the selected device', async ({ openApp }) => {
   await expect(page.frameLocator('iframe').locator('html')).toHaveJSProperty('clientWidth', 1180);
 });
 
+test('keeps the selected device after a reload', async ({ openApp }) => {
+  const { page } = await openApp({ viewport: DESKTOP_VIEWPORT });
+  await page.goto('/');
+  const tabletOption = page.getByRole('radio', { name: 'Tablet', exact: true });
+  await tabletOption.click();
+
+  await page.reload();
+
+  await expect(tabletOption).toBeChecked();
+});
+
 test('loads a demo year', async ({ openApp }) => {
   const app = await openApp({ seed: 'none', viewport: DESKTOP_VIEWPORT });
   await app.page.goto('/');
