@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Folder } from '@/core/records/folder';
 import { createBlankReceipt, type Receipt } from '@/core/records/receipt';
 import { createBlankReceiptText, type ReceiptText } from '@/core/records/receiptText';
@@ -9,12 +7,13 @@ import type { Trip } from '@/core/records/trip';
 import type { TaxSettings } from '@/features/settings/domain/taxSettings';
 
 import { TEST_TIMESTAMP } from '../fakes/createFakeClock';
+import { createTestId } from '../fakes/createTestId';
 
 const CREATION_TIMESTAMP = TEST_TIMESTAMP - 3_600_000;
 
 function createRecordFields(): SyncedRecord & { createdAt: number } {
   return {
-    id: randomUUID(),
+    id: createTestId(),
     updatedAt: CREATION_TIMESTAMP,
     deletedAt: null,
     createdAt: CREATION_TIMESTAMP,
@@ -37,7 +36,7 @@ export function createFiledReceipt(folder: Folder, overrides: Partial<Receipt> =
 }
 
 export function createReceiptText(overrides: Partial<ReceiptText> = {}): ReceiptText {
-  return { ...createBlankReceiptText(randomUUID()), ...overrides };
+  return { ...createBlankReceiptText(createTestId()), ...overrides };
 }
 
 export function createFolder(overrides: Partial<Folder> = {}): Folder {

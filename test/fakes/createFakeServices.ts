@@ -16,6 +16,7 @@ import {
   type MemoryKeyValueStorage,
 } from './createMemoryKeyValueStorage';
 import { createMemorySecretStorage } from './createMemorySecretStorage';
+import { createTestId } from './createTestId';
 import { nodeCrypto } from './nodeCrypto';
 import { nodePdfFontSource } from './nodePdfFontSource';
 
@@ -56,7 +57,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
 
     appLifecycle: createFakeAppLifecycle(),
     clock: createFakeClock(),
-    crypto: { ...nodeCrypto },
+    crypto: { ...nodeCrypto, createUuid: createTestId },
     deviceAuthenticator: {
       hasPasscode: async () => true,
       authenticateUser: async () => 'authenticated',
