@@ -12,7 +12,7 @@ interface DevAppProps {
   hasMenu: boolean;
 }
 
-/** Hands `controls` to the browser tests, and to the menu beside the device frame. */
+/** Exposes `controls` to the browser tests, and to the menu beside the device frame. */
 function publishControls(controls: DevControls): void {
   if (Platform.OS !== 'web') return;
   window.devControls = controls;

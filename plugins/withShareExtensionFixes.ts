@@ -63,7 +63,7 @@ function acceptPdfData(controllerPath: string): void {
   );
 }
 
-/** The template leaves a second copy in the app group, where it would outlive its receipt. */
+/** The template leaves a second copy in the app group, which is never deleted. */
 function relocateScreenshotFiles(controllerPath: string): void {
   replaceInFile(
     controllerPath,

@@ -26,7 +26,7 @@ const FIREBASE_ARGUMENTS = [
 const ISOLATION_VARIABLES = {
   // Google's libraries probe the cloud metadata address for credentials.
   METADATA_SERVER_DETECTION: 'none',
-  // The CLI asks the npm registry for newer versions of itself and of firebase-functions.
+  // The CLI queries the npm registry for newer versions of itself and of firebase-functions.
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
   // Function discovery listens on every network interface, unless it writes to a file.

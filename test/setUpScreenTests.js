@@ -24,6 +24,6 @@ beforeEach(() => {
   const { AccessibilityInfo, Dimensions } = require('react-native');
   // The preset's font scale of 2 would select the stacked layout.
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-  // With reduced motion no animation outlives its test. A test of animations resolves with false.
+  // Reduced motion renders final states immediately. A test of animations resolves with false.
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true);
 });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { NAS_LOGIN } from '@test/fakes/createMemoryNasServer';
+import { createTestDirectory } from '@test/support/createTestDirectory';
 import { type LoopbackServer, startLoopbackServer } from '@test/support/startLoopbackServer';
 
 import { createDevServer } from './createDevServer';
 import { type ConnectService, createServiceConnector, getDeviceUrl } from '../protocol';
-import { createTestDirectory } from '@test/support/createTestDirectory';
 
 let server: LoopbackServer;
 

@@ -10,7 +10,7 @@ import type { StandInContext } from './standInContext';
 import { getFileRootUrl } from '../protocol';
 
 export interface IncomingFileStandIn extends IncomingFileSource {
-  /** Moves `files` into the queue, as if another app had handed them over. */
+  /** Moves `files` into the queue, as if another app had shared them. */
   receiveFiles(files: readonly PickedFile[], source: IncomingFile['source']): Promise<void>;
 }
 

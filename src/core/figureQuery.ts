@@ -43,5 +43,5 @@ export interface FigureQuery extends FigureScope {
   figure: Figure;
 }
 
-/** Why a receipt of any year awaits the user. */
+/** Why a receipt of any year needs user action. */
 export type AttentionReason = 'inbox' | 'doubtful' | 'rateMissing' | 'incomplete';

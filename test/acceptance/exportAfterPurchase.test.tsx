@@ -30,9 +30,8 @@ it('passes a ZIP archive to the share sheet after the purchase', async () => {
   await pressControl('button', 'Unlock for €24.99');
   await pressControl('button', 'Export ZIP');
 
-  await waitFor(
-    () => expect(shareFile).toHaveBeenCalledWith(expect.any(String), 'application/zip'),
-    { timeout: 30_000 },
+  await waitFor(() =>
+    expect(shareFile).toHaveBeenCalledWith(expect.any(String), 'application/zip'),
   );
   const [uri = ''] = shareFile.mock.lastCall ?? [];
   expect(readArchive(await services.fileSystem.readBytes(uri)).paths).toEqual([

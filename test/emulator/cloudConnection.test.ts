@@ -126,7 +126,7 @@ describe('verifyPurchase', () => {
     ]);
   });
 
-  it('displaces no uid when an entitled uid verifies again', async () => {
+  it('evicts no uid when an entitled uid verifies again', async () => {
     const proof = createPurchaseProof();
     const devices = await createEntitledDevices(5, proof);
 

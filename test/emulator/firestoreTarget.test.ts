@@ -173,7 +173,7 @@ describe('subscribeToChanges', () => {
     const listener = jest.fn();
 
     const unsubscribe = target.subscribeToChanges(cursor, listener);
-    // Queries share one stream, so the first snapshots arrive before this reply.
+    // Queries share one stream, so the first snapshots arrive before this response.
     await target.downloadChanges(cursor);
     unsubscribe();
 

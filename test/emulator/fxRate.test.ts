@@ -5,8 +5,8 @@ import { createDevice, createSignedInDevice, shutDownDevices } from './support/t
 const RATE_REQUEST = { date: '2025-01-14', currency: 'USD', baseCurrency: 'EUR' };
 
 async function callFxRate(data: unknown): Promise<unknown> {
-  const reply = await httpsCallable(createDevice().getClients().functions, 'fxRate')(data);
-  return reply.data;
+  const response = await httpsCallable(createDevice().getClients().functions, 'fxRate')(data);
+  return response.data;
 }
 
 // The emulator's cold start can exceed the 8 s timeout of fetchRate.

@@ -4,7 +4,7 @@ import type { Services } from '@/infrastructure/services/services';
 import { createPickedFile } from './createPickedFile';
 import { createJpegBytes } from './documentBytes';
 
-/** Creates a JPEG with unique content, as another app hands it over. */
+/** Creates a JPEG with unique content, as another app shares it. */
 export async function createIncomingFile(
   services: Services,
   source: IncomingFile['source'] = 'share',

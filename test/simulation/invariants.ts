@@ -7,7 +7,7 @@ import type { SimulationResult } from './runSchedule';
 import type { Schedule } from './schedules';
 import { listReceipts } from '../support/sync/deviceReceipts';
 
-/** The fields that the user operations set and no automatic change touches, short of a purge. */
+/** The fields that the user operations set and no automatic change modifies, except a purge. */
 const USER_FIELD_NAMES = ['deletedAt', 'note', 'fileHash', 'name', 'purpose', 'value'];
 
 function assertDevicesConverged({ devices, newDevice }: SimulationResult): void {
@@ -23,12 +23,12 @@ function assertNoUserChangeLost({ newDevice, history }: SimulationResult): void 
   for (const { record } of history.userChanges) {
     const finalRecord = finalRecords.find(({ id }) => id === record.id);
     assert(finalRecord, `Record ${record.id} is lost`);
-    assert(finalRecord.updatedAt >= record.updatedAt, `An older version of ${record.id} won`);
+    assert(finalRecord.updatedAt >= record.updatedAt, `An older version of ${record.id} is final`);
   }
 
   for (const record of finalRecords) {
     const origin = history.findOrigin(record);
-    assert(origin && !origin.isSuperseded, `A change to ${record.id} yielded to its predecessor`);
+    assert(origin && !origin.isSuperseded, `A change to ${record.id} was reverted`);
     const fieldNames = 'isPurged' in record && record.isPurged ? ['deletedAt'] : USER_FIELD_NAMES;
     expect(pick(record, fieldNames)).toEqual(pick(origin.record, fieldNames));
   }

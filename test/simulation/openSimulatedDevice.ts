@@ -1,6 +1,6 @@
 import type { SyncConnection } from '@/features/sync/data/openSyncEngine';
 
-import type { Disturbance, Step } from './schedules';
+import type { Injection, Step } from './schedules';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { interceptRequests } from '../fakes/interceptRequests';
 import { interceptWrites } from '../faults/interceptWrites';
@@ -19,37 +19,36 @@ interface SimulatedDeviceOptions {
 
 export interface SimulatedDevice extends EngineDevice {
   isSyncing(): boolean;
-  runDisturbedSync(disturbance: Disturbance | null): Promise<void>;
+  runSyncWithInjection(injection: Injection | null): Promise<void>;
 }
 
 export async function openSimulatedDevice(
   options: SimulatedDeviceOptions,
 ): Promise<SimulatedDevice> {
-  let run: { disturbance: Disturbance | null; requestCount: number; writeCount: number } | null =
-    null;
+  let run: { injection: Injection | null; requestCount: number; writeCount: number } | null = null;
 
-  function disturbWrite(): void {
-    if (!run?.disturbance) return;
-    const { kind, index } = run.disturbance;
+  function interceptWrite(): void {
+    if (!run?.injection) return;
+    const { kind, index } = run.injection;
     const writeIndex = run.writeCount++;
     if (kind === 'failedWrite' && writeIndex === index) throw new InjectedFault();
     if (kind === 'killedAtWrite' && writeIndex >= index) throw new InjectedFault();
   }
 
-  async function disturbRequest(sendRequest: () => Promise<unknown>): Promise<unknown> {
-    if (!run?.disturbance || run.requestCount++ !== run.disturbance.index) return sendRequest();
+  async function interceptRequest(sendRequest: () => Promise<unknown>): Promise<unknown> {
+    if (!run?.injection || run.requestCount++ !== run.injection.index) return sendRequest();
 
-    const { disturbance } = run;
-    if (disturbance.kind === 'lostRequest') throw new InjectedFault();
-    if (disturbance.kind === 'concurrentSteps') await options.runSteps(disturbance.steps);
+    const { injection } = run;
+    if (injection.kind === 'lostRequest') throw new InjectedFault();
+    if (injection.kind === 'concurrentSteps') await options.runSteps(injection.steps);
     const response = await sendRequest();
-    if (disturbance.kind === 'lostResponse') throw new InjectedFault();
+    if (injection.kind === 'lostResponse') throw new InjectedFault();
     return response;
   }
 
   const device = await openEngineDevice(options.connection, options.seedData, {
     ...options.overrides,
-    ...interceptWrites(createFakeServices(), disturbWrite),
+    ...interceptWrites(createFakeServices(), interceptWrite),
   });
   const reopenStorage = device.relaunchApp;
   options.onLaunch(device);
@@ -59,16 +58,20 @@ export async function openSimulatedDevice(
     options.onLaunch(device);
   }
 
-  async function runDisturbedSync(disturbance: Disturbance | null): Promise<void> {
-    run = { disturbance, requestCount: 0, writeCount: 0 };
+  async function runSyncWithInjection(injection: Injection | null): Promise<void> {
+    run = { injection, requestCount: 0, writeCount: 0 };
     try {
-      await device.engine.runSync(interceptRequests(device.connection, disturbRequest));
+      await device.engine.runSync(interceptRequests(device.connection, interceptRequest));
     } catch (error) {
       if (!(error instanceof InjectedFault)) throw error;
     }
     run = null;
-    if (disturbance?.kind === 'killedAtWrite') await relaunchApp();
+    if (injection?.kind === 'killedAtWrite') await relaunchApp();
   }
 
-  return Object.assign(device, { relaunchApp, runDisturbedSync, isSyncing: () => run !== null });
+  return Object.assign(device, {
+    relaunchApp,
+    runSyncWithInjection,
+    isSyncing: () => run !== null,
+  });
 }

@@ -94,7 +94,7 @@ export const USER_OPERATIONS = {
     updateTaxSettings(services, { vatPeriods: [{ startYear: 2024 + choice, chargesVat: true }] }),
 } satisfies Record<string, Operation>;
 
-/** These must never outrank a user's edit on another device. */
+/** These must never supersede a user's edit on another device. */
 export const AUTOMATIC_OPERATIONS = {
   purgeReceipt: (services, { choice }) => purgeReceipts(services, chooseTrashIds(services, choice)),
 

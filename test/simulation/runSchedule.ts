@@ -67,7 +67,7 @@ export async function runSchedule({ targetKind, steps }: Schedule): Promise<Simu
 
     // A concurrent step can select the device whose run it interrupts.
     if (device.isSyncing()) return;
-    if (action.kind === 'sync') await device.runDisturbedSync(action.disturbance);
+    if (action.kind === 'sync') await device.runSyncWithInjection(action.injection);
     if (action.kind === 'relaunch') await device.relaunchApp();
     if (action.kind === 'switchTarget') device.connection = finalConnection;
   }

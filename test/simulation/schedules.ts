@@ -6,13 +6,13 @@ import { AUTOMATIC_OPERATIONS, type OperationName, USER_OPERATIONS } from './ope
 export type DeviceIndex = 0 | 1 | 2;
 
 /** What happens at the request, or for a write fault at the device write, with this index. */
-export type Disturbance =
+export type Injection =
   | { kind: 'lostRequest' | 'lostResponse' | 'failedWrite' | 'killedAtWrite'; index: number }
   | { kind: 'concurrentSteps'; index: number; steps: Step[] };
 
 type Action =
   | { kind: 'operation'; name: OperationName; choice: number }
-  | { kind: 'sync'; disturbance: Disturbance | null }
+  | { kind: 'sync'; injection: Injection | null }
   | { kind: 'relaunch' | 'switchTarget' };
 
 export interface Step {
@@ -49,15 +49,15 @@ const operationArbitrary: fc.Arbitrary<Action> = fc.record({
   choice: fc.nat(2),
 });
 
-const faultArbitrary: fc.Arbitrary<Disturbance> = fc.record({
+const faultArbitrary: fc.Arbitrary<Injection> = fc.record({
   kind: fc.constantFrom('lostRequest', 'lostResponse', 'failedWrite', 'killedAtWrite'),
   index: fc.nat(8),
 });
 
-function createStepArbitrary(disturbance: fc.Arbitrary<Disturbance>): fc.Arbitrary<Step> {
+function createStepArbitrary(injection: fc.Arbitrary<Injection>): fc.Arbitrary<Step> {
   const sync = fc.record({
     kind: fc.constant('sync'),
-    disturbance: fc.option(disturbance, { freq: 3 }),
+    injection: fc.option(injection, { freq: 3 }),
   });
   const deviceEvent = fc.record({ kind: fc.constantFrom('relaunch', 'switchTarget') });
   return fc.record({
@@ -71,7 +71,7 @@ function createStepArbitrary(disturbance: fc.Arbitrary<Disturbance>): fc.Arbitra
   });
 }
 
-const concurrencyArbitrary: fc.Arbitrary<Disturbance> = fc.record({
+const concurrencyArbitrary: fc.Arbitrary<Injection> = fc.record({
   kind: fc.constant('concurrentSteps'),
   index: fc.integer({ min: 1, max: 4 }),
   steps: fc.array(createStepArbitrary(faultArbitrary), { maxLength: 6 }),

@@ -5,21 +5,21 @@ import { type LoopbackServer, startLoopbackServer } from './startLoopbackServer'
 interface MockApi {
   origin: string;
   requests: IncomingMessage[];
-  /** The reply to every request. Null leaves requests unanswered. */
-  reply: { status: number; body?: string | Uint8Array } | null;
+  /** The response to every request. Null leaves requests pending. */
+  response: { status: number; body?: string | Uint8Array } | null;
 }
 
 /** Registers the hooks that run a new loopback server for each test. */
 export function setUpMockApi(): MockApi {
-  const api: MockApi = { origin: '', requests: [], reply: null };
+  const api: MockApi = { origin: '', requests: [], response: null };
   let server: LoopbackServer;
 
   beforeEach(async () => {
     server = await startLoopbackServer((request, response) => {
       api.requests.push(request);
-      if (api.reply) response.writeHead(api.reply.status).end(api.reply.body);
+      if (api.response) response.writeHead(api.response.status).end(api.response.body);
     });
-    Object.assign(api, { origin: server.origin, requests: [], reply: null });
+    Object.assign(api, { origin: server.origin, requests: [], response: null });
   });
   afterEach(() => server.stopServer());
 

@@ -16,7 +16,7 @@ import type { Database } from '@/infrastructure/storage/openDatabase';
 
 import type { DemoContext } from './createDemoReceipts';
 
-/** The answers to onboarding. A device that is already onboarded keeps its own. */
+/** The onboarding settings. A device that is already onboarded keeps its own. */
 export interface SeedOptions {
   today: CalendarDate;
   deviceLanguage: Language;

@@ -26,6 +26,10 @@ export interface OcrEngine {
   terminateWorkers(): Promise<void>;
 }
 
+function getScript(language: Language): 'cyrillic' | 'latin' {
+  return language === 'ru' ? 'cyrillic' : 'latin';
+}
+
 /** Tesseract would read the code's pattern as text. */
 function eraseQrCode(canvas: Canvas, position: Position, scale: number): void {
   const { topLeft, topRight, bottomRight, bottomLeft } = position;
@@ -35,7 +39,8 @@ function eraseQrCode(canvas: Canvas, position: Position, scale: number): void {
     context.lineTo(x * scale, y * scale);
   }
   context.closePath();
-  context.fillStyle = context.strokeStyle = 'white';
+  context.fillStyle = 'white';
+  context.strokeStyle = 'white';
   context.lineWidth = 4 * scale;
   context.fill();
   context.stroke();
@@ -64,7 +69,9 @@ export function createOcrEngine(): OcrEngine {
   async function readBestPage(image: Buffer, languages: readonly Language[]): Promise<Page> {
     const [language = 'en', ...otherLanguages] = languages.filter(isModelInstalled);
     const page = await readPage(image, language);
-    const otherScriptLanguage = otherLanguages.find((other) => [language, other].includes('ru'));
+    const otherScriptLanguage = otherLanguages.find(
+      (other) => getScript(other) !== getScript(language),
+    );
     if (page.confidence >= MIN_PAGE_CONFIDENCE || !otherScriptLanguage) return page;
 
     const otherPage = await readPage(image, otherScriptLanguage);

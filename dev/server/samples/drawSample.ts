@@ -10,9 +10,9 @@ import { listPrintedRows } from './listPrintedRows';
 import { createWhiteCanvas } from '../documents/createWhiteCanvas';
 import { createQrCode } from '../recognition/qrCodes';
 
-const DESK_COLORS = ['#d9ceb9', '#c9d1de', '#cfd8cb'];
+const BACKGROUND_COLORS = ['#d9ceb9', '#c9d1de', '#cfd8cb'];
 const BRAND_COLORS = ['#6a3fd0', '#0e7c6b', '#1d63b8', '#c8551b'];
-const RECEIPT = { width: 760, deskMargin: 56, textMargin: 100, toothWidth: 24, qrModuleSize: 4 };
+const RECEIPT = { width: 760, paperMargin: 56, textMargin: 100, zigzagWidth: 24, qrModuleSize: 4 };
 /** A4 at 120 dpi. */
 const INVOICE = { width: 992, height: 1403, margin: 96, bannerHeight: 48 };
 
@@ -26,15 +26,15 @@ function selectColor(colors: readonly string[], { merchant }: SampleDocument): s
 }
 
 function drawTornPaper(context: SKRSContext2D, bottom: number): void {
-  const { width, deskMargin, toothWidth } = RECEIPT;
+  const { width, paperMargin, zigzagWidth } = RECEIPT;
   context.beginPath();
-  context.moveTo(deskMargin, bottom);
-  for (let x = deskMargin; x < width - deskMargin; x += toothWidth) {
-    context.lineTo(x + toothWidth / 2, bottom + toothWidth / 2);
-    context.lineTo(x + toothWidth, bottom);
+  context.moveTo(paperMargin, bottom);
+  for (let x = paperMargin; x < width - paperMargin; x += zigzagWidth) {
+    context.lineTo(x + zigzagWidth / 2, bottom + zigzagWidth / 2);
+    context.lineTo(x + zigzagWidth, bottom);
   }
-  context.lineTo(width - deskMargin, deskMargin);
-  context.lineTo(deskMargin, deskMargin);
+  context.lineTo(width - paperMargin, paperMargin);
+  context.lineTo(paperMargin, paperMargin);
   context.fillStyle = '#fdfcf7';
   context.fill();
 }
@@ -55,7 +55,7 @@ function drawQrCode(context: SKRSContext2D, { data, width }: BarcodeSymbol, top:
 }
 
 async function drawTillReceipt(sample: SampleDocument): Promise<DrawnSample> {
-  const { width, deskMargin, textMargin, qrModuleSize } = RECEIPT;
+  const { width, paperMargin, textMargin, qrModuleSize } = RECEIPT;
   const rows = listPrintedRows(sample);
   const qrPayload = createFiscalQrPayload(sample);
   const qrCode = qrPayload === null ? null : await createQrCode(qrPayload);
@@ -64,9 +64,9 @@ async function drawTillReceipt(sample: SampleDocument): Promise<DrawnSample> {
 
   const canvas = createWhiteCanvas(width, height);
   const context = canvas.getContext('2d');
-  context.fillStyle = selectColor(DESK_COLORS, sample);
+  context.fillStyle = selectColor(BACKGROUND_COLORS, sample);
   context.fillRect(0, 0, width, height);
-  drawTornPaper(context, height - deskMargin);
+  drawTornPaper(context, height - paperMargin);
   if (qrCode) drawQrCode(context, qrCode, qrCodeTop);
   const fieldBoxes = drawRows(context, rows, {
     left: textMargin,

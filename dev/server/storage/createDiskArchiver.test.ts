@@ -1,10 +1,10 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import type { Services } from '@/infrastructure/services/services';
+import { createTestDirectory } from '@test/support/createTestDirectory';
 
 import { createDiskArchiver } from './createDiskArchiver';
 import { createDiskFileSystem } from './createDiskFileSystem';
-import { createTestDirectory } from '@test/support/createTestDirectory';
 
 const DIRECTORY_URI = 'file:///app/content/';
 const ARCHIVE_URI = 'file:///app/archive.zip';

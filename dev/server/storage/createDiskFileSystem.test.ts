@@ -1,5 +1,6 @@
-import { createDiskFileSystem } from './createDiskFileSystem';
 import { createTestDirectory } from '@test/support/createTestDirectory';
+
+import { createDiskFileSystem } from './createDiskFileSystem';
 
 const ROOT_URI = 'file:///app/';
 const BYTES = Uint8Array.of(1, 2, 3);

@@ -17,11 +17,11 @@ export function grantEntitlement(session: Session, purchaseId: string): Promise<
     const newestFirst = await transaction.get(
       entitlements.where('purchaseId', '==', purchaseId).orderBy('verifiedAt', 'desc'),
     );
-    const displacedEntitlements = newestFirst.docs
+    const evictedEntitlements = newestFirst.docs
       .filter((entitlement) => entitlement.id !== session.uid)
       .slice(MAX_UIDS_PER_PURCHASE - 1);
 
-    for (const entitlement of displacedEntitlements) transaction.delete(entitlement.ref);
+    for (const entitlement of evictedEntitlements) transaction.delete(entitlement.ref);
     transaction.set(entitlements.doc(session.uid), {
       purchaseId,
       verifiedAt: FieldValue.serverTimestamp(),

@@ -12,7 +12,7 @@ const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256
 const productionApi = setUpMockApi();
 const sandboxApi = setUpMockApi();
 
-function createTransactionReply(overrides = {}): { status: number; body: string } {
+function createTransactionResponse(overrides = {}): { status: number; body: string } {
   const signedTransactionInfo = new UnsecuredJWT({
     transactionId: '2000000002',
     originalTransactionId: '2000000001',
@@ -39,8 +39,8 @@ function verifyProof(appAccountToken = ACCOUNT_TOKEN): Promise<string | null> {
 }
 
 beforeEach(() => {
-  productionApi.reply = createTransactionReply();
-  sandboxApi.reply = { status: 404 };
+  productionApi.response = createTransactionResponse();
+  sandboxApi.response = { status: 404 };
 });
 
 it('returns the original transaction id of a Pro purchase', async () => {
@@ -75,20 +75,20 @@ it.each([
   ['with another account token', { appAccountToken: '00000000-0000-4000-8000-000000000000' }],
   ['without an account token', { appAccountToken: undefined }],
 ])('does not confirm a transaction %s', async (_, overrides) => {
-  productionApi.reply = createTransactionReply(overrides);
+  productionApi.response = createTransactionResponse(overrides);
 
   expect(await verifyProof()).toBeNull();
 });
 
 it.each([400, 404])('does not confirm a transaction id that gets status %i', async (status) => {
-  productionApi.reply = { status };
+  productionApi.response = { status };
 
   expect(await verifyProof()).toBeNull();
 });
 
 it.each([401, 404])('retries in the sandbox after status %i', async (status) => {
-  productionApi.reply = { status };
-  sandboxApi.reply = createTransactionReply();
+  productionApi.response = { status };
+  sandboxApi.response = createTransactionResponse();
 
   expect(await verifyProof()).toBe('2000000001');
 });
@@ -96,9 +96,9 @@ it.each([401, 404])('retries in the sandbox after status %i', async (status) => 
 it.each([401, 429, 500])(
   'rejects status %i, which says nothing about the proof',
   async (status) => {
-    productionApi.reply = { status };
-    sandboxApi.reply = { status };
+    productionApi.response = { status };
+    sandboxApi.response = { status };
 
-    await expect(verifyProof()).rejects.toThrow(`The App Store answered with status ${status}`);
+    await expect(verifyProof()).rejects.toThrow(`The App Store returned status ${status}`);
   },
 );

@@ -10,11 +10,11 @@ import {
   STORE_TIMEOUT_MS,
 } from './purchaseProof';
 
-/** Production answers 404 for a sandbox purchase, and 401 until the app's first release. */
+/** Production returns 404 for a sandbox purchase, and 401 until the app's first release. */
 const SANDBOX_RETRY_STATUSES = [401, 404];
 const INVALID_TRANSACTION_STATUSES = [400, 404];
 
-const replySchema = z.object({ signedTransactionInfo: z.string() });
+const responseSchema = z.object({ signedTransactionInfo: z.string() });
 const transactionSchema = z.object({
   originalTransactionId: z.string(),
   bundleId: z.string(),
@@ -44,10 +44,10 @@ export function createAppleVerifier(options: AppleVerifierOptions): PurchaseVeri
     async verifyProof(proof) {
       const response = await requestTransaction(options, proof.transactionId);
       if (INVALID_TRANSACTION_STATUSES.includes(response.status)) return null;
-      if (!response.ok) throw new Error(`The App Store answered with status ${response.status}`);
+      if (!response.ok) throw new Error(`The App Store returned status ${response.status}`);
 
-      // The reply comes from Apple over TLS, so its signature needs no separate verification.
-      const { signedTransactionInfo } = replySchema.parse(await response.json());
+      // The response comes from Apple over TLS, so its signature needs no separate verification.
+      const { signedTransactionInfo } = responseSchema.parse(await response.json());
       const transaction = transactionSchema.parse(decodeJwt(signedTransactionInfo));
       return isProPurchase(transaction, proof) ? transaction.originalTransactionId : null;
     },
@@ -84,7 +84,7 @@ function isProPurchase(transaction: Transaction, proof: AppleProof): boolean {
     transaction.productId === PRO_PRODUCT_ID &&
     transaction.type === 'Non-Consumable' &&
     transaction.revocationDate === undefined &&
-    // A transaction id is guessable; only the buyer's devices know this random token.
+    // A transaction id is guessable; only the buyer's devices have this random token.
     transaction.appAccountToken === proof.appAccountToken.toLowerCase()
   );
 }

@@ -6,7 +6,7 @@ import { APPLICATION_ID, PRO_PRODUCT_ID } from './purchaseProof';
 const api = setUpMockApi();
 
 function servePurchase(purchase: object): void {
-  api.reply = { status: 200, body: JSON.stringify(purchase) };
+  api.response = { status: 200, body: JSON.stringify(purchase) };
 }
 
 function verifyProof(purchaseToken = 'purchase-token'): Promise<string | null> {
@@ -49,7 +49,7 @@ it.each([
 });
 
 it.each([400, 404, 410])('does not confirm a token that gets status %i', async (status) => {
-  api.reply = { status };
+  api.response = { status };
 
   expect(await verifyProof()).toBeNull();
 });
@@ -57,8 +57,8 @@ it.each([400, 404, 410])('does not confirm a token that gets status %i', async (
 it.each([401, 403, 409, 503])(
   'rejects status %i, which says nothing about the proof',
   async (status) => {
-    api.reply = { status };
+    api.response = { status };
 
-    await expect(verifyProof()).rejects.toThrow(`Google Play answered with status ${status}`);
+    await expect(verifyProof()).rejects.toThrow(`Google Play returned status ${status}`);
   },
 );

@@ -35,7 +35,7 @@ export function createGoogleVerifier(
         signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
       });
       if (INVALID_TOKEN_STATUSES.includes(response.status)) return null;
-      if (!response.ok) throw new Error(`Google Play answered with status ${response.status}`);
+      if (!response.ok) throw new Error(`Google Play returned status ${response.status}`);
 
       const { purchaseState, productId } = purchaseSchema.parse(await response.json());
       // The token identifies the purchase: one made with a promo code has no order id.

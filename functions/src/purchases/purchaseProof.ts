@@ -29,7 +29,7 @@ export const purchaseProofSchema = z.discriminatedUnion('store', [
 export interface PurchaseVerifier<TProof> {
   /**
    * Resolves with the store's permanent id of the Pro purchase, or null if the store does not
-   * confirm `proof`. Rejects if the store cannot be asked.
+   * confirm `proof`. Rejects if the store is unavailable.
    */
   verifyProof(proof: TProof): Promise<string | null>;
 }

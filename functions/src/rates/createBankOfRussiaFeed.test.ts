@@ -13,7 +13,7 @@ const PRICE_LIST_XML = `<?xml version="1.0" encoding="windows-1251"?>
 const api = setUpMockApi();
 
 beforeEach(() => {
-  api.reply = { status: 200, body: Buffer.from(PRICE_LIST_XML, 'latin1') };
+  api.response = { status: 200, body: Buffer.from(PRICE_LIST_XML, 'latin1') };
 });
 
 function fetchQuote(currency: string, baseCurrency: string): Promise<FeedQuote | null> {
@@ -47,19 +47,19 @@ it('returns null for a currency that is not listed', async () => {
 });
 
 it('returns null for a date without rates', async () => {
-  api.reply = { status: 200, body: '<ValCurs Date="16.08.2026"/>' };
+  api.response = { status: 200, body: '<ValCurs Date="16.08.2026"/>' };
 
   expect(await fetchQuote('EUR', 'RUB')).toBeNull();
 });
 
 it('rejects an error document', async () => {
-  api.reply = { status: 200, body: '<ValCurs>Error in parameters</ValCurs>' };
+  api.response = { status: 200, body: '<ValCurs>Error in parameters</ValCurs>' };
 
   await expect(fetchQuote('EUR', 'RUB')).rejects.toThrow('expected object');
 });
 
 it('rejects a server error', async () => {
-  api.reply = { status: 503 };
+  api.response = { status: 503 };
 
-  await expect(fetchQuote('EUR', 'RUB')).rejects.toThrow('answered with status 503');
+  await expect(fetchQuote('EUR', 'RUB')).rejects.toThrow('returned status 503');
 });

@@ -39,7 +39,7 @@ export function createBankOfRussiaFeed(origin: string): RateFeed {
       const url = `${origin}/scripts/XML_daily.asp?date_req=${dottedDate}`;
       const response = await fetch(url, { signal });
       if (!response.ok) {
-        throw new Error(`The Bank of Russia answered with status ${response.status}`);
+        throw new Error(`The Bank of Russia returned status ${response.status}`);
       }
 
       const xml = new TextDecoder('windows-1251').decode(await response.arrayBuffer());

@@ -16,7 +16,7 @@ function serveObservations(
     ([currency, date, value]) =>
       `EXR.D.${currency}.EUR.SP00.A,D,${currency},EUR,SP00,A,${date},${value}`,
   );
-  api.reply = { status: 200, body: [CSV_HEADER, ...rows, ''].join('\r\n') };
+  api.response = { status: 200, body: [CSV_HEADER, ...rows, ''].join('\r\n') };
 }
 
 function fetchQuote(currency: string, baseCurrency: string): Promise<FeedQuote | null> {
@@ -81,20 +81,20 @@ it('skips a day with an empty value', async () => {
 it.each([
   ['a period without data', { status: 200, body: '' }],
   ['an unknown currency', { status: 404, body: '{"title":"Not Found"}' }],
-])('returns null for %s', async (_, reply) => {
-  api.reply = reply;
+])('returns null for %s', async (_, response) => {
+  api.response = response;
 
   expect(await fetchQuote('USD', 'EUR')).toBeNull();
 });
 
 it('rejects a server error', async () => {
-  api.reply = { status: 503 };
+  api.response = { status: 503 };
 
-  await expect(fetchQuote('USD', 'EUR')).rejects.toThrow('The ECB answered with status 503');
+  await expect(fetchQuote('USD', 'EUR')).rejects.toThrow('The ECB returned status 503');
 });
 
 it('rejects a page that is not the CSV', async () => {
-  api.reply = { status: 200, body: '<html>\n<p>Maintenance</p>\n</html>' };
+  api.response = { status: 200, body: '<html>\n<p>Maintenance</p>\n</html>' };
 
   await expect(fetchQuote('USD', 'EUR')).rejects.toThrow('TIME_PERIOD');
 });

@@ -17,9 +17,9 @@ export function createEcbFeed(origin: string): RateFeed {
   return {
     async fetchQuote(query, signal) {
       const response = await fetch(createSeriesUrl(origin, query), { signal });
-      // The API answers 404 for a currency that it has never quoted.
+      // The API returns 404 for a currency that it has never quoted.
       if (response.status === 404) return null;
-      if (!response.ok) throw new Error(`The ECB answered with status ${response.status}`);
+      if (!response.ok) throw new Error(`The ECB returned status ${response.status}`);
 
       const { data } = Papa.parse(await response.text(), { header: true, skipEmptyLines: true });
       return findNewestQuote(z.array(observationSchema).parse(data), query);

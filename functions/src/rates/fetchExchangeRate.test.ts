@@ -91,7 +91,7 @@ describe('rate', () => {
   });
 });
 
-describe('a feed that does not answer', () => {
+describe('a feed that does not respond', () => {
   const api = setUpMockApi();
 
   afterEach(() => jest.restoreAllMocks());

@@ -7,7 +7,7 @@ const DAY_MS = 24 * HOUR_MS;
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 /** Without a limit, a discontinued currency would get a rate that is years old. */
 const MAX_QUOTE_AGE_MS = 14 * DAY_MS;
-/** Leaves time to reply before the app's own timeout of 8 s. */
+/** Leaves time to respond before the app's own timeout of 8 s. */
 const FEED_TIMEOUT_MS = 6000;
 /** The app stores a rate with at most 12 integer digits and 20 decimals. */
 const RATE_LIMIT = 1e12;
@@ -39,7 +39,7 @@ export async function fetchExchangeRate(
 ): Promise<ExchangeRate | null> {
   const { date, currency, baseCurrency } = request;
   if (currency === baseCurrency) return { date, currency, rate: '1' };
-  // Both feeds answer a future date with their latest rate, which the app would keep for good.
+  // For a future date, both feeds return their latest rate, which the app would cache.
   if (date > formatUtcDate(now + MAX_UTC_OFFSET_MS)) return null;
 
   const feed = [currency, baseCurrency].includes('RUB') ? feeds.bankOfRussia : feeds.ecb;

@@ -18,7 +18,7 @@ export interface DeviceSettings {
   theme: ThemeName;
   colorScheme: ColorSchemePreference;
   lockEnabled: boolean;
-  /** A cache of the store's last answer. */
+  /** The cached result of the last ownership check. */
   proOwned: boolean;
   syncMode: SyncMode;
   nasUrl: string | null;

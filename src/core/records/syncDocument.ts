@@ -20,7 +20,7 @@ export type SyncCollection = (typeof SYNC_COLLECTIONS)[number];
 
 const envelopeSchema = z.object({ formatVersion: z.literal(SYNC_FORMAT_VERSION) });
 
-/** One record as it travels between devices. A receipt includes its recognized text. */
+/** One record in its transfer format. A receipt includes its recognized text. */
 export const syncDocumentSchema = z.discriminatedUnion('collection', [
   envelopeSchema.extend({ collection: z.literal('folders'), record: folderSchema }),
   envelopeSchema.extend({ collection: z.literal('taxSettings'), record: taxSettingSchema }),

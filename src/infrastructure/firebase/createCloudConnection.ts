@@ -10,9 +10,9 @@ import { type CloudConnection, SyncError } from '../services/syncServices';
 
 const DELETION_TIMEOUT_MS = 300_000;
 
-const verificationReplySchema = z.object({ isVerified: z.boolean() });
-const recoveryCodeReplySchema = z.object({ recoveryCode: z.string() });
-const redemptionReplySchema = z.object({ customToken: z.string().nullable() });
+const verificationResponseSchema = z.object({ isVerified: z.boolean() });
+const recoveryCodeResponseSchema = z.object({ recoveryCode: z.string() });
+const redemptionResponseSchema = z.object({ customToken: z.string().nullable() });
 
 export function createCloudConnection(getClients: () => SyncClients): CloudConnection {
   async function callAsUser(
@@ -22,8 +22,8 @@ export function createCloudConnection(getClients: () => SyncClients): CloudConne
   ): Promise<unknown> {
     const { auth, functions } = getClients();
     await getSignedInUid(auth);
-    const reply = await httpsCallable(functions, functionName, options)(data);
-    return reply.data;
+    const response = await httpsCallable(functions, functionName, options)(data);
+    return response.data;
   }
 
   return {
@@ -40,22 +40,24 @@ export function createCloudConnection(getClients: () => SyncClients): CloudConne
 
     verifyPurchase: (proof) =>
       runRequest(async () => {
-        const reply = verificationReplySchema.parse(await callAsUser('verifyPurchase', proof));
-        if (reply.isVerified) return;
+        const response = verificationResponseSchema.parse(
+          await callAsUser('verifyPurchase', proof),
+        );
+        if (response.isVerified) return;
         throw new SyncError('purchaseNotVerified', `Store ${proof.store} did not confirm proof`);
       }),
 
     createRecoveryCode: () =>
       runRequest(async () => {
-        const reply = recoveryCodeReplySchema.parse(await callAsUser('createRecoveryCode'));
-        return reply.recoveryCode;
+        const response = recoveryCodeResponseSchema.parse(await callAsUser('createRecoveryCode'));
+        return response.recoveryCode;
       }),
 
     redeemRecoveryCode: (recoveryCode) =>
       runRequest(async () => {
         const { auth, functions } = getClients();
-        const reply = await httpsCallable(functions, 'redeemRecoveryCode')({ recoveryCode });
-        const { customToken } = redemptionReplySchema.parse(reply.data);
+        const response = await httpsCallable(functions, 'redeemRecoveryCode')({ recoveryCode });
+        const { customToken } = redemptionResponseSchema.parse(response.data);
         if (!customToken) throw new SyncError('invalidRecoveryCode', 'recoveryCode is unknown');
         await signInWithCustomToken(auth, customToken);
       }),

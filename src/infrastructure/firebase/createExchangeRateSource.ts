@@ -6,14 +6,14 @@ import type { ExchangeRateSource } from '../services/exchangeRateSource';
 
 const RATE_TIMEOUT_MS = 8000;
 
-const replySchema = fxRateSchema.pick({ date: true, currency: true, rate: true }).nullable();
+const responseSchema = fxRateSchema.pick({ date: true, currency: true, rate: true }).nullable();
 
 export function createExchangeRateSource(getRateClient: () => Functions): ExchangeRateSource {
   return {
     async fetchRate({ date, currency, baseCurrency }) {
       const callFxRate = httpsCallable(getRateClient(), 'fxRate', { timeout: RATE_TIMEOUT_MS });
-      const reply = await callFxRate({ date, currency, baseCurrency });
-      return replySchema.parse(reply.data);
+      const response = await callFxRate({ date, currency, baseCurrency });
+      return responseSchema.parse(response.data);
     },
   };
 }

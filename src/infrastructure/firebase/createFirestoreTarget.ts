@@ -26,7 +26,7 @@ export function createFirestoreTarget(getClients: () => SyncClients): SyncTarget
   }
 
   return {
-    // A uid is random and is retired when its data is deleted, so it identifies the data set.
+    // A uid is random and is deleted together with its data, so it identifies the data set.
     getDataSetId: async () => (await getUserReference()).id,
     downloadChanges: async (cursor) => downloadChangePage(await getUserReference(), cursor),
     uploadDocuments: async (documents) => uploadDocuments(await getUserReference(), documents),

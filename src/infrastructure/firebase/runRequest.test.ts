@@ -30,7 +30,7 @@ it.each([
 });
 
 it('reports an unknown error as serverError and keeps it as the cause', async () => {
-  const cause = new TypeError('The reply is malformed');
+  const cause = new TypeError('The response is malformed');
 
   await expect(runRequest(() => Promise.reject(cause))).rejects.toMatchObject({
     failureCause: 'serverError',

@@ -83,7 +83,7 @@ describe('on Android with another first language', () => {
   });
 
   it.each([
-    ['a doubtful', [createLine('NTOrO', 0.5)]],
+    ['a low-confidence', [createLine('NTOrO', 0.5)]],
     ['an empty', []],
   ])('replaces %s result with more confident Cyrillic lines', async (_, lines) => {
     const nativeModule = createNativeModule(lines, [createLine('ИТОГО', 0.9)]);
@@ -91,7 +91,7 @@ describe('on Android with another first language', () => {
     expect(getTexts(await recognizePage(nativeModule))).toEqual(['ИТОГО']);
   });
 
-  it('keeps a doubtful result if the Cyrillic lines are less confident', async () => {
+  it('keeps a low-confidence result if the Cyrillic lines are less confident', async () => {
     const nativeModule = createNativeModule([createLine('Summe', 0.5)], [createLine('Зитте', 0.3)]);
 
     expect(getTexts(await recognizePage(nativeModule))).toEqual(['Summe']);

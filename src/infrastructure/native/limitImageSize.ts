@@ -1,10 +1,7 @@
-interface ImageSize {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/core/boxes';
 
 /** Scales a size down until its longer side is at most `maxDimension`. Never enlarges. */
-export function limitImageSize({ width, height }: ImageSize, maxDimension: number): ImageSize {
+export function limitImageSize({ width, height }: Size, maxDimension: number): Size {
   const scale = Math.min(1, maxDimension / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),

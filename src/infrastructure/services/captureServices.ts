@@ -27,12 +27,12 @@ export interface IncomingFile extends PickedFile {
   source: 'share' | 'shortcut';
 }
 
-/** A durable queue of the files that other apps hand over. */
+/** A durable queue of the files that other apps share. */
 export interface IncomingFileSource {
   listIncomingFiles(): Promise<IncomingFile[]>;
   removeIncomingFile(file: IncomingFile): Promise<void>;
   /**
-   * Calls `listener` after each hand-over, with the names of the files that could not be queued.
+   * Calls `listener` after each share, with the names of the files that could not be queued.
    * Returns the function that unsubscribes.
    */
   subscribeToArrivals(listener: (unreadableFileNames: string[]) => void): () => void;

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer, type IncomingMessage, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, RequestListener } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
 import { nodeCrypto } from '@test/fakes/nodeCrypto';
+import { type LoopbackServer, startLoopbackServer } from '@test/support/startLoopbackServer';
 
 import { createNasConnection } from './createNasConnection';
 
@@ -13,11 +12,11 @@ interface MockResponse {
   body?: string;
 }
 
-const servers: Server[] = [];
+const servers: LoopbackServer[] = [];
 
-afterEach(() => {
+afterEach(async () => {
   jest.restoreAllMocks();
-  for (const server of servers.splice(0)) server.close().closeAllConnections();
+  for (const server of servers.splice(0)) await server.stopServer();
 });
 
 /** A minimal WebDAV implementation. Other methods, HEAD among them, receive status 404. */
@@ -43,18 +42,20 @@ async function handleRequest(
   return { status: 207, body };
 }
 
-async function startMockServer(
-  responsesByMethod: Record<string, MockResponse> = {},
-): Promise<{ server: Server; url: string }> {
+/** Resolves with the URL of a server that stops after the test. */
+async function startServer(listener: RequestListener): Promise<string> {
+  const server = await startLoopbackServer(listener);
+  servers.push(server);
+  return `${server.origin}/`;
+}
+
+function startWebDavServer(responsesByMethod: Record<string, MockResponse> = {}): Promise<string> {
   const resources = new Map([['/', '']]);
-  const server = createServer(async (request, response) => {
+  return startServer(async (request, response) => {
     const { status, headers, body } =
       responsesByMethod[request.method ?? ''] ?? (await handleRequest(request, resources));
     response.writeHead(status, headers).end(body);
   });
-  servers.push(server);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return { server, url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/` };
 }
 
 function testConnection(url: string): Promise<void> {
@@ -62,8 +63,8 @@ function testConnection(url: string): Promise<void> {
   return createNasConnection(login, { crypto: nodeCrypto }).testConnection();
 }
 
-it('connects to a server that answers HEAD on a directory with 404', async () => {
-  const { url } = await startMockServer();
+it('connects to a server that returns 404 for HEAD on a directory', async () => {
+  const url = await startWebDavServer();
 
   await expect(testConnection(url)).resolves.toBeUndefined();
 });
@@ -84,17 +85,16 @@ it.each<[string, Record<string, MockResponse>]>([
     { PROPFIND: { status: 401, headers: { 'WWW-Authenticate': 'Digest realm="nas"' } } },
   ],
 ])('reports %s for %j', async (failureCause, responsesByMethod) => {
-  const { url } = await startMockServer(responsesByMethod);
+  const url = await startWebDavServer(responsesByMethod);
 
   await expect(testConnection(url)).rejects.toMatchObject({ failureCause });
 });
 
 it('does not follow a redirect to another server', async () => {
-  const redirectTarget = await startMockServer();
-  const handleRedirectedRequest = jest.fn();
-  redirectTarget.server.on('request', handleRedirectedRequest);
-  const { url } = await startMockServer({
-    PROPFIND: { status: 307, headers: { Location: redirectTarget.url } },
+  const handleRedirectedRequest: RequestListener = jest.fn((_request, response) => response.end());
+  const redirectUrl = await startServer(handleRedirectedRequest);
+  const url = await startWebDavServer({
+    PROPFIND: { status: 307, headers: { Location: redirectUrl } },
   });
 
   await expect(testConnection(url)).rejects.toMatchObject({ failureCause: 'redirected' });
@@ -107,7 +107,7 @@ it.each([
   ['untrustedCertificate', 'Das Zertifikat für diesen Server ist ungültig.'],
   ['unreachable', 'Could not connect to the server.'],
 ])('reports %s for the network error "%s"', async (failureCause, message) => {
-  const { url } = await startMockServer();
+  const url = await startWebDavServer();
   jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error(`fetch failed: ${message}`));
 
   await expect(testConnection(url)).rejects.toMatchObject({ failureCause });

@@ -13,8 +13,6 @@ import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ExportScreen } from './ExportScreen';
 
-const EXPORT_TIMEOUT = { timeout: 30_000 };
-
 async function renderScreen(
   receipts: Receipt[] = [createBusinessReceipt()],
 ): Promise<TestServices> {
@@ -30,13 +28,11 @@ async function renderScreen(
 }
 
 async function waitForSharedFile({ shareSheet }: TestServices, fileName: string): Promise<void> {
-  await waitFor(
-    () =>
-      expect(shareSheet.shareFile).toHaveBeenCalledWith(
-        expect.stringContaining(fileName),
-        expect.any(String),
-      ),
-    EXPORT_TIMEOUT,
+  await waitFor(() =>
+    expect(shareSheet.shareFile).toHaveBeenCalledWith(
+      expect.stringContaining(fileName),
+      expect.any(String),
+    ),
   );
 }
 
@@ -87,9 +83,7 @@ it('names a missing file before the share sheet opens', async () => {
 
   await pressControl('button', 'Export ZIP');
 
-  expect(
-    await screen.findByText('16 Aug · File is not on this device', {}, EXPORT_TIMEOUT),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('16 Aug · File is not on this device')).toBeOnTheScreen();
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
 });
 
@@ -101,7 +95,7 @@ it('waits for a tap before sharing if the app was in the background', async () =
 
   await pressControl('button', 'Export ZIP');
 
-  expect(await screen.findByRole('button', { name: 'Share' }, EXPORT_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
 });
 
@@ -111,14 +105,14 @@ it('says how much storage is missing', async () => {
 
   await pressControl('button', 'Export ZIP');
 
-  expect(await screen.findByText(/Free up 15 MB/, {}, EXPORT_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText(/Free up 15 MB/)).toBeOnTheScreen();
 });
 
 it('shares the archive after a retry', async () => {
   const services = await renderScreen();
   jest.spyOn(services.archiver, 'zipDirectory').mockRejectedValueOnce(new Error('EIO'));
   await pressControl('button', 'Export ZIP');
-  await screen.findByText('The export didn’t finish', {}, EXPORT_TIMEOUT);
+  await screen.findByText('The export didn’t finish');
 
   await pressControl('button', 'Retry');
 
@@ -134,7 +128,7 @@ it('shares nothing after a cancellation', async () => {
         new Promise((resolve) => options?.signal?.addEventListener('abort', () => resolve())),
     );
   await pressControl('button', 'Export ZIP');
-  await waitFor(() => expect(zipDirectory).toHaveBeenCalled(), EXPORT_TIMEOUT);
+  await waitFor(() => expect(zipDirectory).toHaveBeenCalled());
 
   await pressControl('button', 'Cancel');
 

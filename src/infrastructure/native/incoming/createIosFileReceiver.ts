@@ -11,7 +11,7 @@ import { getUriFileName } from '../getUriFileName';
 interface SourceDirectory {
   uri: string;
   source: ReceivedFile['source'];
-  /** Matches the files to queue. Its first group is the name that the user knows. */
+  /** Matches the files to queue. Its first group is the display name. */
   fileNamePattern: RegExp;
 }
 
@@ -45,14 +45,14 @@ function getSourceDirectories({ documentDirectoryUri }: FileSystem): SourceDirec
 }
 
 /**
- * Every file is on disk before the app is told about it. Scanning the source directories therefore
+ * Every file is on disk before the app is notified. Scanning the source directories therefore
  * also finds the files whose notification was lost, and moving them queues each one once.
  */
 export function createIosFileReceiver(
   fileSystem: FileSystem,
   queue: IncomingFileQueue,
 ): FileReceiver {
-  async function listWaitingFiles(directory: SourceDirectory): Promise<ReceivedFile[]> {
+  async function listPendingFiles(directory: SourceDirectory): Promise<ReceivedFile[]> {
     const fileNames = await fileSystem.listFileNames(directory.uri);
     return fileNames.flatMap((fileName) => {
       const name = directory.fileNamePattern.exec(fileName)?.[1];
@@ -71,10 +71,11 @@ export function createIosFileReceiver(
 
     async collectFiles(openedUrl) {
       // The share is requested before the scan, because only its event has the original names.
-      if (openedUrl && SHARE_URL.test(openedUrl))
+      if (openedUrl && SHARE_URL.test(openedUrl)) {
         await ShareIntentModule?.getShareIntent(openedUrl);
+      }
 
-      const listings = await Promise.all(getSourceDirectories(fileSystem).map(listWaitingFiles));
+      const listings = await Promise.all(getSourceDirectories(fileSystem).map(listPendingFiles));
       const files = listings.flat();
       if (openedUrl?.startsWith('file://')) {
         files.push({ uri: openedUrl, name: getUriFileName(openedUrl), source: 'share' });
