@@ -5,11 +5,11 @@ import { corruptReceiptPartition } from './corruptStorage';
 import { FAULT_MODES } from './injectFault';
 import { listMissingFileHashes } from './listMissingFileHashes';
 import { runWithEachFault } from './runWithEachFault';
+import { createReceipt } from '../factories/records';
+import { saveReceiptWithOriginal } from '../factories/saveReceiptWithOriginal';
 import { createBackupBytes, restoreBackupBytes } from '../support/backup/backupBytes';
 import { openPopulatedDevice } from '../support/backup/openPopulatedDevice';
 import { readDeviceData } from '../support/backup/readDeviceData';
-import { saveReceiptWithOriginal } from '../factories/saveReceiptWithOriginal';
-import { createReceipt } from '../factories/records';
 import { openFreshInstall, openTestServices, type TestServices } from '../support/openTestServices';
 
 let source: TestServices;
