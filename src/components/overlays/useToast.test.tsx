@@ -5,6 +5,7 @@ import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { useToast } from './useToast';
 import { ActionButton } from '../buttons/ActionButton';
+import { ModalSheet } from '../sheets/ModalSheet';
 
 function MoveButton({ onUndo }: { onUndo: () => void }): ReactElement {
   const { showSuccess } = useToast();
@@ -13,6 +14,15 @@ function MoveButton({ onUndo }: { onUndo: () => void }): ReactElement {
       label="Move"
       onPress={() => showSuccess('Moved', { label: 'Undo', onPress: onUndo })}
     />
+  );
+}
+
+function createScreen(isSheetVisible: boolean): ReactElement {
+  return (
+    <>
+      <MoveButton onUndo={jest.fn()} />
+      <ModalSheet isVisible={isSheetVisible} title="Edit folder" />
+    </>
   );
 }
 
@@ -32,6 +42,15 @@ it('runs the action of a toast', async () => {
 
 it('hides the toast after its action', async () => {
   await moveAndUndo(jest.fn());
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('hides the toast when a sheet opens', async () => {
+  await renderComponent(createScreen(false));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Move' }));
+
+  await screen.rerenderAsync(createScreen(true));
 
   expect(screen.queryByRole('alert')).toBeNull();
 });
