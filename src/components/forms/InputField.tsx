@@ -3,6 +3,7 @@ import { type ReactElement, useImperativeHandle, useRef, useState } from 'react'
 import { Pressable, type TextInput } from 'react-native';
 
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { FieldButton } from './FieldButton';
@@ -18,8 +19,8 @@ export interface InputFieldProps extends FieldProps, BaseTextInputProps {
   /** A unit after the value. */
   suffix?: string;
   isPassword?: boolean;
-  /** For a narrow field whose `errorMessage` the caller shows at full width. */
-  isErrorTextHidden?: boolean;
+  /** For a field that shares a row with another. A `PairedFieldError` shows its error text. */
+  isPaired?: boolean;
   /** Wraps the text input, for example to put a currency sign next to its text. */
   renderInput?: (input: ReactElement) => ReactElement;
 }
@@ -38,13 +39,14 @@ export function InputField({
   exactSource,
   suffix,
   isPassword = false,
-  isErrorTextHidden = false,
+  isPaired = false,
   renderInput = identity,
   onFocus,
   onBlur,
   ...inputProps
 }: InputFieldProps): ReactElement {
   const { translate } = useLocalizer();
+  const { isStacked } = useLayout();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -103,7 +105,7 @@ export function InputField({
           )}
         </FieldFrame>
       </Pressable>
-      {!isErrorTextHidden && <FieldError message={errorMessage} />}
+      {(!isPaired || isStacked) && <FieldError message={errorMessage} />}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
+import { PairedFieldError } from '@/components/forms/PairedFieldError';
 import { FormInputField } from '@/components/forms/FormInputField';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { SectionHeader } from '@/components/screen/SectionHeader';
@@ -96,6 +97,7 @@ export function FilterSheet({
         {AMOUNT_FIELD_NAMES.map((name) => (
           <FormInputField
             key={name}
+            isPaired
             control={control}
             name={name}
             label={translate(`search.filters.${name}`)}
@@ -104,6 +106,9 @@ export function FilterSheet({
           />
         ))}
       </EqualColumns>
+      {AMOUNT_FIELD_NAMES.map((name) => (
+        <PairedFieldError key={name} control={control} name={name} />
+      ))}
     </ModalSheet>
   );
 }

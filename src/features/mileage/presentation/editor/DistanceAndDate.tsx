@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/forms/DateField';
-import { FieldError } from '@/components/forms/FieldError';
+import { PairedFieldError } from '@/components/forms/PairedFieldError';
 import { FormInputField } from '@/components/forms/FormInputField';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { ListGroup } from '@/components/lists/ListGroup';
@@ -16,14 +16,12 @@ export function DistanceAndDate({ form }: { form: TripForm }): ReactElement {
   const { control, context, editValues, formatError } = form;
   const { translate } = useLocalizer();
   const [date, isRoundTrip] = useWatch({ control, name: ['date', 'isRoundTrip'] });
-  const { errors } = useFormState({ control });
-  const errorCode = errors.oneWayDistance?.message;
 
   return (
     <>
       <EqualColumns>
         <FormInputField
-          isErrorTextHidden
+          isPaired
           control={control}
           name="oneWayDistance"
           formatError={formatError}
@@ -38,7 +36,7 @@ export function DistanceAndDate({ form }: { form: TripForm }): ReactElement {
           onChange={(nextDate) => editValues(chooseDate(nextDate))}
         />
       </EqualColumns>
-      <FieldError message={errorCode && formatError(errorCode)} />
+      <PairedFieldError control={control} name="oneWayDistance" formatError={formatError} />
       <ListGroup>
         <SelectionRow
           role="switch"

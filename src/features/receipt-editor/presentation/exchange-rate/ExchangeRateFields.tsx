@@ -13,6 +13,7 @@ import { useRateLookup } from './useRateLookup';
 import { formatRate, isQuoteInverted, parseRate } from '../../domain/rateText';
 import { FieldHint } from '../fields/FieldHint';
 import { TextField } from '../fields/TextField';
+import { PairedTextFieldError } from '../fields/PairedTextFieldError';
 import { useAmountCodec } from '../form/useAmountCodec';
 import { useFieldValue } from '../form/useFieldValue';
 
@@ -43,6 +44,7 @@ export function ExchangeRateFields(): ReactElement | null {
     <>
       <EqualColumns>
         <TextField
+          isPaired
           name="manualRate"
           label={translate('editor.rate.label', quotedCurrencies)}
           placeholder={
@@ -58,6 +60,7 @@ export function ExchangeRateFields(): ReactElement | null {
           </FieldFrame>
         </Column>
       </EqualColumns>
+      <PairedTextFieldError name="manualRate" />
       {rateStatus.kind === 'missing' ? (
         <RateMissingBanner reason={rateStatus.reason} onRetry={retryLookup} />
       ) : (

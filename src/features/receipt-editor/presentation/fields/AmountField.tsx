@@ -12,9 +12,14 @@ import { useFieldValue } from '../form/useFieldValue';
 interface AmountFieldProps {
   name: 'grossAmount' | 'withholdingAmount';
   isEmphasized?: boolean;
+  isPaired?: boolean;
 }
 
-export function AmountField({ name, isEmphasized = false }: AmountFieldProps): ReactElement {
+export function AmountField({
+  name,
+  isEmphasized = false,
+  isPaired,
+}: AmountFieldProps): ReactElement {
   const { translate } = useLocalizer();
   const { editValues } = useEditor();
   const { formatAmount, normalizeAmount } = useAmountCodec();
@@ -33,6 +38,7 @@ export function AmountField({ name, isEmphasized = false }: AmountFieldProps): R
       placeholder={formatAmount(0)}
       inputMode="decimal"
       isEmphasized={isEmphasized}
+      isPaired={isPaired}
       renderInput={(input) => (
         <CurrencyAffixes text={text} {...(isEmphasized ? { variant: 'heading' } : { weight: 500 })}>
           {input}

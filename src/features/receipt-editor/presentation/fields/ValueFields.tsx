@@ -9,6 +9,7 @@ import { AmountField } from './AmountField';
 import { DirectionAndCurrency } from './DirectionAndCurrency';
 import { MerchantField } from './MerchantField';
 import { RefundCheckbox } from './RefundCheckbox';
+import { PairedTextFieldError } from './PairedTextFieldError';
 import { ExchangeRateFields } from '../exchange-rate/ExchangeRateFields';
 import { useEditor } from '../form/useEditor';
 import { useFieldMarker } from '../form/useFieldMarker';
@@ -41,8 +42,9 @@ export function ValueFields(): ReactElement {
       <MerchantField />
       <EqualColumns>
         <ReceiptDateField />
-        <AmountField name="grossAmount" isEmphasized />
+        <AmountField name="grossAmount" isEmphasized isPaired />
       </EqualColumns>
+      <PairedTextFieldError name="grossAmount" />
       <ExchangeRateFields />
       <VatLineList />
       <Row justify="space-between" isWrapping style={{ marginHorizontal: 4, marginVertical: -6 }}>
