@@ -73,7 +73,10 @@ export function SheetPanel({
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0 }}
-            contentContainerStyle={[BODY_STYLE, Boolean(footer) && { paddingBottom: 4 }]}
+            contentContainerStyle={[
+              BODY_STYLE,
+              Boolean(footer) && { paddingBottom: SPACING.cardGap },
+            ]}
             onLayout={(event) => setBodyHeight(event.nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
           >

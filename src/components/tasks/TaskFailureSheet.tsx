@@ -51,7 +51,7 @@ export function TaskFailureSheet({
       message={diskSpaceMessage ?? message}
       actions={[
         { label: localizer.translate('common.retry'), onPress: onRetry },
-        { label: localizer.translate('common.cancel'), variant: 'text', onPress: onClose },
+        { label: localizer.translate('common.cancel'), variant: 'secondary', onPress: onClose },
       ]}
     />
   );

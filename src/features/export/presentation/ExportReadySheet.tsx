@@ -37,7 +37,7 @@ export function ExportReadySheet({ file, onShare, onClose }: ExportReadySheetPro
           icon: 'export-variant',
           onPress: () => file && onShare(file),
         },
-        { label: translate('common.cancel'), variant: 'text', onPress: onClose },
+        { label: translate('common.cancel'), variant: 'secondary', onPress: onClose },
       ]}
     >
       {hasProblems && (

@@ -68,7 +68,7 @@ export function DeleteCloudDataRow(): ReactElement {
             onPress: startDeletion,
           },
           {
-            variant: 'text',
+            variant: 'secondary',
             label: translate('common.cancel'),
             isDisabled: isDeleting,
             onPress: closeSheet,

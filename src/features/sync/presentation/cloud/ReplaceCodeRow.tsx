@@ -43,7 +43,7 @@ export function ReplaceCodeRow(): ReactElement {
             onPress: startReplacement,
           },
           {
-            variant: 'text',
+            variant: 'secondary',
             label: translate('common.cancel'),
             isDisabled: isReplacing,
             onPress: closeSheet,
