@@ -6,6 +6,7 @@ import { parseAppQuery } from './bareAppUrl';
 import { DevApp } from './DevApp';
 import { loadDevEnvironment } from './loadDevEnvironment';
 import { DesktopPreview } from './menu/DesktopPreview';
+import { preserveHiddenScreenLayout } from './preserveHiddenScreenLayout';
 import { simulateFontScale } from './simulateFontScale';
 
 const MIN_DESKTOP_WIDTH = 820;
@@ -15,6 +16,7 @@ function createRootElement(): ReactElement {
   const { isBare, fontScale } = parseAppQuery(isBrowser ? location.search : '');
   if (isBrowser && !isBare && window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopPreview />;
 
+  if (isBrowser) preserveHiddenScreenLayout();
   if (fontScale !== 1) simulateFontScale(fontScale);
   return (
     <Suspense>

@@ -47,3 +47,14 @@ test('keeps a draft beside the Inbox through a row change and a rotation', async
   await expect(page.getByRole('heading', { name: 'Inbox' })).toBeHidden();
   await expect(noteField).toHaveValue('Pens for the workshop');
 });
+
+test('mounts no further rows while the editor covers the list', async ({ openApp }) => {
+  const receipts = times(5000, (grossAmount) => createReceipt({ merchant: 'Kiosk', grossAmount }));
+  const { page } = await openApp({ createRecords: () => ({ receipts }) });
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+
+  await page.getByRole('button', { name: 'Review all' }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Paid in cash');
+
+  expect(await page.getByText('Kiosk').count()).toBeLessThan(50);
+});
