@@ -1,4 +1,5 @@
 import { hasTerm, type Term } from '../vocabulary/findTerms';
+import type { TermKind } from '../vocabulary/vocabulary';
 
 /** The roles that one term decides. If a label has several of them, the earliest applies. */
 const ROLES_BY_PRIORITY = [
@@ -22,6 +23,12 @@ const ROLES_BY_PRIORITY = [
 /** What an amount means. An `item` has no label from the vocabulary. */
 export type AmountRole = (typeof ROLES_BY_PRIORITY)[number] | 'item';
 
+/** The roles that a more specific kind of term also gives. */
+const SPECIFIC_KINDS_BY_ROLE: Partial<Record<AmountRole, TermKind>> = {
+  change: 'cashWithdrawal',
+  payment: 'deposit',
+};
+
 /** True for "Total incl. VAT" and "Total with tip", and false for "incl. VAT" and "VAT in total". */
 function isInclusiveTotal(label: readonly Term[]): boolean {
   const firstTerm = label.filter(({ start }) => start === label[0]?.start);
@@ -41,7 +48,10 @@ export function classifyLabel(label: readonly Term[]): AmountRole {
   if (label.length === 0) return 'item';
   if (isBeforeAdjustment(label) || isNetTotal(label)) return 'subtotal';
   if (isInclusiveTotal(label)) return hasTerm(label, 'finalTotal') ? 'finalTotal' : 'total';
-  return ROLES_BY_PRIORITY.find((role) => hasTerm(label, role)) ?? 'item';
+  return (
+    ROLES_BY_PRIORITY.find((role) => hasTerm(label, role, SPECIFIC_KINDS_BY_ROLE[role] ?? role)) ??
+    'item'
+  );
 }
 
 export function isTotalRole(role: AmountRole): boolean {

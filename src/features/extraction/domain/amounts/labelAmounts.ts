@@ -23,13 +23,20 @@ const MAX_LABEL_WORD_COUNT = 4;
 const MAX_TIP_TABLE_ROW_COUNT = 5;
 const MIN_SENTENCE_WORD_COUNT = 2;
 
+/** A label precedes its amount, except in "includes 3.80 VAT". */
+function findLabel(amount: PrintedAmount, previousEnd: number, isLastInRow: boolean): Term[] {
+  const { terms } = amount.row;
+  const label = filterBySpan(terms, { start: previousEnd, end: amount.start });
+  if (!isLastInRow || label.at(-1)?.kind !== 'included') return label;
+
+  const nextTerm = terms.find(({ start }) => start >= amount.end);
+  return nextTerm?.kind === 'vat' ? [nextTerm] : label;
+}
+
 function groupByLabel(amounts: readonly PrintedAmount[]): AmountGroup[] {
   const groups: AmountGroup[] = [];
   amounts.forEach((amount, index) => {
-    const label = filterBySpan(amount.row.terms, {
-      start: amounts[index - 1]?.end ?? 0,
-      end: amount.start,
-    });
+    const label = findLabel(amount, amounts[index - 1]?.end ?? 0, amount === amounts.at(-1));
     const group = groups.at(-1);
     if (group && classifyLabel(label) === 'item') group.amounts.push(amount);
     else groups.push({ label, amounts: [amount] });

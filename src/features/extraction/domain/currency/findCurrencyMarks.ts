@@ -53,6 +53,7 @@ const CURRENCIES_BY_NAME = new Map<string, CurrencyCode[]>(
     zł: ['PLN'],
     kč: ['CZK'],
     ft: ['HUF'],
+    tl: ['TRY'],
     lei: ['RON'],
     kr: ['SEK', 'DKK', 'NOK', 'ISK'],
     rm: ['MYR'],

@@ -21,6 +21,11 @@ describe('currency', () => {
     ['Artikel | CHF / Total | 12.50', 'CHF'],
     ['Total 12.50 / All amounts in GBP', 'GBP'],
     ['Total $12.50 / Precios en MXN', 'MXN'],
+    ['HST $1.44 / Total $12.50', 'CAD'],
+    ['ABN 11 222 333 444 / Total $12.50', 'AUD'],
+    ['RFC: ABC010203XY1 / Total $12.50', 'MXN'],
+    ['HST $1.44 / Total $12.50 USD', 'USD'],
+    ['Toplam 12,50 TL', 'TRY'],
   ])('reads %s as %s', (text, expectedCurrency) => {
     expect(extractText(text, 'US')).toMatchObject({
       currency: expectedCurrency,

@@ -27,6 +27,12 @@ const AMBIGUOUS_WORD =
 const PRICE = /\d[.,]\d\d/;
 const NUMBER_BEFORE = /\d[\d.,-]\s?$/;
 const NUMBER_AFTER = /^[\s.:)-]{0,4}\d[\d.,]/;
+/** Taxes and tax IDs of countries that print their own currency as `$`. */
+const TAX_MARKERS_BY_CURRENCY: Record<CurrencyCode, RegExp> = {
+  CAD: /\b(?:HST|QST|TVQ)\b|\d{9} ?RT ?\d{4}/,
+  AUD: /\bABN[:\s]{1,3}\d\d ?\d{3}/,
+  MXN: /\bRFC[:\s]{1,3}[A-Z]{3,4}-?\d{6}/,
+};
 const MIN_SCORE = WEIGHT.moderate;
 
 function isBesideNumber({ row, start, end }: CurrencyMark): boolean {
@@ -90,11 +96,18 @@ const CURRENCY_EVIDENCE: readonly Evidence<CurrencyCandidate, CurrencyContext>[]
   { isPresent: isHomeCurrency, weight: WEIGHT.moderate },
 ];
 
-/** A shared sign means the currency that the document names elsewhere: `$` beside `MXN`. */
-function listCandidates(marks: readonly CurrencyMark[]): CurrencyCandidate[] {
-  const namedCurrencies = new Set(
-    marks.flatMap(({ currencies }) => (currencies.length === 1 ? currencies : [])),
-  );
+function listCurrenciesOfTaxes(rows: readonly Row[]): CurrencyCode[] {
+  return Object.entries(TAX_MARKERS_BY_CURRENCY)
+    .filter(([, pattern]) => rows.some(({ text }) => pattern.test(text)))
+    .map(([currency]) => currency);
+}
+
+/** A shared sign means the currency that a code or a tax names: `$` beside `MXN` or `HST`. */
+function listCandidates(marks: readonly CurrencyMark[], rows: readonly Row[]): CurrencyCandidate[] {
+  const namedCurrencies = new Set([
+    ...marks.flatMap(({ currencies }) => (currencies.length === 1 ? currencies : [])),
+    ...listCurrenciesOfTaxes(rows),
+  ]);
   const marksByCurrency = groupBy(
     marks,
     ({ currencies }) =>
@@ -118,7 +131,11 @@ export function readCurrency(
     firstTotalMark: credibleMarks.find(isOnTotalRow),
     priceRowCount: rows.filter(({ text }) => PRICE.test(text)).length,
   };
-  const [best, rival] = rankCandidates(listCandidates(credibleMarks), CURRENCY_EVIDENCE, context);
+  const [best, rival] = rankCandidates(
+    listCandidates(credibleMarks, rows),
+    CURRENCY_EVIDENCE,
+    context,
+  );
   if (!best || best.score < MIN_SCORE) return null;
 
   const { currency, marks } = best.candidate;

@@ -49,7 +49,7 @@ function createPattern(source: string): RegExp {
 
 /** Where two formats match the same text, the earlier one wins. */
 const DATE_FORMATS: readonly DateFormat[] = [
-  { pattern: createPattern(`${FULL_YEAR}[-/.]${MONTH}[-/.]${DAY}`) },
+  { pattern: createPattern(`${FULL_YEAR}[-/.年]${MONTH}[-/.月]${DAY}`) },
   { pattern: createPattern(String.raw`${DAY} ?\. ?${MONTH} ?[.,] ?${YEAR}`) },
   { pattern: createPattern(`${DAY}, ?${MONTH}[.,] ?${FULL_YEAR}`) },
   { pattern: createPattern(`${DAY} ?/ ?${MONTH} ?/ ?${YEAR}`), isOrderRegional: true },

@@ -24,6 +24,7 @@ const ITEM_ROLES: readonly AmountRole[] = ['item', 'vat', 'surcharge'];
 const MAX_LABEL_LENGTH = 45;
 const MAX_AGE_YEARS = 20;
 const TIME_OF_DAY = /(?<!\d)[0-2]?\d: ?[0-5]\d/;
+const TIME_RANGE = /\d:\d\d [-–] \d\d?:\d\d/;
 const RANGE_END_AFTER = /^ ?(?:[-–]|bis|to|al?|по) ?\d{1,2}[./]\d{1,2}[./]/i;
 const RANGE_START_BEFORE = /\d[./]\d{1,4}\.? ?(?:[-–]|bis|to|al?|по) ?$/i;
 
@@ -39,8 +40,9 @@ function hasPlainLabel(date: DateCandidate): boolean {
   return hasTerm(date.label, 'date', 'invoiceTitle', 'receiptTitle') && !hasOtherDateLabel(date);
 }
 
+/** A till prints one time. A time range belongs to a trip or a rental. */
 function hasTimeOfDay({ row }: DateCandidate): boolean {
-  return TIME_OF_DAY.test(row.text);
+  return TIME_OF_DAY.test(row.text) && !TIME_RANGE.test(row.text);
 }
 
 function isRepeated({ printCount }: DateCandidate): boolean {

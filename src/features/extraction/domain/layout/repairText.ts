@@ -15,7 +15,10 @@ const DIGITS_BY_LETTER: Record<string, string> = {
 const MISREAD_DIGIT = /[OoIlОоЗб]|(?<=[\d.,/])[SB](?=[\d.,/])|(?<=[.,]\d)[SB]/g;
 const NUMBER_WITH_SEPARATOR =
   /(?<![^\s:=$€£-])[\dOoIlSBОоЗб]{1,7}(?:[.,/][\dOoIlSBОоЗб]{2,4}){1,3}(?![^\s€-])/g;
-const ZEROS_BEFORE_RUSSIAN_NAME = /(?<!\d ?)[0Oо]{3}(?= ?["«“”][А-Я])|^[0O]{3}(?= [А-Я]{2})/g;
+/** The legal form `ООО` with zeros or Latin letters. Without quotes, it starts or ends the row. */
+const MISREAD_OOO =
+  /(?<!\d ?)[0OОо]{3}(?= ?["«“”][А-Я])|^[0OО]{3}(?= [А-Я][А-я])|(?<=[А-я]["»”]?, )[0OО]{3}$/g;
+const MISREAD_GMBH = /\bG[nm][bh]H\b/g;
 
 function repairDigits(number: string): string {
   if (!/\d/.test(number)) return number;
@@ -26,5 +29,6 @@ function repairDigits(number: string): string {
 export function repairText(text: string): string {
   return text
     .replace(NUMBER_WITH_SEPARATOR, repairDigits)
-    .replace(ZEROS_BEFORE_RUSSIAN_NAME, 'ООО');
+    .replace(MISREAD_OOO, 'ООО')
+    .replace(MISREAD_GMBH, 'GmbH');
 }

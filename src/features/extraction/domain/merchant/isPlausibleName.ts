@@ -2,25 +2,17 @@ import sumBy from 'lodash/sumBy';
 
 import { CURRENCY_CODES } from '@/core/currencies';
 
+import { isAddress } from './addresses';
 import type { NameCandidate } from './listNameCandidates';
 import { filterBySpan } from '../layout/textSpan';
-import { hasTerm, type Term } from '../vocabulary/findTerms';
+import { hasTerm } from '../vocabulary/findTerms';
 
-const POSTAL_CODE = /(?<![\d-])\d{5,6}[ ,-]{1,3}\p{L}[\p{L}.]|\b[A-Z]{2},? \d{5}\b/u;
-const STREET_WITH_NUMBER = /(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse) ?\d|^C\/|^No\.? ?\d/i;
-const CITY_AND_STATE = /[a-z], ?[A-Z]{2}$/;
 /** A rule of asterisks is recognized as a run of letters. */
 const REPEATED_LETTER = /(\p{L})\1{3}/iu;
 const LABEL_WITH_COLON = /\p{L}[.\s]{0,2}:/u;
+const MAIL_ADDRESS = /\w@[\w-]+\./;
 const MIN_WORD_LENGTH = 3;
 const MIN_LETTER_SHARE = 0.6;
-
-export function isAddress(text: string, terms: readonly Term[]): boolean {
-  return (
-    (hasTerm(terms, 'street') && /\d/.test(text)) ||
-    [POSTAL_CODE, STREET_WITH_NUMBER, CITY_AND_STATE].some((pattern) => pattern.test(text))
-  );
-}
 
 /** Logos and backgrounds are recognized as short fragments among digits and punctuation. */
 function isNoise({ name, words }: NameCandidate): boolean {
@@ -50,7 +42,7 @@ function isLabel({ row, start, end, words, terms }: NameCandidate): boolean {
 
 function isOtherText(candidate: NameCandidate): boolean {
   const { name, terms } = candidate;
-  if (hasTerm(terms, 'bank', 'contact', 'buyer')) return true;
+  if (hasTerm(terms, 'bank', 'contact', 'buyer') || MAIL_ADDRESS.test(name)) return true;
   if (hasTerm(terms, 'legalForm')) return false;
   return (
     isLabel(candidate) ||

@@ -1,27 +1,29 @@
 import capitalize from 'lodash/capitalize';
 
+import { findCityKeys, isAddress } from './addresses';
 import { findDomainNames } from './findDomainNames';
 import { findLabeledParty } from './findLabeledParty';
-import { isAddress, isPlausibleName } from './isPlausibleName';
-import { joinWrappedNames, listNameCandidates, type NameCandidate } from './listNameCandidates';
+import { isPlausibleName } from './isPlausibleName';
+import { isWellFormed } from './isWellFormed';
+import { joinWrappedNames } from './joinWrappedNames';
+import { listNameCandidates, type NameCandidate } from './listNameCandidates';
 import {
   isDistinctive,
-  isWellFormed,
   MERCHANT_EVIDENCE,
   type MerchantContext,
   precedesAddress,
 } from './merchantEvidence';
+import { rateNameConfidence } from './rateNameConfidence';
 import { CONFIDENCE } from '../confidence';
 import type { FieldReading } from '../fieldReading';
 import { getMedianHeight } from '../layout/boxGeometry';
 import { createTextReading } from '../layout/createTextReading';
 import type { Row } from '../layout/row';
 import type { PrintedDocument } from '../parseDocument';
-import { rankCandidates, type RankedCandidate, WEIGHT } from '../rankCandidates';
+import { rankCandidates } from '../rankCandidates';
 import { hasTerm } from '../vocabulary/findTerms';
 
 const MAX_HEADER_ROW_COUNT = 40;
-const MIN_LIKELY_SCORE = WEIGHT.decisive + WEIGHT.weak;
 
 function countWords(rows: readonly Row[]): Map<string, number> {
   const wordCounts = new Map<string, number>();
@@ -29,6 +31,20 @@ function countWords(rows: readonly Row[]): Map<string, number> {
     wordCounts.set(key, (wordCounts.get(key) ?? 0) + 1);
   }
   return wordCounts;
+}
+
+function listSellerNames(
+  printedDocument: PrintedDocument,
+  headerRowCount: number,
+): NameCandidate[] {
+  const { rows } = printedDocument;
+  const cityKeys = findCityKeys(rows.slice(0, headerRowCount));
+  const isCity = ({ words }: NameCandidate): boolean => words.every(({ key }) => cityKeys.has(key));
+  return joinWrappedNames(
+    listNameCandidates(printedDocument, headerRowCount).filter(
+      (name) => isPlausibleName(name) && !isCity(name) && findLabeledParty(name, rows) !== 'buyer',
+    ),
+  );
 }
 
 function createContext(
@@ -48,6 +64,9 @@ function createContext(
     headerRowCount,
     firstName: heading ?? names[0],
     firstAddressRow,
+    hasShopName: names.some(
+      ({ row, terms }) => row.index < headerRowCount && hasTerm(terms, 'businessType'),
+    ),
     medianLineHeight: getMedianHeight(rows[0]?.page.lines.map(({ box }) => box) ?? []),
     domainNames: findDomainNames(rows),
     wordCounts: countWords(rows),
@@ -67,26 +86,14 @@ function completeName(
   );
 }
 
-function rateConfidence(
-  { candidate, score }: RankedCandidate<NameCandidate>,
-  rivalScore: number,
-): number {
-  const isClearHeading = candidate.row.index === 0 && score - rivalScore >= WEIGHT.moderate;
-  return score >= MIN_LIKELY_SCORE || isClearHeading ? CONFIDENCE.likely : CONFIDENCE.doubtful;
-}
-
 /** Falls back to the web address, because many shops print their name only as a logo. */
 export function readMerchant(printedDocument: PrintedDocument): FieldReading<string> | null {
   const { rows, amounts } = printedDocument;
   const firstPrice = amounts.find(({ isMissingFraction }) => !isMissingFraction);
   const headerRowCount = Math.min(firstPrice?.row.index ?? Infinity, MAX_HEADER_ROW_COUNT);
-  const candidates = joinWrappedNames(
-    listNameCandidates(printedDocument, headerRowCount).filter(
-      (candidate) => isPlausibleName(candidate) && findLabeledParty(candidate, rows) !== 'buyer',
-    ),
-  );
+  const candidates = listSellerNames(printedDocument, headerRowCount);
   const context = createContext(rows, headerRowCount, candidates);
-  const [best, rival] = rankCandidates(candidates, MERCHANT_EVIDENCE, context);
+  const [best, ...otherNames] = rankCandidates(candidates, MERCHANT_EVIDENCE, context);
 
   const website = context.domainNames.find(({ isWebsite }) => isWebsite);
   if (website && !(best && isDistinctive(best.candidate, context))) {
@@ -95,5 +102,5 @@ export function readMerchant(printedDocument: PrintedDocument): FieldReading<str
   if (!best || best.score <= 0) return null;
 
   const fullName = completeName(best.candidate, candidates);
-  return createTextReading(fullName.name, rateConfidence(best, rival?.score ?? 0), fullName);
+  return createTextReading(fullName.name, rateNameConfidence(best, otherNames, context), fullName);
 }

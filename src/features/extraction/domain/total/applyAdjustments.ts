@@ -32,19 +32,24 @@ function listPossibleSigns({ role, isNegative }: LabeledAmount): number[] {
   return ADJUSTMENT_SIGNS[role] ?? [];
 }
 
+/** Adjusting a total gives another total. Only after rounding can it be called "Net total". */
+function canBeResult(role: AmountRole, previousRole: AmountRole, startRole: AmountRole): boolean {
+  if (role === 'item') return previousRole in ADJUSTMENT_SIGNS;
+  if (TOTAL_ROLES.includes(role)) return true;
+  return SUM_ROLES.includes(role) && (!isTotalRole(startRole) || previousRole === 'rounding');
+}
+
 /** Each adjustment is optional, because a till also lists VAT and savings that are included. */
 function findAdjustedTotal(
   subtotal: LabeledAmount,
   followingAmounts: readonly LabeledAmount[],
 ): LabeledAmount | undefined {
-  const resultRoles = isTotalRole(subtotal.role) ? TOTAL_ROLES : [...TOTAL_ROLES, ...SUM_ROLES];
   let sums = [subtotal.value];
   let previousRole = subtotal.role;
   for (const amount of followingAmounts) {
     const { role, value } = amount;
-    const mayBeTotal =
-      role === 'item' ? previousRole in ADJUSTMENT_SIGNS : resultRoles.includes(role);
-    if (mayBeTotal && value !== subtotal.value && sums.includes(value)) return amount;
+    const isNewSum = value !== subtotal.value && sums.includes(value);
+    if (isNewSum && canBeResult(role, previousRole, subtotal.role)) return amount;
 
     sums = [
       ...sums,

@@ -42,6 +42,20 @@ function subtractChange(
   return { fromChange, tenderedAmounts };
 }
 
+/** Without readable labels, a cash sale still ends with total, cash and their difference. */
+function labelTrailingChange(amounts: readonly LabeledAmount[]): readonly LabeledAmount[] {
+  const [cash, change] = amounts.slice(-2);
+  if (!cash || !change || cash.row === change.row) return amounts;
+
+  const isUnlabeled = amounts.every(({ role }) => role === 'item');
+  const isTotalPrinted = amounts
+    .slice(0, -2)
+    .some(({ value }) => value === cash.value - change.value);
+  return isUnlabeled && isTotalPrinted
+    ? [...amounts.slice(0, -1), { ...change, role: 'change' }]
+    : amounts;
+}
+
 /** Adds the last amount of each row above the first sum. */
 function addItems(amounts: readonly LabeledAmount[]): MinorUnits | null {
   const itemAmounts = takeWhile(
@@ -55,5 +69,9 @@ function addItems(amounts: readonly LabeledAmount[]): MinorUnits | null {
 }
 
 export function calculateExpectedTotals(amounts: readonly LabeledAmount[]): ExpectedTotals {
-  return { ...applyAdjustments(amounts), ...subtractChange(amounts), fromItems: addItems(amounts) };
+  return {
+    ...applyAdjustments(amounts),
+    ...subtractChange(labelTrailingChange(amounts)),
+    fromItems: addItems(amounts),
+  };
 }

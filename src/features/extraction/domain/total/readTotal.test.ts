@@ -16,6 +16,7 @@ describe('labels of the total', () => {
     'Sunne',
     'T0TAL',
     'Tota]',
+    'ИТ0Г',
   ])('takes the amount after %s', (label) => {
     expect(extractText(`Lampe 99,00 / ${label} | 41,30`).grossAmount).toBe(4130);
   });
@@ -82,6 +83,18 @@ describe('labels of the total', () => {
 
     expect(extractText(text).grossAmount).toBe(119000);
   });
+
+  it('prefers the total to the balance after a deposit', () => {
+    const text = 'Total 900.00 / Deposit received 300.00 / Balance due 600.00';
+
+    expect(extractText(text, 'US').grossAmount).toBe(90000);
+  });
+
+  it('excludes a cash withdrawal from the total', () => {
+    const text = 'Summe 18,40 / Auszahlung 50,00 / Gesamtbetrag 68,40 / Karte 68,40';
+
+    expect(extractText(text).grossAmount).toBe(1840);
+  });
 });
 
 describe('arithmetic', () => {
@@ -99,6 +112,7 @@ describe('arithmetic', () => {
       'Rundung 0,01 / Summe 11,95 / Netto | MwSt | Gesamt / 10,03 | 1,91 | 11,94',
       1195,
     ],
+    ['rounding to a net total', 'Grand total 14.63 / Rounding 0.02 / Net total 14.65', 1465],
     ['a discount after the first total', 'Summe 50,00 / Rabatt -5,00 / Summe 45,00', 4500],
     ['shipping and VAT', 'Summe 90,00 / Versand 10,00 / MwSt 19,00 / Gesamt 119,00', 11900],
     ['withholding', 'Total factura 1.210,00 / Retención 15% 150,00 / Total 1.060,00', 106000],
@@ -117,6 +131,11 @@ describe('arithmetic', () => {
       1740,
     ],
     ['cash and change without a total', 'Bar 20,00 / Rückgeld 2,60', 1740],
+    [
+      'cash and change in an unknown language',
+      'Yhteensä 12,40 / Käteinen 20,00 / Takaisin 7,60',
+      1240,
+    ],
     ['subtotal and tax without a total', 'Subtotal 20.00 / Tax 1.60', 2160],
     ['a VAT table without a total', 'MwSt | Netto / 7% 0,70 | 10,00 / 19% 3,80 | 20,00', 3450],
   ])('finds the total from %s', (_description, text, expectedAmount) => {

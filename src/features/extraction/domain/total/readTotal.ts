@@ -4,6 +4,7 @@ import type { MinorUnits } from '@/core/money';
 
 import type { ExpectedTotals } from './calculateExpectedTotals';
 import { detectRefund } from './detectRefund';
+import { findSettlementAmounts } from './findSettlementAmounts';
 import {
   hasRole,
   isCorroborated,
@@ -79,6 +80,7 @@ export function readTotal(
   const context = {
     ...expectedTotals,
     fromVat: new Set(totalsFromVat),
+    settlementAmounts: findSettlementAmounts(amounts),
     largestPrice: max(prices.map(({ value }) => value)) ?? 0,
     lastFinalTotal: amounts.findLast(({ role, value }) => role === 'finalTotal' && value > 0),
   };

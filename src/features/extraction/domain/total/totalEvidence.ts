@@ -15,6 +15,7 @@ export interface TotalCandidate {
 export interface TotalContext extends ExpectedTotals {
   /** Net plus VAT over all rates, minus any withholding. */
   fromVat: Set<MinorUnits>;
+  settlementAmounts: Set<MinorUnits>;
   largestPrice: MinorUnits;
   /** The last amount other than zero that is labeled as the final one. */
   lastFinalTotal: LabeledAmount | undefined;
@@ -88,8 +89,15 @@ function isIntermediate({ value }: TotalCandidate, { intermediateTotals }: Total
 }
 
 /** A paid invoice ends with "Amount due 0.00". */
-function isSettledBalance(candidate: TotalCandidate): boolean {
+function isZeroBalance(candidate: TotalCandidate): boolean {
   return candidate.value === 0 && !hasRole(candidate, 'total');
+}
+
+function isSettlementAmount(
+  { value }: TotalCandidate,
+  { settlementAmounts }: TotalContext,
+): boolean {
+  return settlementAmounts.has(value);
 }
 
 function isMissingFraction({ occurrences }: TotalCandidate): boolean {
@@ -115,7 +123,8 @@ export const TOTAL_EVIDENCE: readonly Evidence<TotalCandidate, TotalContext>[] =
   { isPresent: precedesFinalTotal, weight: -WEIGHT.moderate },
   { isPresent: isTendered, weight: -WEIGHT.moderate },
   { isPresent: isInOtherCurrency, weight: -WEIGHT.strong },
-  { isPresent: isSettledBalance, weight: -WEIGHT.strong },
+  { isPresent: isZeroBalance, weight: -WEIGHT.strong },
+  { isPresent: isSettlementAmount, weight: -WEIGHT.decisive },
   { isPresent: isIntermediate, weight: -WEIGHT.decisive },
 ];
 

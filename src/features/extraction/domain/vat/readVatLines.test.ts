@@ -120,12 +120,31 @@ describe('sales tax', () => {
       'a row per item and a summary',
       'Lamp 40.00 / Tax 3.30 / Subtotal 40.00 / Tax 3.30 / Total 43.30',
     ],
+    ['dated rows', '08/15/26 | Tax | 1.65 / 08/16/26 | Tax | 1.65 / Total 43.30'],
     ['rows and their sum', 'Tax 1 2.50 / Tax 2 0.80 / Total Tax 3.30 / Total 43.30'],
     ['a misread label', 'Subtotal 40.00 / Iax 3.30 / Total 43.30'],
   ])('reads %s without a rate', (_description, text) => {
     expect(extractText(text, 'US').vatLines).toEqual([
       { vatRate: null, grossAmount: 4330, vatAmount: 330 },
     ]);
+  });
+});
+
+describe('a label after the VAT amount', () => {
+  it.each(['Betrag enthält 3,80 EUR MwSt.', 'Total includes 3.80 VAT'])('reads %s', (text) => {
+    expect(extractText(`Summe 23,80 / ${text}`).vatLines).toEqual([
+      { vatRate: '19', grossAmount: 2380, vatAmount: 380 },
+    ]);
+  });
+});
+
+describe('other taxes', () => {
+  it.each([
+    ['Fare 200.00 / Taxes and fees 38.00 / Total 238.00', 'US'],
+    ['Flugpreis 200,00 / Steuern und Gebühren 38,00 / Gesamtpreis 238,00', 'DE'],
+    ['Beitrag netto 200,00 / 19% Versicherungsteuer 38,00 / Gesamtbeitrag 238,00', 'DE'],
+  ] as const)('reads no VAT from %s', (text, taxCountry) => {
+    expect(extractText(text, taxCountry)).toMatchObject({ grossAmount: 23800, vatLines: [] });
   });
 });
 

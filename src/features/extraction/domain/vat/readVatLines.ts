@@ -1,11 +1,10 @@
-import sum from 'lodash/sum';
-import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
-import { calculateIncludedVat, type MinorUnits } from '@/core/money';
+import { calculateIncludedVat } from '@/core/money';
 
 import { findPrintedRates, type PrintedRate } from './findPrintedRates';
 import { readBalancedVat } from './readBalancedVat';
+import { readLabeledTaxes, sumTaxes } from './readLabeledTaxes';
 import { mergeByRate, sumVatLines } from './vatArithmetic';
 import type { VatContext, VatInput, VatReading } from './vatContext';
 import type { LabeledAmount } from '../amounts/labelAmounts';
@@ -49,51 +48,6 @@ function readNetDifference({ amounts, grossAmount }: VatContext): VatReading {
     CONFIDENCE.doubtful,
     source,
   );
-}
-
-function isSalesTax({ currency }: VatContext): boolean {
-  return currency === 'USD';
-}
-
-/** True if a subtotal or the items, together with `vatAmount`, give the total. */
-function addsUpToTotal(vatAmount: MinorUnits, context: VatContext): boolean {
-  const { grossAmount, amountsByValue, expectedTotals } = context;
-  if (amountsByValue.has(grossAmount - vatAmount)) return true;
-  return (
-    isSalesTax(context) &&
-    (expectedTotals.fromItems === grossAmount || expectedTotals.fromAdjustments.has(grossAmount))
-  );
-}
-
-/** Equal amounts are one tax that is printed twice, unless the total contains them all. */
-function sumTaxes(context: VatContext): MinorUnits {
-  const { vatAmounts, amountsByValue, grossAmount, expectedTotals } = context;
-  const values = vatAmounts.map(({ value }) => value);
-  const distinctSum = sum(uniq(values));
-  const taxOnSubtotal = [sum(values), distinctSum].find((tax) =>
-    amountsByValue.get(grossAmount - tax)?.some(({ role }) => role === 'subtotal'),
-  );
-  if (taxOnSubtotal !== undefined) return taxOnSubtotal;
-  if (isSalesTax(context) && expectedTotals.fromItems === grossAmount) return sum(values);
-
-  const printedSum = vatAmounts.find(
-    ({ value, label }) => value * 2 === distinctSum || hasTerm(label, 'total'),
-  );
-  return printedSum?.value ?? distinctSum;
-}
-
-/** Reads taxes that no rate explains, such as state and city sales tax. */
-function readLabeledAmounts(context: VatContext): VatReading {
-  const { grossAmount, vatAmounts, vatRates } = context;
-  const vatAmount = sumTaxes(context);
-  if (vatAmounts.length === 0 || vatAmount > grossAmount) return null;
-
-  // Sales tax is levied on only some of the items, so its rate does not apply to the total.
-  const vatRate =
-    vatRates.length === 1 && !isSalesTax(context) ? (vatRates[0]?.value ?? null) : null;
-  const isConsistent = vatAmount === 0 || (vatRate === null && addsUpToTotal(vatAmount, context));
-  const confidence = isConsistent ? CONFIDENCE.likely : CONFIDENCE.doubtful;
-  return createTextReading([{ vatRate, grossAmount, vatAmount }], confidence, vatAmounts.at(-1));
 }
 
 /** Keeps the rates of a table that leaves a part of the total unexplained, if it has all the VAT. */
@@ -141,7 +95,7 @@ export function readVatLines(input: VatInput): VatReading {
     readBalancedVat(context) ??
     readNetDifference(context) ??
     readIncompleteBreakdown(context) ??
-    readLabeledAmounts(context) ??
+    readLabeledTaxes(context) ??
     calculateFromRate(context)
   );
 }

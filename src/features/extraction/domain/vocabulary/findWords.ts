@@ -24,10 +24,12 @@ const CANONICAL_CHARACTERS: Record<string, string> = {
   l: 'i',
   m: 'n',
   w: 'u',
+  // Cyrillic. The letter о shares its key with the digit 0.
+  о: 'o',
   м: 'н',
   д: 'а',
 };
-const CONFUSABLE_CHARACTER = /[ 01\]lmwмд]/g;
+const CONFUSABLE_CHARACTER = /[ 01\]lmwомд]/g;
 /** Shorter words would turn into each other. */
 const MIN_CONFUSABLE_WORD_LENGTH = 3;
 const MIN_LONG_WORD_LENGTH = 4;
@@ -51,4 +53,8 @@ export function findWords(text: string): Word[] {
 /** Shorter words are often units, currency codes or recognition noise. */
 export function isLongWord({ key }: Word): boolean {
   return key.length >= MIN_LONG_WORD_LENGTH;
+}
+
+export function hasCyrillicLetter(text: string): boolean {
+  return /[А-я]/.test(text);
 }

@@ -22,7 +22,11 @@ interface TermLists {
   rounding: string;
   /** A means of payment, or a word for handing money over. */
   payment: string;
+  /** An earlier payment toward the total. */
+  deposit: string;
   change: string;
+  /** Cash that the customer withdraws along with a card payment. */
+  cashWithdrawal: string;
   /** A label of a number that is no part of the price, such as a quantity or a point balance. */
   otherFigure: string;
   refund: string;
@@ -43,12 +47,16 @@ interface TermLists {
 
   /** What precedes the seller's name. */
   seller: string;
+  /** What precedes the person or company that runs a shop. */
+  owner: string;
   buyer: string;
   legalForm: string;
   businessType: string;
   street: string;
   /** Phone numbers, tax IDs and register entries. */
   contact: string;
+  /** What a company must state about itself on its letters. */
+  registerEntry: string;
   bank: string;
   /** Greetings, staff roles and column headings. */
   boilerplate: string;
