@@ -1,14 +1,16 @@
 import type { Receipt } from '@/core/records/receipt';
 import { createNewReceipt } from '@/features/receipts/data/createNewReceipt';
 import { deleteReceipts } from '@/features/receipts/data/deleteReceipts';
+import { moveReceipts } from '@/features/receipts/data/moveReceipts';
 import { purgeReceipts } from '@/features/receipts/data/purgeReceipts';
 import { saveReceipt } from '@/features/receipts/data/saveReceipt';
 import { createMerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
 import type { ReceiptChanges } from '@/features/receipts/domain/receiptValues';
+import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import { createPdfBytes } from '@test/factories/documentBytes';
 import { createFiledReceipt, createFolder } from '@test/factories/records';
 import { storeOriginal } from '@test/factories/storeOriginal';
-import { openTestServices, type TestServices } from '@test/openTestServices';
+import { openTestServices, type TestServices } from '@test/support/openTestServices';
 
 import { recognizeReceipt } from './recognizeReceipt';
 
@@ -50,6 +52,30 @@ describe('recognizeReceipt', () => {
       merchant: 'Papeterie Sommerfeld',
       grossAmount: 2380,
     });
+  });
+
+  it('returns a duplicate to the Inbox that was filed before it was read', async () => {
+    const originalReceipt = createFiledReceipt(folder);
+    await services.database.saveChanges(() => ({ receipts: [originalReceipt] }));
+    const receipt = await addPendingReceipt();
+    await moveReceipts(services, { receiptIds: [receipt.id], folderId: folder.id });
+
+    expect(await readReceipt(receipt)).toMatchObject({ status: 'inbox', folderId: null });
+  });
+
+  it('keeps a unique receipt in the folder that it was filed in before it was read', async () => {
+    const receipt = await addPendingReceipt();
+    await moveReceipts(services, { receiptIds: [receipt.id], folderId: folder.id });
+
+    expect(await readReceipt(receipt)).toMatchObject({ status: 'filed', folderId: folder.id });
+  });
+
+  it('gives an unreadable file the base currency that was chosen after its import', async () => {
+    const receipt = await addPendingReceipt();
+    await updateTaxSettings(services, { baseCurrency: 'USD' });
+    jest.spyOn(services.textRecognizer, 'recognizeText').mockRejectedValue(new Error('Failed'));
+
+    expect(await readReceipt(receipt)).toMatchObject({ currency: 'USD' });
   });
 
   it('stores the result as an automatic change', async () => {

@@ -5,12 +5,13 @@ import { type CrashGuard, createCrashGuard } from '@/features/receipts/data/crea
 import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
 import { getReceiptText, listTextChanges } from '@/features/receipts/data/receiptTexts';
 import type { MerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
+import { findInboxDuplicates } from '@/features/receipts/domain/findInboxDuplicates';
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { Database, DatabaseChanges } from '@/infrastructure/storage/openDatabase';
 
 import { type ReadProgress, readStoredFile } from './readStoredFile';
-import { applyExtraction } from '../domain/applyExtraction';
+import { applyExtraction, hasUserEdit } from '../domain/applyExtraction';
 
 interface RecognitionOptions {
   history: MerchantHistory;
@@ -22,13 +23,27 @@ function createRecognitionGuard({ fileSystem }: AppServices, fileHash: string): 
   return createCrashGuard(fileSystem, fileHash, 'recognition');
 }
 
-function createFailureChanges(receipt: Receipt): DatabaseChanges {
+function createFailureChanges(database: Database, receipt: Receipt): DatabaseChanges {
   // A user who has already entered the values has nothing left to retry.
   const isEntered = receipt.date !== null && receipt.grossAmount !== null;
   const recognitionStatus = isEntered ? 'skipped' : 'failed';
-  return {
-    receipts: [stampAutomaticChange({ ...receipt, recognitionStatus, needsReview: !isEntered })],
+  // A file that was shared before onboarding was imported without the user's base currency.
+  const currency = hasUserEdit(receipt) ? receipt.currency : getTaxSettings(database).baseCurrency;
+  const unreadReceipt: Receipt = {
+    ...receipt,
+    currency,
+    recognitionStatus,
+    needsReview: !isEntered,
   };
+  return { receipts: [stampAutomaticChange(unreadReceipt)] };
+}
+
+/** A receipt that was filed before it was read had no values for the duplicate check. */
+function returnToInboxIfDuplicate(database: Database, receipt: Receipt): Receipt {
+  if (receipt.status !== 'filed') return receipt;
+
+  const duplicates = findInboxDuplicates([receipt], database.receipts.getRecords());
+  return duplicates.size > 0 ? { ...receipt, status: 'inbox', folderId: null } : receipt;
 }
 
 function createResultChanges(
@@ -41,7 +56,7 @@ function createResultChanges(
   const result = applyExtraction({ receipt, text }, extraction, history);
   return {
     receiptTexts: listTextChanges(database, result.text),
-    receipts: [stampAutomaticChange(result.receipt)],
+    receipts: [stampAutomaticChange(returnToInboxIfDuplicate(database, result.receipt))],
   };
 }
 
@@ -68,7 +83,7 @@ export async function recognizeReceipt(
   await database.saveChanges(() => {
     const receipt = database.receipts.getRecord(pendingReceipt.id);
     if (receipt?.recognitionStatus !== 'pending') return {};
-    if (extraction === null) return createFailureChanges(receipt);
+    if (extraction === null) return createFailureChanges(database, receipt);
     return createResultChanges(database, receipt, extraction, history);
   });
 }

@@ -38,7 +38,7 @@ function listApplicableFields(
 }
 
 /** An automatic change adds 1 to `updatedAt`; a user's edit adds at least the increment. */
-function hasUserEdit(receipt: Receipt): boolean {
+export function hasUserEdit(receipt: Receipt): boolean {
   return receipt.updatedAt - receipt.createdAt >= USER_EDIT_INCREMENT_MS;
 }
 
