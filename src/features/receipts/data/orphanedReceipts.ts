@@ -13,12 +13,19 @@ export function returnToInboxIfOrphaned(database: Database, receipt: Receipt): R
   return isOrphaned(database, receipt) ? { ...receipt, status: 'inbox', folderId: null } : receipt;
 }
 
-/** Moves the receipts of deleted folders to the Inbox. Call it after a sync or a restore. */
+function listOrphanedReceipts(database: Database): Receipt[] {
+  // Every sync run calls this, and most users have no deleted folder.
+  if (database.folders.getRecords().every(isActiveRecord)) return [];
+  return database.receipts
+    .getRecords()
+    .filter((receipt) => isActiveRecord(receipt) && isOrphaned(database, receipt));
+}
+
+/** Moves the receipts of deleted folders to the Inbox. Call it on launch, sync and restore. */
 export function returnOrphanedReceiptsToInbox({ database }: AppServices): Promise<void> {
   return database.saveChanges(() => ({
-    receipts: database.receipts
-      .getRecords()
-      .filter((receipt) => isActiveRecord(receipt) && isOrphaned(database, receipt))
-      .map((receipt) => stampAutomaticChange(returnToInboxIfOrphaned(database, receipt))),
+    receipts: listOrphanedReceipts(database).map((receipt) =>
+      stampAutomaticChange(returnToInboxIfOrphaned(database, receipt)),
+    ),
   }));
 }

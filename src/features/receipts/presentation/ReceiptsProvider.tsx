@@ -7,6 +7,7 @@ import { useServices } from '@/infrastructure/services/useServices';
 
 import { PreviewCacheContext } from './usePreview';
 import { createPreviewCache } from '../data/createPreviewCache';
+import { returnOrphanedReceiptsToInbox } from '../data/orphanedReceipts';
 import { purgeExpiredReceipts } from '../data/purgeReceipts';
 import { startRateResolver } from '../data/startRateResolver';
 
@@ -20,6 +21,8 @@ export function ReceiptsProvider({ children }: { children: ReactNode }): ReactEl
 
   useEffect(() => {
     purgeExpiredReceipts(services).catch(() => reportError('receipts.errors.purgeFailed'));
+    // A folder can be deleted as empty while the partitions of its receipts are unreadable.
+    returnOrphanedReceiptsToInbox(services).catch(() => reportError('common.errors.saveFailed'));
     return startRateResolver(services, () => reportError('receipts.errors.rateNotSaved'));
   }, [services]);
 
