@@ -1,10 +1,10 @@
 import memoize from 'lodash/memoize';
 
 import type { Receipt } from '@/core/records/receipt';
-import { isActiveRecord } from '@/core/records/syncedRecord';
 
 import { getMerchantKey } from './getMerchantKey';
 import { groupReceipts } from './groupReceipts';
+import { isFiled } from './receiptLists';
 
 const RECENT_RECEIPT_COUNT = 3;
 
@@ -30,14 +30,12 @@ function createSuggestion(merchantReceipts: readonly Receipt[]): FilingSuggestio
 
 /** Indexes `receipts` once. Create one history for a list, not one per row. */
 export function createMerchantHistory(receipts: readonly Receipt[]): MerchantHistory {
-  const getCachedMerchantKey = memoize(getMerchantKey);
-  const receiptsByMerchant = groupReceipts(
-    receipts.filter((receipt) => receipt.status === 'filed' && isActiveRecord(receipt)),
-    (receipt) => getCachedMerchantKey(receipt.merchant),
+  const receiptsByMerchant = groupReceipts(receipts, (receipt) =>
+    isFiled(receipt) ? getMerchantKey(receipt.merchant) : null,
   );
   const getSuggestion = memoize((merchantKey: string | null) =>
     createSuggestion(receiptsByMerchant.get(merchantKey) ?? []),
   );
 
-  return { findSuggestion: (merchant) => getSuggestion(getCachedMerchantKey(merchant)) };
+  return { findSuggestion: (merchant) => getSuggestion(getMerchantKey(merchant)) };
 }

@@ -1,5 +1,3 @@
-import memoize from 'lodash/memoize';
-
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
 
@@ -50,9 +48,8 @@ export function findDuplicates(
   candidates: readonly Receipt[],
   receipts: readonly Receipt[],
 ): Map<string, Duplicate> {
-  const getCachedMerchantKey = memoize(getMerchantKey);
   function getValueKey({ date, grossAmount, merchant }: Receipt): string | null {
-    const merchantKey = getCachedMerchantKey(merchant);
+    const merchantKey = getMerchantKey(merchant);
     if (date === null || grossAmount === null || merchantKey === null) return null;
     return `${date}/${grossAmount}/${merchantKey}`;
   }

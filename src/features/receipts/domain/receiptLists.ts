@@ -29,16 +29,25 @@ export function isInInbox(receipt: Receipt): boolean {
   return receipt.status === 'inbox' && isActiveRecord(receipt);
 }
 
+export function isFiled(receipt: Receipt): boolean {
+  return receipt.status === 'filed' && isActiveRecord(receipt);
+}
+
 /** Sorted by creation, so that a row does not move when recognition finds its date. */
 export function listInboxReceipts(receipts: readonly Receipt[]): Receipt[] {
   return sortReceiptsByCreation(receipts.filter(isInInbox));
 }
 
+/** Keeps the newest receipts in one pass, because sorting all of them would delay the launch. */
 export function listRecentlyAddedReceipts(receipts: readonly Receipt[]): Receipt[] {
-  const activeReceipts = receipts.filter(isActiveRecord);
-  // A typed array sorts natively, many times faster than a comparator without a JIT.
-  const timestamps = new Float64Array(activeReceipts.map((receipt) => receipt.createdAt)).sort();
-  const minCreatedAt = timestamps[timestamps.length - RECENTLY_ADDED_COUNT] ?? 0;
-  const recentReceipts = activeReceipts.filter((receipt) => receipt.createdAt >= minCreatedAt);
-  return sortReceiptsByCreation(recentReceipts).slice(0, RECENTLY_ADDED_COUNT);
+  const recentReceipts: Receipt[] = [];
+  let minCreatedAt = 0;
+  for (const receipt of receipts) {
+    if (receipt.createdAt < minCreatedAt || !isActiveRecord(receipt)) continue;
+    recentReceipts.push(receipt);
+    recentReceipts.sort(compareByCreation);
+    if (recentReceipts.length > RECENTLY_ADDED_COUNT) recentReceipts.pop();
+    minCreatedAt = recentReceipts[RECENTLY_ADDED_COUNT - 1]?.createdAt ?? 0;
+  }
+  return recentReceipts;
 }

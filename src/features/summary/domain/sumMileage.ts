@@ -5,7 +5,7 @@ import { sumTrips, type TripTotal } from '@/features/tax/domain/sumTrips';
 
 import type { FigureRules } from './figureRules';
 import type { FigureSource } from './figureSource';
-import { getOrCreate } from './getOrCreate';
+import { getOrCreate } from '@/core/getOrCreate';
 import { isInDateRange } from './period';
 
 export interface MileageTotals {

@@ -8,7 +8,7 @@ import type { Category } from '@/features/tax/domain/categories';
 
 import { addToBalance, type Balance, createBalance } from './balance';
 import type { ReceiptBreakdown } from './calculateBreakdown';
-import { getOrCreate } from './getOrCreate';
+import { getOrCreate } from '@/core/getOrCreate';
 import { MONTHS_PER_YEAR } from './period';
 
 export interface CategoryTotal {

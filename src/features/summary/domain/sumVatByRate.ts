@@ -7,7 +7,7 @@ import type { DecimalString, MinorUnits } from '@/core/money';
 import type { VatLine } from '@/core/records/receipt';
 
 import type { ReceiptBreakdown } from './calculateBreakdown';
-import { getOrCreate } from './getOrCreate';
+import { getOrCreate } from '@/core/getOrCreate';
 
 interface VatAmounts {
   netAmount: MinorUnits;

@@ -1,14 +1,10 @@
 import { type CalendarDate, getYear } from '@/core/calendarDate';
-import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
+import { isFiled } from '@/features/receipts/domain/receiptLists';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 
 import { getResultDate } from './figureRules';
 import type { FigureSource } from './figureSource';
-
-function isFiled(receipt: Receipt): boolean {
-  return receipt.status === 'filed' && isActiveRecord(receipt);
-}
 
 /** Returns `currentYear` and every year that has a figure, the latest first. */
 export function listTaxYears(source: FigureSource, currentYear: number): number[] {
