@@ -72,6 +72,7 @@ export function createPartitionStorage<TRecord extends StoredRecord>(
   }
 
   function serializeInlineRecords(records: readonly TRecord[]): string {
+    if (overflowIds.size === 0) return JSON.stringify(records);
     return JSON.stringify(records.filter((record) => !overflowIds.has(record.id)));
   }
 

@@ -2,7 +2,7 @@ import type { TaxSettings } from '@/features/settings/domain/taxSettings';
 
 import type { SearchTerm } from './parseSearchQuery';
 import type { SearchEntry } from './searchEntry';
-import { matchesFilters, type SearchFilters } from './searchFilters';
+import { countActiveFilters, matchesFilters, type SearchFilters } from './searchFilters';
 
 interface SearchCriteria {
   terms: readonly SearchTerm[];
@@ -23,5 +23,6 @@ export function searchReceipts(
         (amountPrefix !== null && entry.amountText.startsWith(amountPrefix)),
     );
   }
+  if (countActiveFilters(filters) === 0) return [...matchingEntries];
   return matchingEntries.filter(({ receipt }) => matchesFilters(receipt, filters, taxSettings));
 }

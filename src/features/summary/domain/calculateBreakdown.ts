@@ -60,6 +60,10 @@ export function sumVat(lines: readonly VatLine[]): MinorUnits {
   return lines.reduce((sum, line) => sum + line.vatAmount, 0);
 }
 
+function hasVat({ collected, input, other }: VatLinesByType): boolean {
+  return sumVat(collected) + sumVat(input) + sumVat(other) !== 0;
+}
+
 export function calculateBreakdown(
   receipt: Receipt,
   { resultDate, isVatInPeriod }: PeriodMatch,
@@ -90,7 +94,6 @@ export function calculateBreakdown(
     withholdingAmount: isInResult && withholdingAmount !== 0 ? withholdingAmount : null,
     outsideResultAmount: isPaidInPeriod && !isInResult ? amount : null,
     vatLines: isVatInPeriod ? vatLines : NO_VAT,
-    hasVatInOtherPeriod:
-      isPaidInPeriod !== isVatInPeriod && sumVat(Object.values(vatLines).flat()) !== 0,
+    hasVatInOtherPeriod: isPaidInPeriod !== isVatInPeriod && hasVat(vatLines),
   };
 }

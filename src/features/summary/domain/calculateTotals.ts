@@ -31,16 +31,19 @@ export interface Totals extends ResultTotals, ReceiptSelection {
   mileage: MileageTotals;
 }
 
-function sumField(
+function sumOtherBalances(
   breakdowns: readonly ReceiptBreakdown[],
-  field: 'amountWithoutVat' | 'outsideResultAmount' | 'withholdingAmount',
-): Balance {
-  const balance = createBalance();
-  for (const breakdown of breakdowns) {
-    const amount = breakdown[field];
-    if (amount !== null) addToBalance(balance, breakdown.receipt.direction, amount);
+): Record<'resultWithoutVat' | 'outsideResult' | 'withholding', Balance> {
+  const resultWithoutVat = createBalance();
+  const outsideResult = createBalance();
+  const withholding = createBalance();
+  for (const { receipt, amountWithoutVat, outsideResultAmount, withholdingAmount } of breakdowns) {
+    const { direction } = receipt;
+    if (amountWithoutVat !== null) addToBalance(resultWithoutVat, direction, amountWithoutVat);
+    if (outsideResultAmount !== null) addToBalance(outsideResult, direction, outsideResultAmount);
+    if (withholdingAmount !== null) addToBalance(withholding, direction, withholdingAmount);
   }
-  return balance;
+  return { resultWithoutVat, outsideResult, withholding };
 }
 
 /** Calculates every figure that a screen or an export shows. docs/figures.md gives the rules. */
@@ -49,14 +52,15 @@ export function calculateTotals(source: FigureSource, scope: FigureScope): Total
   const selection = selectReceipts(source.receipts, rules);
   const { breakdowns } = selection;
   const vat = sumVatByRate(breakdowns);
+  const { resultWithoutVat, outsideResult, withholding } = sumOtherBalances(breakdowns);
 
   return {
     ...selection,
     ...sumResult(breakdowns),
     currency: rules.baseCurrency,
-    resultWithoutVat: rules.chargesVat ? sumField(breakdowns, 'amountWithoutVat') : null,
-    outsideResult: sumField(breakdowns, 'outsideResultAmount'),
-    withholding: sumField(breakdowns, 'withholdingAmount'),
+    resultWithoutVat: rules.chargesVat ? resultWithoutVat : null,
+    outsideResult,
+    withholding,
     vat,
     paidVatType: rules.deductsInputVat ? 'input' : 'other',
     vatPayable: rules.chargesVat ? vat.collected.vatAmount - vat.input.vatAmount : null,

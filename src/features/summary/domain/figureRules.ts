@@ -7,7 +7,7 @@ import type { TaxSettings } from '@/features/settings/domain/taxSettings';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import { getVatStatus, type VatStatus } from '@/features/tax/domain/getVatStatus';
 
-import { type DateRange, getDateRange } from './period';
+import { type DateRange, getDateRange, isInDateRange } from './period';
 
 /** The scope and the settings, resolved once for all receipts. */
 export interface FigureRules extends VatStatus {
@@ -35,7 +35,7 @@ export function createFigureRules(taxSettings: TaxSettings, scope: FigureScope):
 /** Follows the VAT status of the invoice's year, which may differ from the year of payment. */
 export function hasInputVat(receipt: Receipt, rules: FigureRules): boolean {
   if (!receipt.isVatDeductible || receipt.date === null) return false;
-  if (receipt.paymentDate === null) return rules.deductsInputVat;
+  if (isInDateRange(receipt.date, rules.dateRange)) return rules.deductsInputVat;
 
   const period: Period = { type: 'year', year: getYear(receipt.date) };
   return getVatStatus(rules.taxSettings, { period, area: rules.area }).deductsInputVat;
