@@ -1,7 +1,7 @@
 import type { Jurisdiction } from '@/core/records/taxSetting';
 import { createTaxSettings } from '@test/factories/records';
 
-import { createFormValues, getChangedSettings } from './taxSettingsForm';
+import { createFormValues, getChangedSettings, getVatPeriodsForCountry } from './taxSettingsForm';
 
 const GERMAN_SETTINGS = createTaxSettings({ vatPeriods: [{ startYear: 2026, chargesVat: true }] });
 const INITIAL_VALUES = createFormValues(GERMAN_SETTINGS);
@@ -29,4 +29,25 @@ it('omits VAT periods that leave the status of every year unchanged', () => {
   const vatPeriods = [2026, 2025].map((startYear) => ({ startYear, chargesVat: true }));
 
   expect(getChangedSettings(GERMAN_SETTINGS, { ...INITIAL_VALUES, vatPeriods })).toEqual({});
+});
+
+it.each([
+  ['US', false],
+  ['RU', false],
+  ['ES', true],
+] as const)(
+  'after a change from Germany to %s, sets chargesVat to %s',
+  (taxCountry, chargesVat) => {
+    expect(getVatPeriodsForCountry(GERMAN_SETTINGS, taxCountry)).toEqual([
+      { startYear: 2026, chargesVat },
+    ]);
+  },
+);
+
+it('restores the stored VAT periods after a return to the stored country', () => {
+  const usSettings = { ...GERMAN_SETTINGS, jurisdiction: US_JURISDICTION };
+
+  expect(getVatPeriodsForCountry(usSettings, 'US')).toEqual([
+    { startYear: 2026, chargesVat: true },
+  ]);
 });

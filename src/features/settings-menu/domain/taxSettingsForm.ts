@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 
+import type { TaxCountry } from '@/core/records/fields';
 import type { VatPeriod } from '@/core/records/taxSetting';
 import type { TaxSettings } from '@/features/settings/domain/taxSettings';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
@@ -19,6 +20,16 @@ export type TaxSettingsFormValues = z.infer<typeof taxSettingsFormSchema>;
 
 export function createFormValues({ jurisdiction, vatPeriods }: TaxSettings): TaxSettingsFormValues {
   return { jurisdiction, vatPeriods, addsDefaultFolders: true, usesCountryCurrency: false };
+}
+
+/** Returns the switch positions for `taxCountry`: all off in a new country where they start off. */
+export function getVatPeriodsForCountry(
+  { jurisdiction, vatPeriods }: TaxSettings,
+  taxCountry: TaxCountry,
+): VatPeriod[] {
+  const isStoredCountry = taxCountry === jurisdiction.taxCountry;
+  if (isStoredCountry || COUNTRY_PROFILES[taxCountry].asksChargesVat) return vatPeriods;
+  return vatPeriods.map((period) => ({ ...period, chargesVat: false }));
 }
 
 /** Omits unchanged settings, whose new version would outrank an edit on another device. */

@@ -46,6 +46,16 @@ describe('tax country', () => {
     expect(database.folders.getRecords()).toEqual([]);
   });
 
+  it('does not carry charging VAT over to sales tax', async () => {
+    await pressSettingsRow('Tax country', {
+      taxSettings: { vatPeriods: [{ startYear: 2026, chargesVat: true }] },
+    });
+
+    await pressControl('radio', 'United States');
+
+    expect(screen.getByRole('switch', { name: /and later/ })).not.toBeChecked();
+  });
+
   it('asks before discarding a changed VAT year', async () => {
     await pressSettingsRow('Tax country');
     await pressControl('switch', /and later/);

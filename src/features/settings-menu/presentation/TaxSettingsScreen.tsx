@@ -19,8 +19,14 @@ import { VatYearsSection } from './VatYearsSection';
 export function TaxSettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const { translate } = useLocalizer();
-  const { control, hasJurisdictionChanged, isSaving, discardSheet, submitForm } =
-    useTaxSettingsForm();
+  const {
+    control,
+    hasJurisdictionChanged,
+    isSaving,
+    discardSheet,
+    changeJurisdiction,
+    submitForm,
+  } = useTaxSettingsForm();
   const { field, fieldState } = useController({ control, name: 'jurisdiction' });
   const jurisdiction = field.value;
   const isComplete = jurisdictionFieldSchema.safeParse(jurisdiction).success;
@@ -43,7 +49,7 @@ export function TaxSettingsScreen(): ReactElement {
       <JurisdictionField
         value={jurisdiction}
         isInvalid={fieldState.invalid}
-        onChange={field.onChange}
+        onChange={changeJurisdiction}
       />
       {hasJurisdictionChanged && isComplete && (
         <CountryChangeOptions control={control} jurisdiction={jurisdiction} />

@@ -7,6 +7,7 @@ import { type Control, useForm, useWatch } from 'react-hook-form';
 import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { useUnsavedChangesGuard } from '@/components/forms/useUnsavedChangesGuard';
 import { useToast } from '@/components/overlays/useToast';
+import type { Jurisdiction } from '@/core/records/taxSetting';
 import { addDefaultFolders } from '@/features/folders/data/addDefaultFolders';
 import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
@@ -17,6 +18,7 @@ import { playHaptic } from '@/infrastructure/theme/playHaptic';
 import {
   createFormValues,
   getChangedSettings,
+  getVatPeriodsForCountry,
   taxSettingsFormSchema,
   type TaxSettingsFormValues,
 } from '../domain/taxSettingsForm';
@@ -26,6 +28,7 @@ interface TaxSettingsForm {
   hasJurisdictionChanged: boolean;
   isSaving: boolean;
   discardSheet: ReactElement;
+  changeJurisdiction: (jurisdiction: Jurisdiction) => void;
   submitForm: () => void;
 }
 
@@ -35,15 +38,25 @@ export function useTaxSettingsForm(): TaxSettingsForm {
   const { translate } = useLocalizer();
   const { showSuccess } = useToast();
   const [initialSettings] = useState(useTaxSettings());
-  const { control, handleSubmit } = useForm<TaxSettingsFormValues>({
-    defaultValues: createFormValues(initialSettings),
-    resolver: zodResolver(taxSettingsFormSchema),
-  });
+  const { control, handleSubmit, getFieldState, getValues, setValue } =
+    useForm<TaxSettingsFormValues>({
+      defaultValues: createFormValues(initialSettings),
+      resolver: zodResolver(taxSettingsFormSchema),
+    });
   const unsavedChanges = useWatch({
     control,
     compute: (values: TaxSettingsFormValues) => getChangedSettings(initialSettings, values),
   });
   const { discardSheet, bypassGuard } = useUnsavedChangesGuard(!isEmpty(unsavedChanges));
+
+  function changeJurisdiction(jurisdiction: Jurisdiction): void {
+    if (jurisdiction.taxCountry !== getValues('jurisdiction').taxCountry) {
+      setValue('vatPeriods', getVatPeriodsForCountry(initialSettings, jurisdiction.taxCountry));
+    }
+    setValue('jurisdiction', jurisdiction, {
+      shouldValidate: getFieldState('jurisdiction').invalid,
+    });
+  }
 
   async function saveValues(values: TaxSettingsFormValues): Promise<void> {
     const changes = getChangedSettings(initialSettings, values);
@@ -59,5 +72,12 @@ export function useTaxSettingsForm(): TaxSettingsForm {
     handleSubmit(saveValues, () => playHaptic('error')),
   );
   const hasJurisdictionChanged = unsavedChanges.jurisdiction !== undefined;
-  return { control, hasJurisdictionChanged, isSaving, discardSheet, submitForm };
+  return {
+    control,
+    hasJurisdictionChanged,
+    isSaving,
+    discardSheet,
+    changeJurisdiction,
+    submitForm,
+  };
 }
