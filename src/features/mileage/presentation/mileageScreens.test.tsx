@@ -51,6 +51,12 @@ describe('a new trip', () => {
     expect(screen.getByRole('button', { name: 'Date, 31 Dec 2026' })).toBeOnTheScreen();
   });
 
+  it('starts in the area of the latest trip', async () => {
+    await openNewTrip({ trips: [createTrip({ area: 'private' })] });
+
+    expect(screen.getByRole('radio', { name: 'Private' })).toBeChecked();
+  });
+
   it('names the range of a refused distance', async () => {
     await openNewTrip();
     await enterText('Distance', '2,400');

@@ -12,7 +12,7 @@ import { useToday } from '@/infrastructure/services/useToday';
 import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { formatTripError } from '../../domain/formatTripError';
-import type { TripEdit } from '../../domain/tripFormEdits';
+import { chooseArea, type TripEdit } from '../../domain/tripFormEdits';
 import { createTripFormSchema, type TripValues } from '../../domain/tripFormSchema';
 import {
   createBlankValues,
@@ -55,7 +55,9 @@ export function useTripForm(openedTrip: Trip | null, templateTripId?: string): T
     const trips = listActiveTrips(database.trips.getRecords());
     const templateTrip = trips.find((trip) => trip.id === templateTripId);
     if (templateTrip) return createRepeatedValues(templateTrip, today, context);
-    return createBlankValues(today, trips[0]?.vehicle ?? 'car', context);
+
+    const { vehicle = 'car', area = 'business' } = trips[0] ?? {};
+    return chooseArea(area)(createBlankValues(today, vehicle, context), context);
   });
   const { control, handleSubmit, getValues, getFieldState, setValue, trigger } = useForm({
     defaultValues,
