@@ -10,8 +10,7 @@ import type { ReportContext } from '../domain/report/reportContext';
 export function useReportContext(source: FigureSource, scope: FigureScope): ReportContext {
   const localizer = useLocalizer();
   const translateTerm = useTermTranslator();
-  const { folders, taxSettings } = source;
   const totals = calculateTotals(source, scope);
 
-  return { totals, scope, folders, taxSettings, localizer, translateTerm };
+  return { ...source, totals, scope, localizer, translateTerm };
 }

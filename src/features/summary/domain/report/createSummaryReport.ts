@@ -27,7 +27,7 @@ function listSections(context: ReportContext): SummarySection[] {
   ].filter((section) => section.lines.length > 0);
 }
 
-/** Selects, orders and labels the figures of `context.totals`. It calculates no amount. */
+/** Selects, orders and labels the figures that `calculateTotals` produces. */
 export function createSummaryReport(context: ReportContext): SummaryReport {
   const { scope, taxSettings, localizer, translateTerm } = context;
   const isYear = scope.period.type === 'year';

@@ -10,8 +10,8 @@ const SOURCE = createFigureSource({
   folders: [SECOND_PROPERTY, VACANT_PROPERTY, RENTAL_FOLDER],
   receipts: [
     createFiledReceipt(RENTAL_FOLDER, { direction: 'income', grossAmount: 98_000 }),
-    createFiledReceipt(RENTAL_FOLDER, { grossAmount: 11_800 }),
-    createFiledReceipt(SECOND_PROPERTY, { grossAmount: 39_270 }),
+    createFiledReceipt(RENTAL_FOLDER, { grossAmount: 11_800, category: 'repairs' }),
+    createFiledReceipt(SECOND_PROPERTY, { grossAmount: 39_270, category: 'repairs' }),
   ],
 });
 const RENTAL_CONTEXT = createReportContext(SOURCE, createFigureScope({ area: 'rental' }));
@@ -19,7 +19,7 @@ const RENTAL_CONTEXT = createReportContext(SOURCE, createFigureScope({ area: 're
 it('has the income, costs and result of each property', () => {
   const sections = listPropertySections(RENTAL_CONTEXT);
 
-  expect(sections).toMatchObject([
+  expect(sections.filter(({ kind }) => kind === 'amounts')).toMatchObject([
     {
       title: { text: 'Lindenweg 12' },
       lines: [{ amount: 98_000 }, { amount: 11_800 }, { amount: 86_200 }],
@@ -35,4 +35,27 @@ it('omits a property without receipts', () => {
   const sections = listPropertySections(RENTAL_CONTEXT);
 
   expect(sections.map(({ title }) => title.text)).not.toContain('Seestraße 8');
+});
+
+it('splits the costs of a category between the properties', () => {
+  const sections = listPropertySections(RENTAL_CONTEXT);
+
+  expect(sections.filter(({ kind }) => kind === 'categories')).toMatchObject([
+    {
+      title: { text: 'Lindenweg 12 · Expenses' },
+      lines: [{ label: { text: 'Repairs' }, amount: 11_800 }],
+    },
+    {
+      title: { text: 'Am Hang 3 · Expenses' },
+      lines: [{ label: { text: 'Repairs' }, amount: 39_270 }],
+    },
+  ]);
+});
+
+it('has no category section for a single property', () => {
+  const scope = createFigureScope({ area: 'rental', folderIds: [RENTAL_FOLDER.id] });
+
+  const sections = listPropertySections(createReportContext(SOURCE, scope));
+
+  expect(sections.map(({ kind }) => kind)).toEqual(['amounts']);
 });

@@ -1,7 +1,6 @@
 import type { Figure, FigureScope } from '@/core/figureQuery';
 import type { IconName } from '@/core/iconName';
 import type { MinorUnits } from '@/core/money';
-import type { Folder } from '@/core/records/folder';
 import type { TaxSettings } from '@/features/settings/domain/taxSettings';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
@@ -9,13 +8,12 @@ import type { TranslationKey } from '@/infrastructure/localization/translations'
 
 import type { SummaryLabel, SummaryLine } from './summaryReport';
 import type { Totals } from '../calculateTotals';
+import type { FigureSource } from '../figureSource';
 
-export interface ReportContext {
+export interface ReportContext extends FigureSource {
   /** The result of `calculateTotals` for `scope`. */
   totals: Totals;
   scope: FigureScope;
-  folders: readonly Folder[];
-  taxSettings: TaxSettings;
   localizer: Localizer;
   translateTerm: (key: TranslationKey) => SummaryLabel;
 }
