@@ -52,6 +52,17 @@ describe('amounts', () => {
     expect(await screen.findByText('Enter an amount like 12.50.')).toBeOnTheScreen();
   });
 
+  it('asks for the withholding of Spanish income without opening the details', async () => {
+    const services = await openTestServices({
+      folders: [INCOME_FOLDER],
+      taxSettings: { jurisdiction: { taxCountry: 'ES', ruRegime: null } },
+    });
+
+    await renderEditor(services, { preselectedFolderId: INCOME_FOLDER.id });
+
+    expect(await screen.findByLabelText('Tax withheld (IRPF)')).toBeOnTheScreen();
+  });
+
   it('saves a refund without a minus key', async () => {
     const { saveForm } = await renderEditor(await openTestServices());
 

@@ -6,10 +6,10 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { SelectionRow } from '@/components/selection/SelectionRow';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { AmountField } from './AmountField';
 import { RecurrenceField } from './RecurrenceField';
 import { TextField } from './TextField';
 import { useApplicableDetails } from './useApplicableDetails';
+import { WithholdingField } from './WithholdingField';
 import { isRepetitionCommon } from '../../domain/getApplicableDetails';
 import { useEditor } from '../form/useEditor';
 import { useFieldMarker } from '../form/useFieldMarker';
@@ -73,7 +73,7 @@ export function DetailFields(): ReactElement {
     <>
       {details.hasPaymentDate && <PaymentDateField />}
       <DocumentNumberField />
-      {details.hasWithholding && <AmountField name="withholdingAmount" />}
+      <WithholdingField direction="expense" />
       {details.hasBusinessShare && (
         <TextField
           name="businessSharePercent"

@@ -14,6 +14,7 @@ import { ReceiptCategoryField } from './ReceiptCategoryField';
 import { RecurrenceField } from './RecurrenceField';
 import { TextField } from './TextField';
 import { ValueFields } from './ValueFields';
+import { WithholdingField } from './WithholdingField';
 import { isRepetitionCommon } from '../../domain/getApplicableDetails';
 import { useEditor } from '../form/useEditor';
 
@@ -28,6 +29,7 @@ export function ReceiptFields({ folderFieldRef }: { folderFieldRef: Ref<View> })
     <Column gap={hasTwoColumns ? 14 : 0} style={hasTwoColumns && { flexDirection: 'row' }}>
       <Column gap={SPACING.cardGap} flex={hasTwoColumns ? 5 : undefined}>
         <ValueFields />
+        <WithholdingField direction="income" />
       </Column>
       <Column gap={SPACING.cardGap} flex={hasTwoColumns ? 4 : undefined}>
         {!hasTwoColumns && <SectionHeader title={translate('editor.fileUnder')} />}

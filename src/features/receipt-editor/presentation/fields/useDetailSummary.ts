@@ -14,6 +14,8 @@ export function useDetailSummary(): string {
   const paymentDate = useFieldValue('paymentDate');
   const sharePercent = Number.parseInt(useFieldValue('businessSharePercent'), 10);
   const isVatDeductible = useFieldValue('isVatDeductible');
+  const hasVatLines = useFieldValue('vatLines').length > 0;
+  const isExpense = useFieldValue('direction') === 'expense';
   const withholdingAmount = parseAmount(useFieldValue('withholdingAmount'));
 
   const labels: string[] = [];
@@ -23,8 +25,10 @@ export function useDetailSummary(): string {
   if (hasBusinessShare && sharePercent < 100) {
     labels.push(translate('editor.detailSummary.share', { percent: formatPercent(sharePercent) }));
   }
-  if (hasVatDeduction && !isVatDeductible) labels.push(translate('tax.nonDeductibleVat'));
-  if (withholdingAmount !== null) {
+  if (hasVatDeduction && hasVatLines && !isVatDeductible) {
+    labels.push(translate('tax.nonDeductibleVat'));
+  }
+  if (isExpense && withholdingAmount !== null) {
     const amount = formatMoney(withholdingAmount, currency);
     labels.push(translate('editor.detailSummary.withheld', { amount }));
   }

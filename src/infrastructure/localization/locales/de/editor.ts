@@ -11,7 +11,7 @@ export const editor = {
   invalidForm: 'Noch nicht gespeichert. Prüfe die markierten Felder.',
   delete: 'Beleg löschen',
   share: 'Original teilen',
-  shareFailed: 'Die Datei ließ sich nicht teilen. Versuche es noch einmal.',
+  shareFailed: 'Die Datei ließ sich nicht teilen. Versuch es noch einmal.',
   fields: {
     direction: 'Ausgabe oder Einnahme',
     merchant: 'Händler',
@@ -77,6 +77,7 @@ export const editor = {
     share: '%{percent} geschäftlich',
     withheld: '%{amount} einbehalten',
   },
+  withholdingHint: 'Gesamt ist der Zahlbetrag nach dem Einbehalt.',
   vatDeductionHint: 'Zählt als Vorsteuer',
   taxNames: {
     vat: {
@@ -126,7 +127,7 @@ export const editor = {
   recognition: {
     pending: 'Der Beleg wird noch gelesen. Deine Eingaben bleiben erhalten.',
     failedTitle: 'Beleg nicht gelesen',
-    failedMessage: 'Versuche es erneut oder gib die Angaben selbst ein.',
+    failedMessage: 'Versuch es noch einmal oder gib die Angaben selbst ein.',
     noValues: 'Datum und Betrag wurden nicht gefunden. Bitte gib sie selbst ein.',
   },
   attachment: {

@@ -77,6 +77,7 @@ export const editor = {
     share: '%{percent} business',
     withheld: '%{amount} withheld',
   },
+  withholdingHint: 'The total is the amount paid, after withholding.',
   vatDeductionHint: 'Counts as input VAT',
   taxNames: {
     vat: {

@@ -2,7 +2,7 @@ export const editor = {
   titles: {
     inbox: 'Revisar recibo',
     filed: 'Recibo',
-    new: 'Nuevo apunte',
+    new: 'Nuevo registro',
   },
   position: '%{number} de %{total}',
   saveAndNext: 'Guardar y seguir',
@@ -37,7 +37,7 @@ export const editor = {
   errors: {
     totalRequired: 'Escribe el total.',
     invalidAmount: 'Escribe un importe como %{exampleAmount}.',
-    invalidRate: 'Escribe un cambio mayor que 0.',
+    invalidRate: 'Escribe un tipo de cambio mayor que 0.',
     invalidShare: 'Escribe un número entero de 0 a 100.',
     invalidVatRate: 'Escribe un tipo de 0 a 100.',
     notRepeatable: 'Para repetirlo, indica una fecha y un total distinto de 0.',
@@ -57,7 +57,7 @@ export const editor = {
   fileUnder: 'Archivar en',
   suggested: 'Sugerida',
   areaReasons: {
-    history: 'Sugerido: ya archivaste aquí este comercio.',
+    history: 'Sugerido: ya archivaste aquí recibos de este comercio.',
     'vat-id': 'Sugerido: el recibo incluye un NIF.',
     'invoice-word': 'Sugerido: es una factura.',
     none: 'Sugerido: no se encontró ningún NIF.',
@@ -77,6 +77,7 @@ export const editor = {
     share: '%{percent} profesional',
     withheld: 'Retención de %{amount}',
   },
+  withholdingHint: 'El total es el importe con la retención ya restada.',
   vatDeductionHint: 'Cuenta como IVA soportado',
   taxNames: {
     vat: {
@@ -113,14 +114,14 @@ export const editor = {
     hints: {
       loading: 'Buscando el tipo de cambio…',
       found: 'Cambio oficial del día. Puedes escribir otro.',
-      manual: 'Tu propio cambio. Bórralo para usar el del día.',
+      manual: 'Tu tipo de cambio. Bórralo para usar el del día.',
     },
     missing: '%{reason} Sin tipo de cambio, el recibo no cuenta en tus totales.',
     reasons: {
       dateMissing: 'Elige primero una fecha.',
       notFound: 'No hay cambio publicado para este día.',
       unreachable: 'Sin conexión con el servicio de cambio.',
-      writeFailed: 'No se pudo guardar el cambio.',
+      writeFailed: 'No se pudo guardar el tipo de cambio.',
     },
   },
   recognition: {

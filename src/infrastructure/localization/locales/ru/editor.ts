@@ -31,7 +31,7 @@ export const editor = {
     merchant: 'Кому вы заплатили?',
     payer: 'Кто вам заплатил?',
     note: 'Добавьте заметку',
-    paymentDate: 'Как дата чека',
+    paymentDate: 'Совпадает с датой чека',
     documentNumber: 'Необязательно',
   },
   errors: {
@@ -49,15 +49,15 @@ export const editor = {
       shortLabel: 'QR',
     },
     eInvoice: {
-      label: 'Из э-счёта',
+      label: 'Из счёта',
       shortLabel: 'Точно',
     },
   },
   checkCurrency: 'Проверьте валюту',
-  fileUnder: 'Куда отнести',
+  fileUnder: 'Куда сохранить',
   suggested: 'Предложено',
   areaReasons: {
-    history: 'Сюда вы уже относили чеки этого продавца.',
+    history: 'Сюда вы уже сохраняли чеки этого продавца.',
     'vat-id': 'Предложено: в чеке указан налоговый номер.',
     'invoice-word': 'Предложено: этот документ — счёт.',
     none: 'Предложено: налоговый номер не найден.',
@@ -77,6 +77,7 @@ export const editor = {
     share: 'Рабочая доля %{percent}',
     withheld: 'Удержано %{amount}',
   },
+  withholdingHint: 'Итого — это сумма к оплате после удержания.',
   vatDeductionHint: 'Учитывается как входящий НДС',
   taxNames: {
     vat: {
