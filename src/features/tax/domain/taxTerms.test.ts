@@ -16,7 +16,12 @@ describe('getTaxTerms', () => {
     ['US', null, 'rental', ['Rents received', 'Expenses', 'Income or loss']],
     ['US', null, 'private', ['Income', 'Spending', 'Balance']],
     ['RU', 'usn', 'business', ['Доходы', 'Расходы', 'Доходы минус расходы']],
-    ['RU', 'npd', 'business', ['Профессиональный доход', 'Расходы, не уменьшают налог', 'Остаток']],
+    [
+      'RU',
+      'npd',
+      'business',
+      ['Профессиональный доход', 'Расходы (не уменьшают налог)', 'Остаток'],
+    ],
     ['RU', 'private', 'overall', ['Доходы', 'Расходы', 'Баланс']],
   ] as const)(
     'has the native terms of %s, regime %s, area %s',

@@ -17,7 +17,7 @@ export const backup = {
     progressTitle: 'Backup wird erstellt',
     progressNote: 'Sobald die Datei geprüft ist, kannst du sie speichern oder teilen.',
     failureTitle: 'Backup fehlgeschlagen',
-    failureMessage: 'Deine Daten sind unverändert. Bitte versuche es erneut.',
+    failureMessage: 'Deine Daten sind unverändert. Bitte versuch es noch einmal.',
   },
   ready: {
     title: 'Dein Backup ist fertig',
@@ -42,7 +42,7 @@ export const backup = {
     welcomeTitle: 'Nimm deine Daten mit',
     welcomeMessage:
       'Wähle das Backup deines alten Geräts und übernimm Belege, Ordner, Fahrten und Steuereinstellungen.',
-    pickerFailed: 'Die Datei ließ sich nicht öffnen. Bitte versuche es erneut.',
+    pickerFailed: 'Die Datei ließ sich nicht öffnen. Bitte versuch es noch einmal.',
     checkingTitle: 'Backup wird geprüft',
     checkingNote: 'Bis du bestätigst, ändert sich nichts.',
     mergingTitle: 'Daten werden wiederhergestellt',
@@ -64,7 +64,7 @@ export const backup = {
     newerVersion:
       'Die Datei stammt aus einer neueren Bonfolio-Version. Aktualisiere die App. Nichts wurde geändert.',
     damaged:
-      'Die Datei ist beschädigt, bearbeitet oder passwortgeschützt. Versuche eine andere Kopie. Nichts wurde geändert.',
+      'Die Datei ist beschädigt, bearbeitet oder passwortgeschützt. Versuch eine andere Kopie. Nichts wurde geändert.',
   },
   plan: {
     title: 'Wiederherstellen?',

@@ -7,7 +7,7 @@ export const common = {
   delete: 'Löschen',
   done: 'Fertig',
   openSettings: 'Einstellungen öffnen',
-  retry: 'Wiederholen',
+  retry: 'Erneut versuchen',
   save: 'Speichern',
   undo: 'Rückgängig',
   loading: 'Wird geladen',

@@ -45,7 +45,7 @@ export const dataCheck = {
   progressTitle: 'Daten werden geprüft',
   progressCount: 'Datei %{checked} von %{total}',
   failureTitle: 'Prüfung nicht abgeschlossen',
-  failureMessage: 'Nichts ist verloren. Bitte versuche es erneut.',
+  failureMessage: 'Nichts ist verloren. Bitte versuch es noch einmal.',
   problems: {
     title: 'Betroffene Belege',
     advice:

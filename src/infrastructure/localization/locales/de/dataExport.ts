@@ -59,7 +59,7 @@ export const dataExport = {
   failure: {
     title: 'Export fehlgeschlagen',
     message: 'Die Datei konnte nicht erstellt werden. Deine Belege sind unverändert.',
-    share: 'Das Teilen-Menü ließ sich nicht öffnen. Versuche es noch einmal.',
+    share: 'Das Teilen-Menü ließ sich nicht öffnen. Versuch es noch einmal.',
   },
   exclusions: {
     dateMissing: 'Nicht gezählt: Datum fehlt',

@@ -25,7 +25,7 @@ export const folders = {
       one: 'Nur leere Ordner lassen sich löschen. Verschiebe zuerst den Beleg.',
       other: 'Nur leere Ordner lassen sich löschen. Verschiebe zuerst die %{count} Belege.',
     },
-    trips: 'Fahrten in deinem Fahrtenbuch nutzen diesen Ordner. Ändere sie zuerst.',
+    trips: 'Diesem Ordner sind Fahrten zugeordnet. Ändere sie zuerst.',
     recurringEntries: 'Ein wiederkehrender Eintrag nutzt diesen Ordner. Beende ihn zuerst.',
   },
 };

@@ -4,7 +4,7 @@ export const inbox = {
     other: '%{count} Belege, noch nicht gezählt',
   },
   reviewAll: 'Alle prüfen',
-  moveTo: 'Nach %{folder}',
+  moveTo: 'In „%{folder}“',
   retryRecognition: 'Erneut lesen',
   pdfSource: '%{source} (PDF)',
   sources: {

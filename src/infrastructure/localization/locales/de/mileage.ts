@@ -65,18 +65,18 @@ export const mileage = {
     to: 'Aktuellen Standort als Ziel verwenden',
     disclosure: 'Die Ortung sendet deine Koordinaten an %{provider}.',
     denied: 'Der Standortzugriff ist aus. Tipp die Adresse ein.',
-    unavailable: 'Adresse nicht gefunden. Prüf Verbindung und Ortungsdienste oder tipp sie ein.',
+    unavailable: 'Adresse nicht gefunden. Prüfe Verbindung und Ortungsdienste oder tipp sie ein.',
   },
   rateNotices: {
     unknown:
       'Für dieses Fahrzeug, Datum und Land ist kein Satz bekannt. Gib einen eigenen ein oder erfasse nur die Strecke.',
     carriedOver:
-      'Das ist der Satz für %{publishedYear}. Bonfolio kennt keinen neueren, bitte prüf ihn.',
+      'Das ist der Satz für %{publishedYear}. Bonfolio kennt keinen neueren, bitte prüfe ihn.',
     reference:
       'Dieser Satz ist nur ein Richtwert. Er gilt für Angestellte und nicht unbedingt für Selbstständige.',
   },
   rates: {
-    title: 'Fahrtpauschalen',
+    title: 'Kilometersätze',
     hint: 'Neue Fahrten starten mit diesen Sätzen. Gespeicherte behalten ihren Satz.',
     sources: {
       official: 'Standardsatz',

@@ -33,7 +33,7 @@ export const recurring = {
       'Trag Miete oder ein Abo einmal ein und wähle „Wiederholen“. Bonfolio legt den Eintrag dann jeden Monat, jedes Quartal oder jedes Jahr an.',
   },
   newEntry: 'Neuer Eintrag',
-  creationHint: 'Für weitere wähle „Wiederholen“ in einem Beleg oder neuen Eintrag.',
+  creationHint: 'Weitere legst du über „Wiederholen“ in einem Beleg oder neuen Eintrag an.',
   amount: {
     label: 'Betrag',
     hint: 'Ein neuer Betrag gilt ab %{date}. Frühere Einträge bleiben unverändert.',
@@ -51,9 +51,9 @@ export const recurring = {
     compare: 'Vergleichen',
     title: 'Schon erfasst?',
     filelessEntry:
-      '„%{name}“ (%{date}) hat denselben Betrag und keine Datei. Häng diesen Beleg dort an, damit er nur einmal zählt.',
+      '„%{name}“ (%{date}) hat denselben Betrag und keine Datei. Hänge diesen Beleg dort an, damit er nur einmal zählt.',
     filedPayment:
-      'Dieser wiederkehrende Eintrag zählt noch nicht, weil „%{name}“ (%{date}) denselben Betrag hat. Lösch ihn, wenn es dieselbe Zahlung ist.',
+      'Dieser wiederkehrende Eintrag zählt noch nicht, weil „%{name}“ (%{date}) denselben Betrag hat. Lösche ihn, wenn es dieselbe Zahlung ist.',
   },
   attach: {
     offer: 'An den Eintrag anhängen',

@@ -8,7 +8,7 @@ export const settings = {
     taxCountry: 'Steuerland',
     language: 'Sprache',
     currency: 'Standardwährung',
-    allowanceRate: 'Fahrtpauschale',
+    allowanceRate: 'Kilometersatz',
     export: 'Export',
     theme: 'Design',
     recurringEntries: 'Wiederkehrende Einträge',

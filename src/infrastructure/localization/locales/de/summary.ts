@@ -19,7 +19,7 @@ export const summary = {
     },
   },
   vatInOtherPeriod: {
-    title: 'Abweichend bezahlt',
+    title: 'Andere Zahlungsperiode',
   },
   emptyFigure: {
     title: 'Keine Belege',

@@ -107,9 +107,9 @@ export const tax = {
         other: '%{count} Belege zählen nicht mit: Datum, Betrag oder Wechselkurs fehlt.',
       },
       vatInOtherPeriod: {
-        one: '%{count} Beleg wurde in verschiedenen Zeiträumen ausgestellt und bezahlt. Der Betrag zählt zum Zahlungsdatum, die Steuer zum Belegdatum.',
+        one: '%{count} Beleg wurde in einem anderen Zeitraum bezahlt als ausgestellt. Der Betrag zählt zum Zahlungsdatum, die Steuer zum Belegdatum.',
         other:
-          '%{count} Belege wurden in verschiedenen Zeiträumen ausgestellt und bezahlt. Beträge zählen zum Zahlungsdatum, die Steuer zum Belegdatum.',
+          '%{count} Belege wurden in einem anderen Zeitraum bezahlt als ausgestellt. Beträge zählen zum Zahlungsdatum, die Steuer zum Belegdatum.',
       },
     },
   },

@@ -79,7 +79,7 @@ export const dataExport = {
   report: {
     title: 'Informe %{period}',
     created: 'Creado el %{date}',
-    byArea: 'Por área',
+    byArea: 'Por ámbito',
     problems: 'Recibos incompletos',
     receipts: 'Recibos',
     amounts: 'Importes en %{currency}, %{vatNote}',
@@ -94,7 +94,7 @@ export const dataExport = {
     merchant: 'Comercio o cliente',
     documentNumber: 'Número de documento',
     direction: 'Tipo',
-    area: 'Área',
+    area: 'Ámbito',
     folder: 'Carpeta',
     category: 'Categoría',
     note: 'Nota',

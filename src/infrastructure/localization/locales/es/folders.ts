@@ -26,6 +26,6 @@ export const folders = {
       other: 'Solo se pueden eliminar carpetas vacías. Mueve antes sus %{count} recibos.',
     },
     trips: 'Hay trayectos que usan esta carpeta. Cámbialos antes.',
-    recurringEntries: 'Un apunte periódico usa esta carpeta. Finalízalo antes.',
+    recurringEntries: 'Un registro periódico usa esta carpeta. Finalízalo antes.',
   },
 };

@@ -37,7 +37,7 @@ export const pro = {
   notices: {
     pending: {
       title: 'Pago pendiente',
-      message: 'Pro se activará solo en cuanto la tienda confirme el pago.',
+      message: 'Pro se activará automáticamente en cuanto la tienda confirme el pago.',
     },
     cancelled: {
       title: 'Compra cancelada',

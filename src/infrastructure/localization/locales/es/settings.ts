@@ -30,12 +30,12 @@ export const settings = {
   vat: {
     titles: {
       vat: 'Facturo con IVA',
-      salesTax: 'Cobro impuesto sobre ventas',
+      salesTax: 'Cobro impuesto de ventas',
     },
     hints: {
       DE: 'Desactívalo si eres pequeño empresario (Kleinunternehmer) o no tienes negocio.',
       ES: 'Desactívalo si tu actividad está exenta de IVA o no tienes negocio.',
-      US: 'Actívalo si añades el impuesto sobre ventas a lo que pagan tus clientes.',
+      US: 'Actívalo si añades el impuesto de ventas a lo que pagan tus clientes.',
       RU: 'Actívalo si tus facturas llevan IVA.',
     },
     latestYear: 'Desde %{year}',

@@ -70,7 +70,7 @@ export const tax = {
     incomeLessExpenses: 'Ingresos menos gastos',
     npdAnnualIncome: 'Ingresos anuales (NPD)',
     professionalIncome: 'Ingresos profesionales',
-    nonDeductibleExpenses: 'Gastos, no deducibles',
+    nonDeductibleExpenses: 'Gastos no deducibles',
     remainder: 'Remanente',
   },
   report: {
@@ -155,7 +155,7 @@ export const tax = {
     salary: 'Nómina y pensión',
     rent: 'Alquiler',
     serviceCharges: 'Gastos repercutidos',
-    royalties: 'Regalías',
+    royalties: 'Derechos de autor',
     otherIncome: 'Otros ingresos',
     vatRefund: 'Devolución de IVA',
     depositReceived: 'Fianza recibida',

@@ -5,7 +5,7 @@ export const settings = {
     about: 'О приложении',
   },
   rows: {
-    taxCountry: 'Страна налогов',
+    taxCountry: 'Страна учёта',
     language: 'Язык',
     currency: 'Основная валюта',
     allowanceRate: 'Ставка за пробег',

@@ -70,7 +70,7 @@ export const tax = {
     incomeLessExpenses: 'Доходы минус расходы',
     npdAnnualIncome: 'Доход за год по НПД',
     professionalIncome: 'Профессиональный доход',
-    nonDeductibleExpenses: 'Расходы, не уменьшают налог',
+    nonDeductibleExpenses: 'Расходы (не уменьшают налог)',
     remainder: 'Остаток',
   },
   report: {
