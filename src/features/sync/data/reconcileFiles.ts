@@ -74,8 +74,8 @@ async function runFileTransfers(
     const versionUpdates: SyncedVersionUpdate[] = [];
     try {
       for (const transfer of batch) {
-        run.reportFileProgress({ completedCount, totalCount: transfers.length });
         await onBeforeTransfer();
+        run.reportFileProgress({ completedCount, totalCount: transfers.length });
         const isFileReferenced = receipts.getRecord(transfer.id)?.fileHash === transfer.fileHash;
         if (isFileReferenced) {
           versionUpdates.push(await runFileTransfer(run, nasMediaStore, transfer));

@@ -19,6 +19,7 @@ import {
   type RecordProblem,
   type SyncedVersionUpdate,
 } from '../domain/syncedVersion';
+import type { FileProgress } from '../domain/syncState';
 import { TRANSFER_ORDER } from '../domain/transferOrder';
 
 interface Upload {
@@ -50,8 +51,12 @@ function readUploads(
   }));
 }
 
-/** Sets the `fileUpdate` of each receipt. */
-async function sendFiles(run: SyncRun, uploads: readonly Upload[]): Promise<void> {
+/** Sets the `fileUpdate` of each receipt, and advances `fileProgress`. */
+async function sendFiles(
+  run: SyncRun,
+  uploads: readonly Upload[],
+  fileProgress: FileProgress,
+): Promise<void> {
   const { nasMediaStore } = run;
   if (nasMediaStore === null) return;
 
@@ -59,7 +64,9 @@ async function sendFiles(run: SyncRun, uploads: readonly Upload[]): Promise<void
     if (upload.syncDocument.collection !== 'receipts') continue;
     const { fileHash } = upload.syncDocument.record;
     if (fileHash === null) continue;
+    run.reportFileProgress({ ...fileProgress });
     upload.fileUpdate = createFileUpdate(fileHash, await uploadFile(run, nasMediaStore, fileHash));
+    fileProgress.completedCount += 1;
   }
 }
 
@@ -88,10 +95,11 @@ async function uploadBatch(
   run: SyncRun,
   collection: SyncCollection,
   ids: readonly string[],
+  fileProgress: FileProgress,
 ): Promise<void> {
   const uploads = await readUploads(run.services.database, collection, ids);
   const validUploads = uploads.filter(({ problem }) => problem === null);
-  await sendFiles(run, validUploads);
+  await sendFiles(run, validUploads, fileProgress);
   await sendDocuments(run, validUploads);
 
   const versionUpdates = uploads.map((upload) => createVersionUpdate(run, upload));
@@ -101,19 +109,24 @@ async function uploadBatch(
   }
 }
 
+function hasFile(record: SyncedRecord): boolean {
+  return 'fileHash' in record && record.fileHash !== null;
+}
+
 /** Uploads the pending records, and resolves with the number of records that it tried. */
 export async function uploadRecords(run: SyncRun): Promise<number> {
   let recordCount = 0;
   for (const collection of TRANSFER_ORDER) {
     await run.yieldOrAbort();
+    const records = listPendingRecords(run.services.database, run.metadata, collection).filter(
+      (record) => !run.cache.failedUploads.has(record),
+    );
+    const fileProgress = { completedCount: 0, totalCount: records.filter(hasFile).length };
     // In id order, each batch rewrites only a few partitions of the synced versions.
-    const ids = listPendingRecords(run.services.database, run.metadata, collection)
-      .filter((record) => !run.cache.failedUploads.has(record))
-      .map(({ id }) => id)
-      .sort();
+    const ids = records.map(({ id }) => id).sort();
     for (const batchIds of chunk(ids, MAX_UPLOAD_BATCH_SIZE)) {
       await run.yieldOrAbort();
-      await uploadBatch(run, collection, batchIds);
+      await uploadBatch(run, collection, batchIds, fileProgress);
     }
     recordCount += ids.length;
   }
