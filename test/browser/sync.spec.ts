@@ -54,3 +54,14 @@ test('sets up a new phone from a NAS', async ({ openApp }) => {
 
   await expect(newPhone.getByRole('button', { name: 'Taxi Nordstern' }).first()).toBeVisible();
 });
+
+test('offers onboarding when the NAS has no data', async ({ openApp }) => {
+  const { page } = await openApp({ seed: 'none', isPro: true });
+  await page.getByRole('button', { name: 'I already use Bonfolio' }).click();
+  await page.getByRole('button', { name: 'Connect a NAS' }).click();
+
+  await saveNasLogin(page, NAS_LOGIN.url + randomUUID());
+  await page.getByRole('button', { name: 'Set up this device' }).click();
+
+  await expect(page.getByRole('button', { name: 'Create my folders' })).toBeVisible();
+});

@@ -83,3 +83,16 @@ it('states the cause when the cloud data cannot be deleted', async () => {
 
   expect(await screen.findByText(/^The cloud can’t be reached/)).toBeOnTheScreen();
 });
+
+it('leads a signed-out device from the banner to the recovery code field', async () => {
+  phone.services = await openTestServices(
+    { deviceSettings: { syncMode: 'cloud', proOwned: true } },
+    phone.network.serviceOverrides,
+  );
+  await renderApp(phone.services);
+
+  await pressControl('button', 'Fix');
+  await pressControl('button', 'Enter a recovery code');
+
+  expect(await screen.findByLabelText('Recovery code')).toBeOnTheScreen();
+});

@@ -18,8 +18,9 @@ export function CloudSection(): ReactElement {
   const { translate } = useLocalizer();
   const activeMode = useSyncSelector((state) => state.mode);
   const isSignedOut = useSyncSelector(isSignedOutOfCloud);
-  const isConnected = activeMode === 'cloud' && !isSignedOut;
+  if (isSignedOut) return <TurnOnCloudCard />;
 
+  const isConnected = activeMode === 'cloud';
   return (
     <>
       {isConnected ? <SyncStatusSection /> : <TurnOnCloudCard />}
