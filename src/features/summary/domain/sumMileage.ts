@@ -1,3 +1,4 @@
+import { getOrCreate } from '@/core/getOrCreate';
 import type { Folder } from '@/core/records/folder';
 import { isActiveRecord } from '@/core/records/syncedRecord';
 import type { Trip } from '@/core/records/trip';
@@ -5,7 +6,6 @@ import { sumTrips, type TripTotal } from '@/features/tax/domain/sumTrips';
 
 import type { FigureRules } from './figureRules';
 import type { FigureSource } from './figureSource';
-import { getOrCreate } from '@/core/getOrCreate';
 import { isInDateRange } from './period';
 
 export interface MileageTotals {
@@ -15,21 +15,30 @@ export interface MileageTotals {
   rentalFolders: ReadonlyMap<string | null, TripTotal[]>;
 }
 
-/** A trip without a folder is selected together with any folder of its area. */
-function isInFolders(trip: Trip, folders: readonly Folder[]): boolean {
-  return folders.some((folder) =>
-    trip.folderId === null ? folder.area === trip.area : folder.id === trip.folderId,
-  );
+/**
+ * A trip without a folder is selected together with any folder of its area. A trip whose folder is
+ * deleted needs all of them, so that exports per property do not each count it.
+ */
+function isInFolders(
+  trip: Trip,
+  activeFolders: readonly Folder[],
+  folderIds: ReadonlySet<string | null>,
+): boolean {
+  if (activeFolders.some(({ id }) => id === trip.folderId)) return folderIds.has(trip.folderId);
+
+  const areaFolders = activeFolders.filter(({ area }) => area === trip.area);
+  const selectedCount = areaFolders.filter(({ id }) => folderIds.has(id)).length;
+  return selectedCount > 0 && (trip.folderId === null || selectedCount === areaFolders.length);
 }
 
 function selectTrips(source: FigureSource, { dateRange, area, folderIds }: FigureRules): Trip[] {
-  const selectedFolders = folderIds && source.folders.filter((folder) => folderIds.has(folder.id));
+  const activeFolders = source.folders.filter(isActiveRecord);
   return source.trips.filter(
     (trip) =>
       isInDateRange(trip.date, dateRange) &&
       isActiveRecord(trip) &&
       (area === 'overall' || trip.area === area) &&
-      (selectedFolders === null || isInFolders(trip, selectedFolders)),
+      (folderIds === null || isInFolders(trip, activeFolders, folderIds)),
   );
 }
 
