@@ -66,6 +66,18 @@ it('has the title of the tax regime in the language of the country', () => {
   );
 });
 
+it('subtracts no expenses from the headline of the professional income tax', () => {
+  const taxSettings = createTaxSettings({ jurisdiction: { taxCountry: 'RU', ruRegime: 'npd' } });
+  const receipts = [
+    createBusinessReceipt({ direction: 'income', grossAmount: 50_000 }),
+    createBusinessReceipt({ direction: 'expense' }),
+  ];
+
+  const { result } = createReport({ receipts, taxSettings }, { area: 'business' });
+
+  expect(result).toMatchObject({ label: { text: 'Professional income' }, amount: 50_000 });
+});
+
 it('does not call a quarter a year', () => {
   const report = createReport({}, { period: { type: 'quarter', year: 2026, quarter: 2 } });
 

@@ -1,3 +1,4 @@
+import { getTaxScheme } from '@/features/tax/domain/taxScheme';
 import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 
 import { createLine, createPlainLabel, getTaxNameKey, type ReportContext } from './reportContext';
@@ -47,6 +48,11 @@ function isHeadlineWithoutVat({ totals, scope }: ReportContext): boolean {
   return scope.area === 'business' && totals.resultWithoutVat !== null;
 }
 
+/** Russia's professional income tax applies to income, whatever the expenses. */
+function isHeadlineIncome({ scope, taxSettings }: ReportContext): boolean {
+  return scope.area === 'business' && getTaxScheme(taxSettings.jurisdiction) === 'RU-npd';
+}
+
 export function createHeadline(
   context: ReportContext,
 ): Pick<SummaryReport, 'result' | 'resultDetails'> {
@@ -63,6 +69,7 @@ export function createHeadline(
     figure: { type: 'vat', vatType },
   });
 
+  if (isHeadlineIncome(context)) return { result: income, resultDetails: [expenses, net] };
   return {
     result: { ...net, label: { ...net.label, text: `${net.label.text}, ${vatNote}` } },
     resultDetails: [income, expenses, paidVat],

@@ -72,7 +72,7 @@ export interface SummaryReport {
   title: SummaryLabel;
   periodName: string;
   result: SummaryLine;
-  /** The income and expenses behind `result`, and the VAT on purchases. */
+  /** The figures below `result`: usually its income and expenses, and the VAT on purchases. */
   resultDetails: SummaryLine[];
   notices: SummaryNotice[];
   /** In display order. Every section has at least one line. */
