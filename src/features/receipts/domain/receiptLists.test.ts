@@ -26,6 +26,16 @@ describe('receipt lists', () => {
     expect(dates).toEqual([null, '2026-01-01', '2025-12-31']);
   });
 
+  it('lists receipts that were added together by date', () => {
+    const receipts = ['2026-09-01', '2026-11-01', '2026-10-01'].map((date) =>
+      createReceipt({ date, createdAt: 1 }),
+    );
+
+    const dates = listRecentlyAddedReceipts(receipts).map(({ date }) => date);
+
+    expect(dates).toEqual(['2026-11-01', '2026-10-01', '2026-09-01']);
+  });
+
   it.each([
     [3, [2, 1, 0]],
     [120, range(119, 99)],

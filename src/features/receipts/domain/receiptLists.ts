@@ -15,6 +15,11 @@ export function compareByDate(first: Receipt, second: Receipt): number {
   return first.date < second.date ? 1 : -1;
 }
 
+/** The past entries of a recurring series are all created at the same instant. */
+function compareByCreationAndDate(first: Receipt, second: Receipt): number {
+  return second.createdAt - first.createdAt || compareByDate(first, second);
+}
+
 /** Returns the latest date first. Undated receipts precede all others, as they need attention. */
 export function sortReceiptsByDate(receipts: readonly Receipt[]): Receipt[] {
   return [...receipts].sort(compareByDate);
@@ -45,7 +50,7 @@ export function listRecentlyAddedReceipts(receipts: readonly Receipt[]): Receipt
   for (const receipt of receipts) {
     if (receipt.createdAt < minCreatedAt || !isActiveRecord(receipt)) continue;
     recentReceipts.push(receipt);
-    recentReceipts.sort(compareByCreation);
+    recentReceipts.sort(compareByCreationAndDate);
     if (recentReceipts.length > RECENTLY_ADDED_COUNT) recentReceipts.pop();
     minCreatedAt = recentReceipts[RECENTLY_ADDED_COUNT - 1]?.createdAt ?? 0;
   }
