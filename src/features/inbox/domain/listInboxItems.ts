@@ -1,7 +1,10 @@
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
-import { createMerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
+import {
+  createMerchantHistory,
+  resolveBusinessShare,
+} from '@/features/receipts/domain/createMerchantHistory';
 import { isReadyToFile } from '@/features/receipts/domain/filing';
 import { findInboxDuplicates } from '@/features/receipts/domain/findInboxDuplicates';
 import { listInboxReceipts } from '@/features/receipts/domain/receiptLists';
@@ -10,6 +13,7 @@ interface SuggestedTarget {
   folder: Folder;
   /** Null keeps the receipt's own category. */
   category: string | null;
+  businessSharePercent: number;
 }
 
 export interface InboxItem {
@@ -37,7 +41,11 @@ export function listInboxItems(
     const suggestion = isReadyToFile(receipt) ? history.findSuggestion(receipt.merchant) : null;
     const folder = suggestion && activeFolders.find(({ id }) => id === suggestion.folderId);
     if (!folder) return null;
-    return { folder, category: receipt.category === null ? suggestion.category : null };
+    return {
+      folder,
+      category: receipt.category === null ? suggestion.category : null,
+      businessSharePercent: resolveBusinessShare(receipt, suggestion),
+    };
   }
 
   return inboxReceipts.map((receipt) => ({

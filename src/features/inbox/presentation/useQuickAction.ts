@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import type { Chip } from '@/components/selection/Chip';
+import { joinLabels } from '@/core/joinLabels';
 import { useRecognition } from '@/features/capture/presentation/useRecognition';
 import { isReadyToFile } from '@/features/receipts/domain/filing';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -13,7 +14,7 @@ export function useQuickAction(
   onFile: () => void,
   onOpen: () => void,
 ): ComponentProps<typeof Chip> | null {
-  const { translate } = useLocalizer();
+  const { translate, formatPercent } = useLocalizer();
   const { isUnsaved, retryRecognition } = useRecognition(receipt.id);
 
   if (hasPaymentMatch) {
@@ -22,7 +23,12 @@ export function useQuickAction(
   }
   if (suggestedTarget) {
     const { name, area } = suggestedTarget.folder;
-    const label = translate('inbox.moveTo', { folder: name });
+    const { businessSharePercent } = suggestedTarget;
+    const isPartlyPrivate = area === 'business' && businessSharePercent < 100;
+    const label = joinLabels(
+      isPartlyPrivate ? formatPercent(businessSharePercent) : null,
+      translate('inbox.moveTo', { folder: name }),
+    );
     return { label, icon: 'folder-move-outline', tone: area, onPress: onFile };
   }
   if (isReadyToFile(receipt)) {

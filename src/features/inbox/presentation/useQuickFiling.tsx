@@ -20,8 +20,8 @@ export function useQuickFiling(): QuickFiling {
   function fileItem({ receipt, suggestedTarget }: InboxItem): void {
     if (!suggestedTarget) return setReceiptsToMove([receipt]);
 
-    const { folder, category } = suggestedTarget;
-    requestMove({ receiptIds: [receipt.id], folderId: folder.id, category });
+    const { folder, ...values } = suggestedTarget;
+    requestMove({ receiptIds: [receipt.id], folderId: folder.id, ...values });
   }
 
   const filingSheets = (

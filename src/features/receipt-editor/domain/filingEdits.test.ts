@@ -4,6 +4,7 @@ import { createFolder, createReceipt, createTaxSettings } from '@test/factories/
 
 import {
   applyFilingSuggestion,
+  changeBusinessShare,
   chooseArea,
   chooseCategory,
   chooseDirection,
@@ -18,10 +19,13 @@ const suggestion: FilingSuggestion = {
   folderId: createFolder().id,
   category: 'software',
   direction: 'expense',
+  businessSharePercent: 60,
 };
 
 it('clears the folder and a foreign category when the area changes', () => {
-  expect(chooseArea({ ...values, ...suggestion }, 'rental', jurisdiction)).toMatchObject({
+  const filedValues = applyFilingSuggestion(values, suggestion, receipt);
+
+  expect(chooseArea(filedValues, 'rental', jurisdiction)).toMatchObject({
     folderId: null,
     category: null,
   });
@@ -40,8 +44,17 @@ it('keeps a chosen direction in an income folder', () => {
 });
 
 describe('applyFilingSuggestion', () => {
-  it('applies the area, folder and category', () => {
-    expect(applyFilingSuggestion(values, suggestion, receipt)).toMatchObject({ ...suggestion });
+  it('applies the area, folder, category and business share', () => {
+    expect(applyFilingSuggestion(values, suggestion, receipt)).toMatchObject({
+      ...suggestion,
+      businessSharePercent: '60',
+    });
+  });
+
+  it('keeps a typed business share', () => {
+    const typedValues = changeBusinessShare(values, '25');
+
+    expect(applyFilingSuggestion(typedValues, suggestion, receipt).businessSharePercent).toBe('25');
   });
 
   it('reverts a suggestion that no longer matches', () => {

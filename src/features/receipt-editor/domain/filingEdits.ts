@@ -2,7 +2,10 @@ import type { Area, Direction } from '@/core/records/fields';
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
 import type { Jurisdiction } from '@/core/records/taxSetting';
-import type { FilingSuggestion } from '@/features/receipts/domain/createMerchantHistory';
+import {
+  type FilingSuggestion,
+  resolveBusinessShare,
+} from '@/features/receipts/domain/createMerchantHistory';
 import { resolveDirection, restrictCategoryToArea } from '@/features/receipts/domain/filing';
 import { findCategory } from '@/features/tax/domain/categories';
 
@@ -54,6 +57,10 @@ export function chooseCategory(
   return { ...values, category, direction, filingSource: 'user' };
 }
 
+export function changeBusinessShare(values: ReceiptFormValues, text: string): ReceiptFormValues {
+  return { ...values, businessSharePercent: text, filingSource: 'user' };
+}
+
 /** A suggestion yields to a saved choice of area, and to every direction but the default one. */
 function isSuggestionApplicable(
   suggestion: FilingSuggestion,
@@ -80,6 +87,7 @@ export function applyFilingSuggestion(
     folderId: receipt.folderId,
     category: receipt.category,
     direction: receipt.direction,
+    businessSharePercent: String(receipt.businessSharePercent),
     filingSource: 'receipt',
   };
   const baseValues = values.isDirectionConfirmed
@@ -90,5 +98,6 @@ export function applyFilingSuggestion(
   const keepsCategory =
     suggestion.area === baseValues.area && suggestion.direction === baseValues.direction;
   const category = (keepsCategory ? baseValues.category : null) ?? suggestion.category;
-  return { ...baseValues, ...suggestion, category, filingSource: 'history' };
+  const businessSharePercent = String(resolveBusinessShare(receipt, suggestion));
+  return { ...baseValues, ...suggestion, category, businessSharePercent, filingSource: 'history' };
 }

@@ -9,12 +9,14 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { useFolderPicker } from './fields/useFolderPicker';
+import { useShareLabel } from './fields/useShareLabel';
 
 /** Shows where Save puts the receipt while the folder field is off screen. */
 export function DestinationRow(): ReactElement {
   const { translate } = useLocalizer();
   const { isStacked } = useLayout();
   const { area, folder, openPicker, pickerSheet } = useFolderPicker();
+  const areaLabel = useShareLabel() ?? translate(`common.areas.${area}`);
   const folderName = folder?.name ?? translate('navigation.tabs.Inbox');
 
   return (
@@ -26,7 +28,7 @@ export function DestinationRow(): ReactElement {
         <Icon name={folder ? 'folder-move-outline' : 'inbox-outline'} color={`${area}Text`} />
         <Column flex={1}>
           <AppText variant="label" weight={400} color="textSecondary" numberOfLines={1}>
-            {!isStacked && `${translate(`common.areas.${area}`)} › `}
+            {!isStacked && `${areaLabel} › `}
             <AppText variant="label">{folderName}</AppText>
           </AppText>
         </Column>

@@ -36,6 +36,12 @@ describe('moveReceipts', () => {
     });
   });
 
+  it('applies a requested business share', async () => {
+    await completeMove({ businessSharePercent: 60 });
+
+    expect(services.database.receipts.getRecord(receipt.id)?.businessSharePercent).toBe(60);
+  });
+
   it('counts the receipts that became income', async () => {
     expect((await completeMove({ category: 'rent' })).newIncomeCount).toBe(1);
   });
@@ -77,7 +83,7 @@ describe('moveReceipts', () => {
 
 describe('undoMove', () => {
   it('restores every field that the move changed', async () => {
-    await undoMove(services, await completeMove({ category: 'rent' }));
+    await undoMove(services, await completeMove({ category: 'rent', businessSharePercent: 60 }));
 
     expect(services.database.receipts.getRecord(receipt.id)).toEqual({
       ...receipt,

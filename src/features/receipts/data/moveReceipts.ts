@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord, stampUserEdit } from '@/core/records/syncedRecord';
 import { getActiveFolder } from '@/features/folders/data/getActiveFolder';
@@ -15,10 +17,22 @@ import { MAX_MOVE_COUNT, moveReceiptToFolder } from '../domain/filing';
 import { findInboxDuplicates } from '../domain/findInboxDuplicates';
 import { isInInbox } from '../domain/receiptLists';
 
+const MOVED_FIELD_NAMES = [
+  'status',
+  'folderId',
+  'area',
+  'category',
+  'direction',
+  'businessSharePercent',
+  'isDuplicateConfirmed',
+] as const;
+
 export interface MoveRequest {
   receiptIds: readonly string[];
   folderId: string;
   category?: string | null;
+  /** Omit it to keep each receipt's share. */
+  businessSharePercent?: number;
   /** With `ask`, the default, nothing is moved if the selection has a duplicate. */
   duplicatePolicy?: 'ask' | 'skip' | 'confirm';
 }
@@ -39,7 +53,13 @@ export type MoveResult =
 
 function planMove(
   { database, clock }: AppServices,
-  { receiptIds, folderId, category = null, duplicatePolicy = 'ask' }: MoveRequest,
+  {
+    receiptIds,
+    folderId,
+    category = null,
+    businessSharePercent,
+    duplicatePolicy = 'ask',
+  }: MoveRequest,
 ): PlannedWrite<MoveResult> {
   const folder = getActiveFolder(database, folderId);
   if (!folder) return { result: { kind: 'folderMissing' } };
@@ -59,7 +79,14 @@ function planMove(
     duplicatePolicy === 'skip' ? selection.filter(({ id }) => !duplicates.has(id)) : selection;
   const receipts = previousReceipts.map((receipt) => {
     const isDuplicateConfirmed = receipt.isDuplicateConfirmed || duplicates.has(receipt.id);
-    const movedReceipt = moveReceiptToFolder({ ...receipt, isDuplicateConfirmed }, target);
+    const movedReceipt = moveReceiptToFolder(
+      {
+        ...receipt,
+        isDuplicateConfirmed,
+        businessSharePercent: businessSharePercent ?? receipt.businessSharePercent,
+      },
+      target,
+    );
     return stampUserEdit(movedReceipt, clock.getTimestamp());
   });
   const newIncomeCount = previousReceipts.filter(
@@ -88,8 +115,7 @@ export function undoMove({ database, clock }: AppServices, move: CompletedMove):
     const receipt = database.receipts.getRecord(previousReceipt.id);
     if (receipt?.folderId !== move.folderId) return null;
 
-    const { status, folderId, area, category, direction, isDuplicateConfirmed } = previousReceipt;
-    const fields = { status, folderId, area, category, direction, isDuplicateConfirmed };
+    const fields = pick(previousReceipt, MOVED_FIELD_NAMES);
     const revertedReceipt = returnToInboxIfOrphaned(database, { ...receipt, ...fields });
     return stampUserEdit(revertedReceipt, clock.getTimestamp());
   }

@@ -18,7 +18,17 @@ describe('createMerchantHistory', () => {
       category: 'officeSupplies',
       direction: 'expense',
       folderId: office.id,
+      businessSharePercent: 100,
     });
+  });
+
+  it('suggests no category that is outside the result', () => {
+    const deposit = createFiledReceipt(office, {
+      direction: 'income',
+      category: 'depositReceived',
+    });
+
+    expect(createMerchantHistory([deposit]).findSuggestion(MERCHANT)?.category).toBeNull();
   });
 
   it('suggests no folder if recent receipts went to several', () => {

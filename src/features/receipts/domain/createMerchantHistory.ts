@@ -1,6 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import type { Receipt } from '@/core/records/receipt';
+import { findCategory } from '@/features/tax/domain/categories';
 
 import { getMerchantKey } from './getMerchantKey';
 import { groupReceipts } from './groupReceipts';
@@ -9,7 +10,10 @@ import { isFiled } from './receiptLists';
 const RECENT_RECEIPT_COUNT = 3;
 
 /** How a merchant was filed last. `folderId` is null if its recent receipts went to several. */
-export type FilingSuggestion = Pick<Receipt, 'area' | 'category' | 'direction' | 'folderId'>;
+export type FilingSuggestion = Pick<
+  Receipt,
+  'area' | 'category' | 'direction' | 'folderId' | 'businessSharePercent'
+>;
 
 export interface MerchantHistory {
   /** Returns null for a merchant without a filed receipt. */
@@ -23,9 +27,17 @@ function createSuggestion(merchantReceipts: readonly Receipt[]): FilingSuggestio
   const [latestReceipt] = recentReceipts;
   if (!latestReceipt) return null;
 
-  const { area, category, direction, folderId } = latestReceipt;
+  const { area, category, direction, folderId, businessSharePercent } = latestReceipt;
   const hasSingleFolder = recentReceipts.every((receipt) => receipt.folderId === folderId);
-  return { area, category, direction, folderId: hasSingleFolder ? folderId : null };
+  // Repeating a tenant's deposit category would remove the next rent from the result.
+  const isOutsideResult = findCategory(category)?.treatment === 'outsideResult';
+  return {
+    area,
+    direction,
+    businessSharePercent,
+    category: isOutsideResult ? null : category,
+    folderId: hasSingleFolder ? folderId : null,
+  };
 }
 
 /** Indexes `receipts` once. Create one history for a list, not one per row. */
@@ -38,4 +50,11 @@ export function createMerchantHistory(receipts: readonly Receipt[]): MerchantHis
   );
 
   return { findSuggestion: (merchant) => getSuggestion(getMerchantKey(merchant)) };
+}
+
+/** Returns the suggested share, unless `receipt` already has a partial share of its own. */
+export function resolveBusinessShare(receipt: Receipt, suggestion: FilingSuggestion): number {
+  return receipt.businessSharePercent < 100
+    ? receipt.businessSharePercent
+    : suggestion.businessSharePercent;
 }

@@ -10,6 +10,7 @@ import { RecurrenceField } from './RecurrenceField';
 import { TextField } from './TextField';
 import { useApplicableDetails } from './useApplicableDetails';
 import { WithholdingField } from './WithholdingField';
+import { changeBusinessShare } from '../../domain/filingEdits';
 import { isRepetitionCommon } from '../../domain/getApplicableDetails';
 import { useEditor } from '../form/useEditor';
 import { useFieldMarker } from '../form/useFieldMarker';
@@ -66,7 +67,7 @@ function VatDeductionSwitch(): ReactElement {
 
 export function DetailFields(): ReactElement {
   const { translate } = useLocalizer();
-  const { receipt } = useEditor();
+  const { receipt, editValues } = useEditor();
   const details = useApplicableDetails();
 
   return (
@@ -80,6 +81,7 @@ export function DetailFields(): ReactElement {
           label={translate('editor.fields.businessSharePercent')}
           suffix="%"
           inputMode="numeric"
+          onChangeText={(text) => editValues((values) => changeBusinessShare(values, text))}
         />
       )}
       {details.hasVatDeduction && <VatDeductionSwitch />}

@@ -2,17 +2,18 @@ import { joinLabels } from '@/core/joinLabels';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { useApplicableDetails } from './useApplicableDetails';
+import { useShareLabel } from './useShareLabel';
 import { useAmountCodec } from '../form/useAmountCodec';
 import { useFieldValue } from '../form/useFieldValue';
 
 /** Lists the details that change how the receipt counts, so that collapsing them hides none. */
 export function useDetailSummary(): string {
-  const { translate, formatDate, formatMoney, formatPercent } = useLocalizer();
-  const { hasPaymentDate, hasBusinessShare, hasVatDeduction } = useApplicableDetails();
+  const { translate, formatDate, formatMoney } = useLocalizer();
+  const { hasPaymentDate, hasVatDeduction } = useApplicableDetails();
   const { parseAmount } = useAmountCodec();
   const currency = useFieldValue('currency');
   const paymentDate = useFieldValue('paymentDate');
-  const sharePercent = Number.parseInt(useFieldValue('businessSharePercent'), 10);
+  const shareLabel = useShareLabel();
   const isVatDeductible = useFieldValue('isVatDeductible');
   const hasVatLines = useFieldValue('vatLines').length > 0;
   const isExpense = useFieldValue('direction') === 'expense';
@@ -22,9 +23,7 @@ export function useDetailSummary(): string {
   if (hasPaymentDate && paymentDate !== null) {
     labels.push(translate('editor.detailSummary.paid', { date: formatDate(paymentDate) }));
   }
-  if (hasBusinessShare && sharePercent < 100) {
-    labels.push(translate('editor.detailSummary.share', { percent: formatPercent(sharePercent) }));
-  }
+  if (shareLabel !== null) labels.push(shareLabel);
   if (hasVatDeduction && hasVatLines && !isVatDeductible) {
     labels.push(translate('tax.nonDeductibleVat'));
   }
