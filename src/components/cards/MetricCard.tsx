@@ -46,7 +46,7 @@ export function MetricCard({
         </AppText>
         <AnimatedAmount
           variant={isTablet ? 'title' : 'heading'}
-          fullSizeLength={11}
+          fullSizeLength={isTablet ? 11 : 15}
           {...amountProps}
         />
       </RowCard>

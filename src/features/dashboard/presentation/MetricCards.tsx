@@ -20,9 +20,8 @@ import { listDirectionAmounts } from '../domain/listDirectionAmounts';
 /** The character count of the longest amount that fits a tile. */
 const MAX_TILE_AMOUNT_LENGTH = 14;
 
-/** A tile with a longer label or amount gets a larger share of the row. */
+/** With a longer label or amount, the tiles are sized by their content instead of equally. */
 const MAX_SHORT_TEXT_LENGTH = 11;
-const LONG_TEXT_FLEX = 1.18;
 
 interface Metric {
   label: string;
@@ -50,10 +49,6 @@ function listMetrics({ totals, scope, taxSettings, localizer }: ReportContext): 
       figure: { type: 'vat', vatType },
     },
   ];
-}
-
-function getTileFlex(label: string, amountText: string): number {
-  return Math.max(label.length, amountText.length) > MAX_SHORT_TEXT_LENGTH ? LONG_TEXT_FLEX : 1;
 }
 
 export function MetricCards({ context }: { context: ReportContext }): ReactElement {
@@ -89,10 +84,13 @@ export function MetricCards({ context }: { context: ReportContext }): ReactEleme
     );
   }
 
+  const maxTextLength = Math.max(maxAmountLength, ...metrics.map(({ label }) => label.length));
+  const flexBasis = maxTextLength > MAX_SHORT_TEXT_LENGTH ? 'auto' : 0;
+
   return (
     <Row gap={SPACING.cardGap} align="stretch">
       {metrics.map((metric) => (
-        <Column key={metric.icon} flex={getTileFlex(metric.label, formatAmount(metric.amount))}>
+        <Column key={metric.icon} style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>
           {renderCard(metric)}
         </Column>
       ))}

@@ -46,6 +46,7 @@ export function ExportReadySheet({ file, onShare, onClose }: ExportReadySheetPro
             <ListRow
               key={receipt.id}
               isCompact
+              isTruncated
               title={receipt.merchant ?? translate('receipts.untitled')}
               subtitle={joinLabels(
                 receipt.date && formatDayAndMonth(receipt.date),

@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { SectionHeader } from '@/components/screen/SectionHeader';
 import type { AreaFilter } from '@/core/figureQuery';
 
-import { AmountRow } from './AmountRow';
+import { AmountList } from './AmountList';
 import { CategoryRow } from './CategoryRow';
 import { FolderResultRow } from './FolderResultRow';
 import { VatRates } from './VatRates';
@@ -20,13 +20,7 @@ function SectionContent({ section, area }: ReportSectionProps): ReactElement {
 
   switch (section.kind) {
     case 'amounts':
-      return (
-        <ListGroup>
-          {section.lines.map((line) => (
-            <AmountRow key={line.id} line={line} tone={tone} />
-          ))}
-        </ListGroup>
-      );
+      return <AmountList lines={section.lines} tone={tone} />;
     case 'folders':
       return (
         <ListGroup>
