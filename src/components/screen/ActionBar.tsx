@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import styled from 'styled-components/native';
 
+import { SIZES } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
@@ -21,17 +22,13 @@ export function ActionBar({ accessory, children }: ActionBarProps): ReactElement
 
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - MIN_FOOTER_PADDING }}>
-      <Bar
-        style={{
-          paddingHorizontal: screenMargin,
-          paddingBottom,
-          paddingTop: accessory ? 0 : MIN_FOOTER_PADDING,
-        }}
-      >
-        {accessory}
-        <Row gap={10} justify="flex-end" isWrapping>
-          {Children.map(children, (child) => child && <Slot $isTablet={isTablet}>{child}</Slot>)}
-        </Row>
+      <Bar style={{ paddingBottom, paddingTop: accessory ? 0 : MIN_FOOTER_PADDING }}>
+        <Content style={{ paddingHorizontal: screenMargin }}>
+          {accessory}
+          <Row gap={10} justify="flex-end" isWrapping>
+            {Children.map(children, (child) => child && <Slot $isTablet={isTablet}>{child}</Slot>)}
+          </Row>
+        </Content>
       </Bar>
     </KeyboardStickyView>
   );
@@ -41,6 +38,13 @@ const Bar = styled.View`
   border-top-width: 1px;
   border-top-color: ${selectColor('border')};
   background-color: ${selectColor('surface')};
+`;
+
+/** Aligns the buttons with the screen's content column on a tablet. */
+const Content = styled.View`
+  width: 100%;
+  max-width: ${SIZES.readableWidth}px;
+  align-self: center;
 `;
 
 const Slot = styled.View<{ $isTablet: boolean }>`

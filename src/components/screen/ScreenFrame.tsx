@@ -36,6 +36,7 @@ export function ScreenFrame({
       <Content style={!isFullWidth && { maxWidth: SIZES.readableWidth }}>
         <IsScrolledContext value={isScrolled}>{header}</IsScrolledContext>
         {notice}
+        {isScrolled && <HeaderDivider />}
         {children}
       </Content>
       {footer}
@@ -46,6 +47,13 @@ export function ScreenFrame({
 const Background = styled.View`
   flex: 1;
   background-color: ${selectColor('background')};
+`;
+
+/** Marks the edge that the content scrolls under. It takes no space in the layout. */
+const HeaderDivider = styled.View`
+  height: 1px;
+  margin-top: -1px;
+  background-color: ${selectColor('border')};
 `;
 
 const Content = styled.View`

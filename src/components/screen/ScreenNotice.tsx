@@ -13,7 +13,7 @@ export function ScreenNotice({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <View
-      style={{ paddingHorizontal: screenMargin, paddingTop: SPACING.cardGap, paddingBottom: 2 }}
+      style={{ paddingHorizontal: screenMargin, paddingTop: SPACING.cardGap, paddingBottom: 6 }}
     >
       {children}
     </View>

@@ -4,7 +4,6 @@ import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanim
 export const DURATIONS = {
   skeletonDelay: 150,
   selection: 180,
-  rowRemoval: 220,
   sheet: 280,
   amount: 450,
   chart: 450,

@@ -20,6 +20,8 @@ const OVERLAY_HEIGHT = COLLAPSED_PREVIEW_HEIGHT + 2 * SPACING.cardGap;
 /** The negative margin lays the bar over the form, so that its appearance moves nothing. */
 const OVERLAY_STYLE = {
   zIndex: 1,
+  // Covers the divider below the header.
+  top: -1,
   height: OVERLAY_HEIGHT,
   marginBottom: -OVERLAY_HEIGHT,
   paddingTop: SPACING.cardGap,
