@@ -6,9 +6,9 @@ const POSTAL_CODE = /(?<![\d-])\d{5,6}[ ,-]{1,3}\p{L}[\p{L}.]|\b[A-Z]{2},? \d{5}
 const STREET_WITH_NUMBER = /(?:stra(?:ß|ss)e|str\.|weg|platz|allee|gasse) ?\d|^C\/|^No\.? ?\d/i;
 const CITY_AND_STATE = /[a-z], ?[A-Z]{2}$/;
 const CITY_NAME = String.raw`\p{L}{3,30}(?:[ -]\p{L}{3,30})?`;
-/** The city follows the postal code in Europe, and precedes the state in the US. */
+/** The city follows the postal code in Europe, and precedes it with its state in the US. */
 const CITY = new RegExp(
-  String.raw`(?<=\b\d{5,6}[ ,-]{1,3})${CITY_NAME}|${CITY_NAME}(?=,? [A-Z]{2},? \d{5}\b)`,
+  String.raw`(?<=\b\d{5,6}[ ,-]{1,3})${CITY_NAME}|${CITY_NAME},? [A-Z]{2}(?=,? \d{5}\b)`,
   'u',
 );
 /** Most rows have none, and this test is cheaper than `CITY`. */

@@ -36,6 +36,10 @@ describe('choice of the merchant', () => {
     ],
     ['the name that is not a bank', 'Papeterie Sommerfeld / Heft 2,50 / Rheinufer Bank AG'],
     ['the row after a misread rule', 'KKKKKKXKK / Papeterie Sommerfeld'],
+    [
+      'the row that is not a city in capitals',
+      'CEDAR FALLS, IA / Papeterie Sommerfeld / CEDAR FALLS, IA 50613',
+    ],
     ['the row that is not a city', 'Cedar Falls, IA / Papeterie Sommerfeld'],
     [
       'the row that is not a label',
