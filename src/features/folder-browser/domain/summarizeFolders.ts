@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 
@@ -5,6 +6,7 @@ import type { MinorUnits } from '@/core/money';
 import type { Area } from '@/core/records/fields';
 import type { Folder } from '@/core/records/folder';
 import { groupFoldersByArea } from '@/features/folders/domain/folderSections';
+import { isFiled } from '@/features/receipts/domain/receiptLists';
 import { calculateTotals } from '@/features/summary/domain/calculateTotals';
 import type { FigureSource } from '@/features/summary/domain/figureSource';
 import { listFiledReceipts } from '@/features/summary/domain/listFigureReceipts';
@@ -16,6 +18,7 @@ export interface FolderSummary {
   /** Income minus expenses. */
   total: MinorUnits;
   receiptCount: number;
+  allYearsReceiptCount: number;
   /** The receipts that `total` omits because they lack a date, an amount or a rate. */
   excludedCount: number;
 }
@@ -31,12 +34,14 @@ export function summarizeFolders(source: FigureSource, year: number): AreaSummar
   const totals = calculateTotals(source, createFolderScope(year));
   const filedByFolderId = groupBy(listFiledReceipts(totals), ({ receipt }) => receipt.folderId);
   const excludedByFolderId = groupBy(totals.excludedReceipts, ({ receipt }) => receipt.folderId);
+  const allYearsCounts = countBy(source.receipts.filter(isFiled), 'folderId');
 
   function summarizeFolder(folder: Folder): FolderSummary {
     return {
       folder,
       total: totals.folders.get(folder.id)?.net ?? 0,
       receiptCount: filedByFolderId[folder.id]?.length ?? 0,
+      allYearsReceiptCount: allYearsCounts[folder.id] ?? 0,
       excludedCount: excludedByFolderId[folder.id]?.length ?? 0,
     };
   }

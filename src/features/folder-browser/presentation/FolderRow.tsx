@@ -19,8 +19,12 @@ interface FolderRowProps {
 export function FolderRow({ summary, ...pressProps }: FolderRowProps): ReactElement {
   const { translate } = useLocalizer();
   const { baseCurrency } = useTaxSettings();
-  const { folder, total, receiptCount, excludedCount } = summary;
+  const { folder, total, receiptCount, allYearsReceiptCount, excludedCount } = summary;
   const { title, taxReference } = splitFolderName(folder);
+  const countLabel =
+    receiptCount === 0 && allYearsReceiptCount > 0
+      ? translate('folderBrowser.otherYears', { count: allYearsReceiptCount })
+      : translate('common.receiptCount', { count: receiptCount });
 
   return (
     <ListRow
@@ -30,7 +34,7 @@ export function FolderRow({ summary, ...pressProps }: FolderRowProps): ReactElem
       tone={folder.area}
       title={title}
       subtitle={joinLabels(
-        translate('common.receiptCount', { count: receiptCount }),
+        countLabel,
         excludedCount > 0
           ? translate('summary.excluded.count', { count: excludedCount })
           : taxReference,

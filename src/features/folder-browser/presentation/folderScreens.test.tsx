@@ -104,6 +104,15 @@ describe('Edit folder', () => {
   });
 });
 
+it('does not show a folder with only older receipts as empty', async () => {
+  await openFolderList([
+    createFiledReceipt(createFolder()),
+    createFiledReceipt(folder, { date: '2024-03-01' }),
+  ]);
+
+  expect(await screen.findByText('1 receipt in another year')).toBeOnTheScreen();
+});
+
 it('reaches the receipts of another year from inside a folder', async () => {
   await openFolderList([
     createFiledReceipt(folder),

@@ -3,6 +3,10 @@ export const folderBrowser = {
   created: 'Ordner angelegt',
   yearTotal: 'Summe %{year}',
   receipts: 'Belege',
+  otherYears: {
+    one: '%{count} Beleg aus einem anderen Jahr',
+    other: '%{count} Belege aus anderen Jahren',
+  },
   emptyYear: {
     title: 'Keine Belege für %{year}',
     message: 'Dieser Ordner enthält Belege aus anderen Jahren. Wähle oben ein Jahr.',

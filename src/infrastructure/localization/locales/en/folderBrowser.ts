@@ -3,6 +3,10 @@ export const folderBrowser = {
   created: 'Folder created',
   yearTotal: 'Total in %{year}',
   receipts: 'Receipts',
+  otherYears: {
+    one: '%{count} receipt in another year',
+    other: '%{count} receipts in other years',
+  },
   emptyYear: {
     title: 'No receipts in %{year}',
     message: 'This folder has receipts from other years. Choose a year above.',
