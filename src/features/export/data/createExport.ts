@@ -11,11 +11,13 @@ import { writeArchive } from './writeArchive';
 import { writeReport } from './writeReport';
 import { createExportContent, type FileProblems } from '../domain/exportContent';
 import { type ExportOptions, getExportFileName } from '../domain/exportOptions';
+import { hasUnreadableRecords } from './hasUnreadableRecords';
 
 export interface ExportedFile {
   uri: string;
   mimeType: string;
   fileProblems: FileProblems;
+  isIncomplete: boolean;
 }
 
 const WRITERS = { zip: writeArchive, pdf: writeReport };
@@ -29,9 +31,10 @@ export async function createExport(
   const { database, clock } = services;
   const content = createExportContent(getFigureSource(database), options);
   const creationDate = getLocalCalendarDate(clock.getTimestamp());
+  const isIncomplete = hasUnreadableRecords(database);
 
   async function writeFile(outputUri: string): Promise<FileProblems> {
-    const job = { content, options, localizer, control, creationDate, outputUri };
+    const job = { content, options, localizer, control, creationDate, isIncomplete, outputUri };
     const fileProblems = await WRITERS[options.format](services, job);
     throwIfAborted(control.signal);
     return fileProblems;
@@ -42,5 +45,10 @@ export async function createExport(
     getExportFileName(options),
     writeFile,
   );
-  return { uri, mimeType: FILE_FORMATS[options.format].mimeType, fileProblems: result };
+  return {
+    uri,
+    mimeType: FILE_FORMATS[options.format].mimeType,
+    fileProblems: result,
+    isIncomplete,
+  };
 }

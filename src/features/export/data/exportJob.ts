@@ -17,17 +17,19 @@ export interface ExportJob {
   localizer: Localizer;
   control: TaskControl<ExportProgress>;
   creationDate: CalendarDate;
+  isIncomplete: boolean;
   outputUri: string;
 }
 
 export function createExportContext(
-  { content, localizer, creationDate }: ExportJob,
+  { content, localizer, creationDate, isIncomplete }: ExportJob,
   fileProblems: FileProblems,
 ): ExportContext {
   const { taxCountry } = content.source.taxSettings.jurisdiction;
   return {
     ...content,
     creationDate,
+    isIncomplete,
     fileProblems,
     localizer: { ...localizer, formatPercent: memoize(localizer.formatPercent) },
     translateTerm: createTermTranslator(localizer.translate, taxCountry),

@@ -11,6 +11,7 @@ import { createFiledReceipt, createTrip } from '@test/factories/records';
 import { openExportServices } from '@test/support/export/openExportServices';
 import { readPdfPages } from '@test/support/export/readPdf';
 import { runExport } from '@test/support/export/runExport';
+import { corruptPartition } from '@test/faults/corruptStorage';
 
 async function exportPages(receipts: Receipt[]): Promise<string[]> {
   const services = await openExportServices({ receipts, trips: [createTrip()] });
@@ -101,4 +102,16 @@ it('continues a row that is taller than a page', async () => {
   ]);
 
   expect(pages.join().match(/W{12}/g)).toHaveLength(150);
+});
+
+it.each([
+  ['receipts/aa', true],
+  ['trips/aa', true],
+  ['fxRates/2026-08', false],
+])('with %s unreadable, states that it is incomplete: %s', async (partitionKey, isIncomplete) => {
+  const services = await corruptPartition(await openExportServices(), partitionKey);
+
+  const [firstPage] = await readPdfPages((await runExport(services, { format: 'pdf' })).bytes);
+
+  expect(firstPage?.includes('This export is incomplete')).toBe(isIncomplete);
 });

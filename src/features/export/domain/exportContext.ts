@@ -8,6 +8,8 @@ import type { ExportContent, ExportEntry, FileProblems } from './exportContent';
 export interface ExportContext
   extends ExportContent, Pick<ReportContext, 'localizer' | 'translateTerm'> {
   creationDate: CalendarDate;
+  /** True if records may be missing, because a partition is unreadable. */
+  isIncomplete: boolean;
   fileProblems: FileProblems;
   /** A cached `translate` for the texts that repeat in every row. */
   getText: (key: TranslationKey) => string;

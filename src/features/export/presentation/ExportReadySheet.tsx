@@ -1,15 +1,11 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '@/components/lists/ListGroup';
-import { ListRow } from '@/components/lists/ListRow';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
-import { AppText } from '@/components/text/AppText';
-import { joinLabels } from '@/core/joinLabels';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
+import { FileProblemList } from './FileProblemList';
 import type { ExportedFile } from '../data/createExport';
-
-const MAX_LISTED_PROBLEM_COUNT = 3;
 
 interface ExportReadySheetProps {
   file: ExportedFile | null;
@@ -18,19 +14,24 @@ interface ExportReadySheetProps {
 }
 
 export function ExportReadySheet({ file, onShare, onClose }: ExportReadySheetProps): ReactElement {
-  const { translate, formatDayAndMonth } = useLocalizer();
-  const problems = file ? [...file.fileProblems] : [];
-  const hasProblems = problems.length > 0;
-  const messageKey = hasProblems ? 'dataExport.fileWarning' : 'dataExport.ready.message';
+  const { translate } = useLocalizer();
+  const problemCount = file?.fileProblems.size ?? 0;
+  const warnings = compact([
+    file?.isIncomplete && translate('dataExport.incomplete.message'),
+    problemCount > 0 && translate('dataExport.fileWarning', { count: problemCount }),
+  ]);
+  const hasWarnings = warnings.length > 0;
 
   return (
     <ConfirmSheet
       isVisible={file !== null}
       onClose={onClose}
-      icon={hasProblems ? 'file-alert-outline' : 'check-circle-outline'}
-      tone={hasProblems ? 'warning' : 'success'}
-      title={translate('dataExport.ready.title')}
-      message={translate(messageKey, { count: problems.length })}
+      icon={hasWarnings ? 'file-alert-outline' : 'check-circle-outline'}
+      tone={hasWarnings ? 'warning' : 'success'}
+      title={translate(
+        file?.isIncomplete ? 'dataExport.incomplete.title' : 'dataExport.ready.title',
+      )}
+      message={hasWarnings ? warnings.join(' ') : translate('dataExport.ready.message')}
       actions={[
         {
           label: translate('dataExport.ready.share'),
@@ -40,27 +41,7 @@ export function ExportReadySheet({ file, onShare, onClose }: ExportReadySheetPro
         { label: translate('common.cancel'), variant: 'secondary', onPress: onClose },
       ]}
     >
-      {hasProblems && (
-        <ListGroup>
-          {problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map(([{ receipt }, problem]) => (
-            <ListRow
-              key={receipt.id}
-              isCompact
-              isTruncated
-              title={receipt.merchant ?? translate('receipts.untitled')}
-              subtitle={joinLabels(
-                receipt.date && formatDayAndMonth(receipt.date),
-                translate(`dataExport.fileProblems.${problem}`),
-              )}
-            />
-          ))}
-        </ListGroup>
-      )}
-      {problems.length > MAX_LISTED_PROBLEM_COUNT && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          {translate('dataExport.ready.moreProblems')}
-        </AppText>
-      )}
+      {file !== null && problemCount > 0 && <FileProblemList fileProblems={file.fileProblems} />}
     </ConfirmSheet>
   );
 }

@@ -12,11 +12,13 @@ import { pressControl } from '@test/support/screens/pressControl';
 import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ExportScreen } from './ExportScreen';
+import { corruptPartition } from '@test/faults/corruptStorage';
 
-async function renderScreen(
-  receipts: Receipt[] = [createBusinessReceipt()],
-): Promise<TestServices> {
-  const services = await openExportServices({ receipts, deviceSettings: { proOwned: true } });
+function openProServices(receipts: Receipt[] = [createBusinessReceipt()]): Promise<TestServices> {
+  return openExportServices({ receipts, deviceSettings: { proOwned: true } });
+}
+
+async function renderWithServices(services: TestServices): Promise<TestServices> {
   jest.spyOn(services.shareSheet, 'shareFile');
   await renderComponent(
     <ProProvider>
@@ -25,6 +27,10 @@ async function renderScreen(
     { services },
   );
   return services;
+}
+
+async function renderScreen(receipts?: Receipt[]): Promise<TestServices> {
+  return renderWithServices(await openProServices(receipts));
 }
 
 async function waitForSharedFile({ shareSheet }: TestServices, fileName: string): Promise<void> {
@@ -85,6 +91,29 @@ it('names a missing file before the share sheet opens', async () => {
 
   expect(await screen.findByText('16 Aug · File is not on this device')).toBeOnTheScreen();
   expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+});
+
+describe('with an unreadable partition', () => {
+  let services: TestServices;
+
+  beforeEach(async () => {
+    services = await renderWithServices(
+      await corruptPartition(await openProServices(), 'trips/aa'),
+    );
+  });
+
+  it('warns that the export is incomplete', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/This export is incomplete/);
+  });
+
+  it('repeats the warning before the share sheet opens', async () => {
+    await pressControl('button', 'Export ZIP');
+
+    expect(
+      await screen.findByRole('heading', { name: 'This export is incomplete' }),
+    ).toBeOnTheScreen();
+    expect(services.shareSheet.shareFile).not.toHaveBeenCalled();
+  });
 });
 
 it('waits for a tap before sharing if the app was in the background', async () => {

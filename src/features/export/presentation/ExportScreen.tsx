@@ -16,6 +16,7 @@ import { InboxWarning } from './InboxWarning';
 import { QuarterPicker } from './QuarterPicker';
 import { useExportSelection } from './useExportSelection';
 import { useExportTask } from './useExportTask';
+import { IncompleteExportBanner } from './IncompleteExportBanner';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const navigation = useNavigation();
@@ -39,6 +40,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
         quarter={selection.quarter}
         onChange={(quarter) => changeChoices({ quarter })}
       />
+      <IncompleteExportBanner />
       <InboxWarning scope={scope} receiptCount={counts.inboxCount} />
       <FormatSection selection={selection} />
       <FolderChecklist selection={selection} />

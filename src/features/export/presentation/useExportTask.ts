@@ -40,7 +40,8 @@ export function useExportTask(options: ExportOptions): ExportTask {
     startTask(
       (control) => createExport(services, { options, localizer }, control),
       (file, { wasInBackground }) => {
-        if (wasInBackground || file.fileProblems.size > 0) setPendingFile(file);
+        const hasOmissions = file.isIncomplete || file.fileProblems.size > 0;
+        if (wasInBackground || hasOmissions) setPendingFile(file);
         else shareFile(file);
       },
     );

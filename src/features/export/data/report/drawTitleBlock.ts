@@ -56,6 +56,10 @@ export function drawTitleBlock(flow: PageFlow, context: ExportContext): void {
   for (const line of listScopeLines(context)) drawParagraph(flow, line, TEXT_STYLES.secondary);
   flow.y += BLOCK_GAP;
 
+  if (context.isIncomplete) {
+    drawParagraph(flow, getText('dataExport.incomplete.title'), TEXT_STYLES.subheading);
+    drawNotice(flow, getText('dataExport.incomplete.message'), FILL_COLORS.warning);
+  }
   drawNotice(flow, getText('tax.disclaimer.full'), FILL_COLORS.accent);
   for (const message of listWarningMessages(context))
     drawNotice(flow, message, FILL_COLORS.warning);

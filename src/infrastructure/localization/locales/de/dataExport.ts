@@ -38,6 +38,12 @@ export const dataExport = {
     one: 'Bei %{count} Beleg fehlt die Datei ganz oder teilweise.',
     other: 'Bei %{count} Belegen fehlt die Datei ganz oder teilweise.',
   },
+
+  incomplete: {
+    title: 'Dieser Export ist unvollständig',
+    message:
+      'Einige Einträge auf dem Gerät sind nicht lesbar. In den Listen und Summen können Belege oder Fahrten fehlen.',
+  },
   review: 'Prüfen',
   yes: 'Ja',
   no: 'Nein',

@@ -38,6 +38,12 @@ export const dataExport = {
     one: 'The file of %{count} receipt is missing or incomplete.',
     other: 'The files of %{count} receipts are missing or incomplete.',
   },
+
+  incomplete: {
+    title: 'This export is incomplete',
+    message:
+      'Some records on the device can’t be read. Receipts or trips may be missing from the lists and totals.',
+  },
   review: 'Review',
   yes: 'Yes',
   no: 'No',

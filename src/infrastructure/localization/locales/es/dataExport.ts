@@ -38,6 +38,12 @@ export const dataExport = {
     one: 'El archivo de %{count} recibo falta o está incompleto.',
     other: 'Los archivos de %{count} recibos faltan o están incompletos.',
   },
+
+  incomplete: {
+    title: 'Esta exportación está incompleta',
+    message:
+      'Algunos registros del dispositivo no se pueden leer. Pueden faltar recibos o trayectos en las listas y los totales.',
+  },
   review: 'Revisar',
   yes: 'Sí',
   no: 'No',
