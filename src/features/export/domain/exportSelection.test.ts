@@ -7,7 +7,7 @@ import {
 } from '@test/factories/figures';
 import { createFiledReceipt, createTrip } from '@test/factories/records';
 
-import { listDefaultFolderIds, listFolderOptions } from './exportSelection';
+import { findJustEndedYear, listDefaultFolderIds, listFolderOptions } from './exportSelection';
 
 describe('listDefaultFolderIds', () => {
   it.each([
@@ -34,5 +34,19 @@ describe('listFolderOptions', () => {
     const [option] = listFolderOptions(source, { type: 'year', year: 2026 });
 
     expect(option).toEqual({ folder: BUSINESS_FOLDER, receiptCount: 1 });
+  });
+});
+
+describe('findJustEndedYear', () => {
+  it.each([
+    ['2027-01-31', 2026],
+    ['2027-02-01', undefined],
+    ['2026-01-15', undefined],
+  ])('on %s, with receipts of 2026 only, returns %s', (today, expectedYear) => {
+    const source = createFigureSource({
+      receipts: [createBusinessReceipt({ date: '2026-01-10' })],
+    });
+
+    expect(findJustEndedYear(source, today)).toBe(expectedYear);
   });
 });

@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy';
 
+import { type CalendarDate, getYear } from '@/core/calendarDate';
 import type { Period } from '@/core/figureQuery';
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
@@ -8,6 +9,7 @@ import type { Trip } from '@/core/records/trip';
 import { groupFoldersByArea } from '@/features/folders/domain/folderSections';
 import { calculateTotals, type Totals } from '@/features/summary/domain/calculateTotals';
 import type { FigureSource } from '@/features/summary/domain/figureSource';
+import { listTaxYears } from '@/features/summary/domain/taxYears';
 
 export interface FolderOption {
   folder: Folder;
@@ -47,6 +49,13 @@ export function listDefaultFolderIds({ receipts, trips, folders }: FigureSource)
       (folder) => isActiveRecord(folder) && (hasOnlyPrivateRecords || folder.area !== 'private'),
     )
     .map((folder) => folder.id);
+}
+
+/** In January, an export is for the year that has just ended, if that year has records. */
+export function findJustEndedYear(source: FigureSource, today: CalendarDate): number | undefined {
+  const currentYear = getYear(today);
+  if (today > `${currentYear}-01-31`) return undefined;
+  return listTaxYears(source, currentYear).find((year) => year === currentYear - 1);
 }
 
 export function countSelection(totals: Totals): SelectionCounts {

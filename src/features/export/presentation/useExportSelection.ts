@@ -8,12 +8,14 @@ import { useFigureSource } from '@/features/summary/presentation/useFigureSource
 import { useReportContext } from '@/features/summary/presentation/useReportContext';
 import { type TaxYearSelection, useTaxYear } from '@/features/summary/presentation/useTaxYear';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
+import { useToday } from '@/infrastructure/services/useToday';
 
 import { getDefaultCsvDialect } from '../domain/csv/csvDialects';
 import { createExportScope } from '../domain/exportContent';
 import { type ExportOptions, MAX_IMAGE_RECEIPT_COUNT } from '../domain/exportOptions';
 import {
   countSelection,
+  findJustEndedYear,
   type FolderOption,
   listDefaultFolderIds,
   listFolderOptions,
@@ -40,7 +42,8 @@ export interface ExportSelection {
 export function useExportSelection(params: RootStackRoutes['Export']): ExportSelection {
   const { language } = useLocalizer();
   const source = useFigureSource();
-  const taxYear = useTaxYear(source, params.year);
+  const today = useToday();
+  const taxYear = useTaxYear(source, params.year ?? findJustEndedYear(source, today));
   const [choices, setChoices] = useState<ExportChoices>(() => ({
     quarter: params.quarter ?? null,
     format: 'zip',
