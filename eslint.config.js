@@ -13,8 +13,8 @@ const FEATURE_TIERS = [
   ['receipts', 'mileage'],
   ['receipt-list', 'capture', 'recurring'],
   ['summary', 'receipt-editor'],
-  ['onboarding', 'dashboard', 'inbox', 'folder-browser', 'search', 'lock'],
-  ['export', 'backup', 'sync', 'data-check', 'launch'],
+  ['onboarding', 'dashboard', 'inbox', 'folder-browser', 'search', 'lock', 'sync'],
+  ['export', 'backup', 'data-check', 'launch'],
   ['settings-menu'],
 ];
 

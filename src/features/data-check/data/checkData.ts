@@ -1,6 +1,8 @@
+import difference from 'lodash/difference';
 import union from 'lodash/union';
 
 import { runSteps, type TaskControl } from '@/core/taskControl';
+import { type NasRepairResult, repairFilesFromNas } from '@/features/sync/data/repairFilesFromNas';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { countUnreadablePartitions } from '@/infrastructure/storage/countUnreadablePartitions';
 import { type FileCondition, verifyFile } from '@/infrastructure/storage/verifyFile';
@@ -12,17 +14,42 @@ export interface DataCheckProgress {
   totalFileCount: number;
 }
 
+type HashesByCondition = Record<FileCondition, string[]>;
+
 export interface DataCheckReport {
-  fileHashes: Record<FileCondition, string[]>;
+  /** After the repair. */
+  fileHashes: HashesByCondition;
+  nasRepair: NasRepairResult;
   /** The files that had no receipt and are now in the Inbox. */
   recoveredFileCount: number;
   unreadablePartitionCount: number;
 }
 
-/** Verifies every original against its hash, and returns files without a receipt to the Inbox. */
+async function verifyOriginals(
+  services: AppServices,
+  fileHashes: readonly string[],
+  { signal, onProgress }: TaskControl<DataCheckProgress>,
+): Promise<HashesByCondition> {
+  const hashesByCondition: HashesByCondition = { intact: [], missing: [], damaged: [] };
+  await runSteps(fileHashes, signal, async (fileHash, index) => {
+    const condition = await verifyFile(
+      services,
+      services.mediaStore.getFileUri(fileHash),
+      fileHash,
+    );
+    hashesByCondition[condition].push(fileHash);
+    onProgress({ checkedFileCount: index + 1, totalFileCount: fileHashes.length });
+  });
+  return hashesByCondition;
+}
+
+/**
+ * Verifies every original against its hash, repairs damaged ones from the NAS, and returns files
+ * without a receipt to the Inbox.
+ */
 export async function checkData(
   services: AppServices,
-  { signal, onProgress }: TaskControl<DataCheckProgress>,
+  control: TaskControl<DataCheckProgress>,
 ): Promise<DataCheckReport> {
   const { database, mediaStore } = services;
   await database.loadReceiptTexts();
@@ -30,17 +57,17 @@ export async function checkData(
   const referencedHashes = database.receipts.getRecords().flatMap(({ fileHash }) => fileHash ?? []);
   const storedHashes = await mediaStore.listHashes();
   const allHashes = union(referencedHashes, storedHashes);
-  const fileHashes: DataCheckReport['fileHashes'] = { intact: [], missing: [], damaged: [] };
-
-  await runSteps(allHashes, signal, async (fileHash, index) => {
-    const condition = await verifyFile(services, mediaStore.getFileUri(fileHash), fileHash);
-    fileHashes[condition].push(fileHash);
-    onProgress({ checkedFileCount: index + 1, totalFileCount: allHashes.length });
-  });
+  const { intact, missing, damaged } = await verifyOriginals(services, allHashes, control);
+  const nasRepair = await repairFilesFromNas(services, damaged, control.signal);
 
   return {
-    fileHashes,
-    recoveredFileCount: await recoverUnreferencedFiles(services, storedHashes, signal),
+    fileHashes: {
+      intact: [...intact, ...nasRepair.repairedHashes],
+      missing,
+      damaged: difference(damaged, nasRepair.repairedHashes),
+    },
+    nasRepair,
+    recoveredFileCount: await recoverUnreferencedFiles(services, storedHashes, control.signal),
     unreadablePartitionCount: countUnreadablePartitions(database),
   };
 }

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveReceiptWithOriginal } from '@test/factories/saveReceiptWithOriginal';
-import { corruptOriginal, corruptReceiptPartition } from '@test/faults/corruptStorage';
+import {
+  corruptOriginal,
+  corruptPartition,
+  corruptReceiptPartition,
+} from '@test/faults/corruptStorage';
 import { openTestServices } from '@test/support/openTestServices';
 import { pressControl } from '@test/support/screens/pressControl';
 import { renderApp } from '@test/support/screens/renderApp';
@@ -41,4 +45,23 @@ it('leads from the banner about unreadable data to the recovery of its file', as
   await pressControl('button', 'Start check');
 
   expect(await screen.findByText('1 file returned to your Inbox')).toBeOnTheScreen();
+});
+
+it('explains how to restore the records of an unreadable partition', async () => {
+  const services = await corruptPartition(await openTestServices(), 'trips/aa');
+  await renderComponent(<DataCheckScreen />, { services });
+
+  await pressControl('button', 'Start check');
+
+  expect(await screen.findByText(/reinstall the app, then restore both backups/)).toBeOnTheScreen();
+});
+
+it('states that a damaged file could not be restored from the NAS', async () => {
+  const services = await openTestServices({ deviceSettings: { proOwned: true, syncMode: 'nas' } });
+  await corruptOriginal(services, (await saveReceiptWithOriginal(services)).fileHash);
+  await renderComponent(<DataCheckScreen />, { services });
+
+  await pressControl('button', 'Start check');
+
+  expect(await screen.findByText('Couldn’t restore from your NAS')).toBeOnTheScreen();
 });

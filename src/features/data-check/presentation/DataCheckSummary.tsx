@@ -10,6 +10,7 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { CheckRow } from './CheckRow';
 import type { DataCheckReport } from '../data/checkData';
+import { NasRepairBanners } from './NasRepairBanners';
 
 const STATUS_ICONS = {
   unchecked: { icon: 'shield-search', tone: 'accent' },
@@ -33,6 +34,10 @@ export function DataCheckSummary({
   const hasUnreadableRecords = report !== null && report.unreadablePartitionCount > 0;
   const reportStatus = hasUnreadableRecords || fileProblemCount > 0 ? 'problems' : 'intact';
   const status = report ? reportStatus : 'unchecked';
+  const backupAction = {
+    label: translate('backup.title'),
+    onPress: () => navigation.navigate('Backup'),
+  };
 
   return (
     <Column gap={8} style={{ paddingBottom: 8 }}>
@@ -60,23 +65,19 @@ export function DataCheckSummary({
           onOpenFindings={() => navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true })}
         />
       </ListGroup>
+      {report && <NasRepairBanners {...report.nasRepair} />}
       {hasUnreadableRecords && (
         <Banner
           tone="error"
           title={translate('dataCheck.unreadable.title')}
           message={translate('dataCheck.unreadable.advice')}
+          action={backupAction}
         />
       )}
       {fileProblemCount > 0 && (
         <>
           <SectionHeader title={translate('dataCheck.problems.title')} />
-          <Banner
-            message={translate('dataCheck.problems.advice')}
-            action={{
-              label: translate('backup.title'),
-              onPress: () => navigation.navigate('Backup'),
-            }}
-          />
+          <Banner message={translate('dataCheck.problems.advice')} action={backupAction} />
         </>
       )}
     </Column>

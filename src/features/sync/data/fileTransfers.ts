@@ -3,6 +3,7 @@ import type { MediaStore } from '@/infrastructure/services/storageServices';
 import { hasFailureCause } from './syncFailures';
 import type { SyncRun } from './syncRun';
 import type { FileProblem, SyncedVersion } from '../domain/syncedVersion';
+import type { AppServices } from '@/infrastructure/services/appServices';
 
 /** `missing` means that the source does not have the file; another device may supply it. */
 type FileTransferResult = 'stored' | 'missing' | FileProblem;
@@ -16,14 +17,13 @@ export function createFileUpdate(fileHash: string, result: FileTransferResult): 
 
 /** Copies a file if its content matches `fileHash`. */
 async function copyFile(
-  run: SyncRun,
+  { crypto }: AppServices,
   fileHash: string,
   { source, destination }: { source: MediaStore; destination: MediaStore },
 ): Promise<FileTransferResult> {
-  await run.yieldOrAbort();
   const bytes = await source.get(fileHash);
   if (bytes === null) return 'missing';
-  if ((await run.services.crypto.computeSha256(bytes)) !== fileHash) return 'corruptFile';
+  if ((await crypto.computeSha256(bytes)) !== fileHash) return 'corruptFile';
   await destination.put(fileHash, bytes);
   return 'stored';
 }
@@ -35,8 +35,9 @@ export async function uploadFile(
 ): Promise<FileTransferResult> {
   await run.yieldOrAbort();
   if (await nasMediaStore.has(fileHash)) return 'stored';
+  await run.yieldOrAbort();
   try {
-    return await copyFile(run, fileHash, {
+    return await copyFile(run.services, fileHash, {
       source: run.services.mediaStore,
       destination: nasMediaStore,
     });
@@ -47,14 +48,14 @@ export async function uploadFile(
 }
 
 export async function downloadFile(
-  run: SyncRun,
+  services: AppServices,
   nasMediaStore: MediaStore,
   fileHash: string,
 ): Promise<FileTransferResult> {
   try {
-    return await copyFile(run, fileHash, {
+    return await copyFile(services, fileHash, {
       source: nasMediaStore,
-      destination: run.services.mediaStore,
+      destination: services.mediaStore,
     });
   } catch (error) {
     if (hasFailureCause(error, 'corruptTransfer')) return 'corruptFile';

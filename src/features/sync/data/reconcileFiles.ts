@@ -46,8 +46,10 @@ async function runFileTransfer(
   nasMediaStore: MediaStore,
   { id, receipt, fileHash, isOnDevice }: FileTransfer,
 ): Promise<SyncedVersionUpdate> {
-  const transferFile = isOnDevice ? uploadFile : downloadFile;
-  const result = await transferFile(run, nasMediaStore, fileHash);
+  await run.yieldOrAbort();
+  const result = isOnDevice
+    ? await uploadFile(run, nasMediaStore, fileHash)
+    : await downloadFile(run.services, nasMediaStore, fileHash);
   if (result === 'stored') run.cache.completedFileTransfers.add(receipt);
   else run.cache.failedFileTransfers.add(receipt);
   return { id, ...createFileUpdate(fileHash, result) };

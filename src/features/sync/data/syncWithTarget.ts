@@ -1,10 +1,10 @@
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
-import { SyncError, type SyncTarget } from '@/infrastructure/services/syncServices';
+import type { SyncTarget } from '@/infrastructure/services/syncServices';
 
 import { completeCloudSetup, runWithCloudAccess } from './cloudAccount';
 import type { SyncEngine, SyncRunOptions } from './openSyncEngine';
-import { readSyncSecret } from './syncSecrets';
+import { connectStoredNas } from './connectStoredNas';
 
 interface TargetSyncOptions extends SyncRunOptions {
   /** Called before the first record is transferred, when the recovery code exists. */
@@ -30,11 +30,7 @@ async function syncWithNas(
   engine: SyncEngine,
   options: SyncRunOptions,
 ): Promise<SyncTarget> {
-  // A device backup restores the settings without the secrets.
-  const login = await readSyncSecret(services.secretStorage, 'nasLogin');
-  if (login === null) throw new SyncError('signedOut', 'No NAS login is stored');
-
-  const nas = services.connectNas(login);
+  const nas = await connectStoredNas(services);
   await engine.runSync(nas, options);
   return nas.target;
 }

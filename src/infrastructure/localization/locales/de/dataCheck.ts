@@ -53,11 +53,18 @@ export const dataCheck = {
     missing: 'Fehlt',
     damaged: 'Beschädigt',
   },
+  nasRepair: {
+    repaired: {
+      one: '%{count} beschädigtes Original wurde von deinem NAS wiederhergestellt.',
+      other: '%{count} beschädigte Originale wurden von deinem NAS wiederhergestellt.',
+    },
+    failed: 'Abruf vom NAS fehlgeschlagen',
+  },
   unreadable: {
     title: 'Daten teils nicht lesbar',
     message: 'Listen und Summen können unvollständig sein.',
     action: 'Prüfen',
     advice:
-      'Sie bleiben unangetastet. Starte zuerst dein Gerät neu. Hilft das nicht, stelle deine Backups auf einem anderen Gerät wieder her. Lösche die App nicht ohne Backup.',
+      'Starte zuerst dein Gerät neu. Hilft das nicht, kann ein früheres Backup die Einträge zurückbringen: Speichere ein neues Backup, installiere die App neu und stelle beide Backups wieder her. Lösche die App erst, wenn das neue Backup gespeichert ist.',
   },
 };

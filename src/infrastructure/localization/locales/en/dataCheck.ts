@@ -53,11 +53,18 @@ export const dataCheck = {
     missing: 'Missing',
     damaged: 'Damaged',
   },
+  nasRepair: {
+    repaired: {
+      one: '%{count} damaged original was restored from your NAS.',
+      other: '%{count} damaged originals were restored from your NAS.',
+    },
+    failed: 'Couldn’t restore from your NAS',
+  },
   unreadable: {
     title: 'Some data can’t be read',
     message: 'Lists and totals may be incomplete.',
     action: 'Check',
     advice:
-      'It stays untouched. Restart your device first. If that doesn’t help, restore your backups on another device. Don’t uninstall the app before you have a backup.',
+      'Restart your device first. If that doesn’t help, an earlier backup can bring the records back: save a new backup, reinstall the app, then restore both backups. Don’t uninstall the app before the new backup is saved.',
   },
 };

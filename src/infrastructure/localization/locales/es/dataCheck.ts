@@ -53,11 +53,18 @@ export const dataCheck = {
     missing: 'Falta',
     damaged: 'Dañado',
   },
+  nasRepair: {
+    repaired: {
+      one: 'Se restauró %{count} original dañado desde tu NAS.',
+      other: 'Se restauraron %{count} originales dañados desde tu NAS.',
+    },
+    failed: 'No se pudo restaurar desde tu NAS',
+  },
   unreadable: {
     title: 'Algunos datos no se pueden leer',
     message: 'Las listas y los totales pueden estar incompletos.',
     action: 'Revisar',
     advice:
-      'Se conservan sin cambios. Reinicia primero el dispositivo. Si no basta, restaura tus copias en otro. No desinstales la app sin tener una copia.',
+      'Reinicia primero el dispositivo. Si no basta, una copia de seguridad anterior puede recuperar los registros: guarda una copia nueva, reinstala la app y restaura las dos. No desinstales la app antes de guardar la copia nueva.',
   },
 };
