@@ -66,6 +66,7 @@ export function NasSection({ form }: { form: NasLoginForm }): ReactElement {
       {formError !== undefined && <Banner tone="error" message={formatError(formError)} />}
       {activeMode === 'nas' && <SyncStatusSection />}
       <SyncNote icon="nas">{translate('sync.nas.scope')}</SyncNote>
+      <SyncNote icon="trash-can-outline">{translate('sync.nas.retention')}</SyncNote>
       {activeMode === 'cloud' && (
         <SyncNote icon="swap-horizontal">{translate('sync.nas.replacesCloud')}</SyncNote>
       )}

@@ -47,6 +47,7 @@ export const sync = {
     password: 'Passwort',
     urlRequired: 'Gib die WebDAV-Adresse deines Servers ein.',
     scope: 'Ein NAS überträgt deine Einträge und auch die Belegfotos und PDFs.',
+    retention: 'Löschst du einen Beleg endgültig, bleiben seine Datei und seine Daten auf dem NAS.',
     plainHttp:
       'Mit http:// werden Passwort und Belege unverschlüsselt übertragen. Nutze es nur in einem Netz, dem du vertraust.',
     replacesCloud: 'Beim Speichern wird der Cloud-Sync auf diesem Gerät ausgeschaltet.',

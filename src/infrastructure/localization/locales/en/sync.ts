@@ -47,6 +47,7 @@ export const sync = {
     password: 'Password',
     urlRequired: 'Enter your server’s WebDAV address.',
     scope: 'A NAS carries your records and also the receipt photos and PDFs.',
+    retention: 'When you delete a receipt permanently, its file and details stay on the NAS.',
     plainHttp:
       'With http://, your password and receipts travel unencrypted. Use it only on a network you trust.',
     replacesCloud: 'Saving turns off cloud sync on this device.',

@@ -47,6 +47,7 @@ export const sync = {
     password: 'Contraseña',
     urlRequired: 'Escribe la dirección WebDAV de tu servidor.',
     scope: 'Un NAS guarda tus registros y también las fotos y los PDF.',
+    retention: 'Si eliminas un recibo definitivamente, su archivo y sus datos siguen en el NAS.',
     plainHttp:
       'Con http://, tu contraseña y tus recibos viajan sin cifrar. Úsalo solo en una red de confianza.',
     replacesCloud: 'Al guardar, este dispositivo dejará de sincronizar con la nube.',
