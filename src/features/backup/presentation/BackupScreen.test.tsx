@@ -31,6 +31,15 @@ beforeEach(async () => {
   services = await openTestServices({ deviceSettings: { proOwned: true } });
 });
 
+it('counts an original that NAS sync has not uploaded', async () => {
+  services = await openTestServices({ deviceSettings: { proOwned: true, syncMode: 'nas' } });
+  await saveReceiptWithOriginal(services);
+
+  await openBackupScreen(services);
+
+  expect(await screen.findByText(/^1 original/)).toBeOnTheScreen();
+});
+
 describe('creating a backup', () => {
   let shareFile: jest.SpyInstance;
   let fileHash: string;

@@ -12,6 +12,7 @@ import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { useOriginalTotals } from './useOriginalTotals';
 import { listReceiptsWithNewFile } from '../domain/listReceiptsWithNewFile';
+import { useSyncSelector } from '@/features/sync/presentation/useSyncSelector';
 
 interface BackupStatus {
   lastBackupAt: number | null;
@@ -36,12 +37,15 @@ function formatLastBackup(
 function useDeviceOnlyFileCount(lastBackupAt: number | null): number {
   const receipts = useRecords(useServices().database.receipts);
   const syncMode = useDeviceSetting('syncMode');
+  const pendingFileCount = useSyncSelector((state) => state.pendingFileCount);
   const newReceipts = useMemo(
     () => (syncMode === 'nas' ? [] : listReceiptsWithNewFile(receipts, lastBackupAt)),
     [syncMode, receipts, lastBackupAt],
   );
   // Cloud sync brings receipts whose file is on another device.
   const totals = useOriginalTotals(syncMode === 'cloud' ? newReceipts : null);
+
+  if (syncMode === 'nas') return pendingFileCount;
   return totals?.fileCount ?? uniqBy(newReceipts, 'fileHash').length;
 }
 

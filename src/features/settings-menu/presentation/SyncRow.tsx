@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { StatusBadge } from '@/components/badges/StatusBadge';
 import { ListRow } from '@/components/lists/ListRow';
 import { PRO_FEATURE_ICONS } from '@/features/pro/presentation/proFeatureIcons';
 import { ProRow } from '@/features/pro/presentation/ProRow';
 import { useCloudAccount } from '@/features/sync/presentation/cloud/useCloudAccount';
-import { useSyncStore } from '@/features/sync/presentation/useSyncStore';
+import { useSyncSelector } from '@/features/sync/presentation/useSyncSelector';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 const STATUS_TONES = { idle: 'success', syncing: 'accent', paused: 'warning' } as const;
@@ -16,7 +15,7 @@ export function SyncRow({ mode }: { mode: 'cloud' | 'nas' }): ReactElement {
   const navigation = useNavigation();
   const { translate } = useLocalizer();
   const { hasCloudAccount } = useCloudAccount();
-  const status = useStore(useSyncStore(), (state) => (state.mode === mode ? state.status : 'off'));
+  const status = useSyncSelector((state) => (state.mode === mode ? state.status : 'off'));
   // Turning sync off and deleting cloud data stay possible without Pro.
   const isUngated = status !== 'off' || (mode === 'cloud' && hasCloudAccount);
   const RowComponent = isUngated ? ListRow : ProRow;
