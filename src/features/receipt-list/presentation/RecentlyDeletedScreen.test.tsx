@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createReceipt } from '@test/factories/records';
@@ -10,6 +10,7 @@ import {
 } from '@test/support/openTestServices';
 import { pressControl } from '@test/support/screens/pressControl';
 import { renderApp } from '@test/support/screens/renderApp';
+import { sendToBackground } from '@test/support/sendToBackground';
 
 async function openTrash(elapsedDayCount = 1): Promise<TestServices> {
   const deletedAt = TEST_TIMESTAMP - elapsedDayCount * millisecondsInDay;
@@ -26,6 +27,14 @@ describe('RecentlyDeletedScreen', () => {
     await openTrash(10);
 
     expect(await screen.findByText('20 days left')).toBeOnTheScreen();
+  });
+
+  it('updates the remaining days on foreground', async () => {
+    const services = await openTrash(10);
+
+    await act(async () => sendToBackground(services, millisecondsInDay));
+
+    expect(await screen.findByText('19 days left')).toBeOnTheScreen();
   });
 
   it('is empty at the first launch after 30 days', async () => {
