@@ -71,7 +71,7 @@ captureScreens(
       { name: 'damaged.pdf', bytes: Buffer.from('%PDF-1.7 truncated') },
       { name: 'invoice.xml', bytes: Buffer.from(UBL_INVOICE) },
     ]);
-    await openInboxReceipt(tour, translate('receipts.flags.recognitionFailed'));
+    await openInboxReceipt(tour, translate('receipts.flags.unrecognized'));
     await saveScreenshot('not-read');
 
     await openInboxReceipt(tour, 'Sommerfeld GmbH');

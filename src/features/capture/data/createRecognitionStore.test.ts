@@ -1,8 +1,9 @@
 import type { Receipt } from '@/core/records/receipt';
 import { getReceipts } from '@/features/receipts/data/getReceipts';
+import { updateDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
-import { createPdfBytes } from '@test/factories/documentBytes';
+import { createJpegBytes, createPdfBytes } from '@test/factories/documentBytes';
 import { createReceipt } from '@test/factories/records';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import {
@@ -149,6 +150,19 @@ describe('createRecognitionStore', () => {
     await runRecognition();
 
     expect(services.database.receipts.getRecords()).toEqual([receipt]);
+  });
+
+  it('reads a pending receipt after a sync has downloaded its file', async () => {
+    await importPhotos();
+    const [fileHash = ''] = await services.mediaStore.listHashes();
+    await services.mediaStore.remove(fileHash);
+    await runRecognition();
+
+    await services.mediaStore.put(fileHash, createJpegBytes(PRINTED_TEXT));
+    await updateDeviceSettings(services.database, { lastSyncAt: 1 });
+    await jest.runAllTimersAsync();
+
+    expect(listStatuses()).toEqual(['completed']);
   });
 
   it('waits for onboarding', async () => {

@@ -43,7 +43,7 @@ function listQueuedReceipts(database: Database, excludedIds: ReadonlySet<string>
   return sortReceiptsByCreation(pendingReceipts.filter(({ id }) => !excludedIds.has(id)));
 }
 
-/** Reads one file at a time. The queue is the set of pending receipts, so it survives a restart. */
+/** Reads one file at a time. The queue is the set of pending receipts, so it is persistent. */
 export function createRecognitionStore(services: AppServices): StoreApi<RecognitionState> {
   const { appLifecycle, database } = services;
   // A restarted task waits for the file that the stopped one is still reading.
@@ -98,6 +98,8 @@ export function createRecognitionStore(services: AppServices): StoreApi<Recognit
     const { requestRun } = task;
     return task.startTask([
       database.taxSettings.store.subscribe(requestRun),
+      // `lastSyncAt` changes after a sync, which can download the file of a pending receipt.
+      database.deviceSettings.store.subscribe(requestRun),
       database.receipts.store.subscribe(() => {
         writeCount++;
         requestRun();

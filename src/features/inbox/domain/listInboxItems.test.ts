@@ -33,15 +33,14 @@ describe('listInboxItems', () => {
     expect(item?.suggestedTarget?.businessSharePercent).toBe(expected);
   });
 
-  it.each<Partial<Receipt>>([
-    { merchant: 'Taxi Nordstern' },
-    { grossAmount: null },
-    { recognitionStatus: 'pending' },
-  ])('suggests nothing for a receipt with %j', (values) => {
-    const [item] = listInboxItems([filedReceipt, createReceipt(values)], [folder]);
+  it.each<Partial<Receipt>>([{ merchant: 'Taxi Nordstern' }, { grossAmount: null }])(
+    'suggests nothing for a receipt with %j',
+    (values) => {
+      const [item] = listInboxItems([filedReceipt, createReceipt(values)], [folder]);
 
-    expect(item?.suggestedTarget).toBeNull();
-  });
+      expect(item?.suggestedTarget).toBeNull();
+    },
+  );
 
   it('does not suggest a deleted folder', () => {
     const [item] = listInboxItems([filedReceipt, createReceipt()], [{ ...folder, deletedAt: 1 }]);

@@ -51,6 +51,43 @@ it('retries a failed recognition', async () => {
   expect(await screen.findByText('−€17.40')).toBeOnTheScreen();
 });
 
+it('marks a receipt while its file is being read', async () => {
+  const services = await openTestServices();
+  const file = await storeOriginal(services, createJpegBytes('Summe 17,40'));
+  const receipt = createReceipt({ ...file, recognitionStatus: 'pending', grossAmount: null });
+  await services.database.saveChanges(() => ({ receipts: [receipt] }));
+  jest.spyOn(services.textRecognizer, 'recognizeText').mockReturnValue(new Promise(() => {}));
+  await renderApp(services);
+
+  await pressControl('tab', /Inbox/);
+
+  expect(await screen.findByText('Reading…')).toBeOnTheScreen();
+});
+
+describe('a pending receipt whose file is on another device', () => {
+  const syncedReceipt = createReceipt({
+    recognitionStatus: 'pending',
+    fileHash: 'a'.repeat(64),
+    fileType: 'pdf',
+    grossAmount: null,
+  });
+
+  it('is marked as not read', async () => {
+    await openInbox([syncedReceipt]);
+
+    expect(await screen.findByText('Not read')).toBeOnTheScreen();
+  });
+
+  it('opens in the editor without the recognition banner', async () => {
+    await openInbox([syncedReceipt]);
+
+    await pressControl('button', /Papeterie Sommerfeld/);
+
+    await screen.findByText('The file is on another device');
+    expect(screen.queryByText(/Still reading/)).not.toBeOnTheScreen();
+  });
+});
+
 describe('the folder chip', () => {
   it('returns the filed receipt to the Inbox on Undo', async () => {
     await openInbox([earlierFiledReceipt, stationeryReceipt]);

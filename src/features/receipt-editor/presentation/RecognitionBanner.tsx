@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
 import { useRecognition } from '@/features/capture/presentation/useRecognition';
+import { useIsRecognizing } from '@/features/receipts/presentation/useIsRecognizing';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { useEditor } from './form/useEditor';
@@ -10,6 +11,7 @@ export function RecognitionBanner(): ReactElement | null {
   const { translate } = useLocalizer();
   const { receipt } = useEditor();
   const { isUnsaved, retryRecognition } = useRecognition(receipt.id);
+  const isRecognizing = useIsRecognizing(receipt);
 
   if (receipt.recognitionStatus === 'failed' || isUnsaved) {
     return (
@@ -21,7 +23,7 @@ export function RecognitionBanner(): ReactElement | null {
       />
     );
   }
-  if (receipt.recognitionStatus === 'pending') {
+  if (isRecognizing) {
     return <Banner icon="text-recognition" message={translate('editor.recognition.pending')} />;
   }
   const hasNoValues = receipt.needsReview && receipt.date === null && receipt.grossAmount === null;

@@ -58,7 +58,7 @@ describe('isReadyToFile', () => {
     [{ grossAmount: 0 }, true],
     [{ grossAmount: null }, false],
     [{ date: null }, false],
-    [{ recognitionStatus: 'pending' }, false],
+    [{ recognitionStatus: 'pending' }, true],
   ])('for a receipt with %j returns %p', (overrides, expected) => {
     expect(isReadyToFile(createReceipt(overrides))).toBe(expected);
   });

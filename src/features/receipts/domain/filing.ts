@@ -56,12 +56,6 @@ export function moveReceiptToFolder(
 }
 
 /** Returns true if the receipt has the values that filing it without the editor requires. */
-export function isReadyToFile({
-  recognitionStatus,
-  date,
-  merchant,
-  grossAmount,
-}: Receipt): boolean {
-  if (recognitionStatus === 'pending') return false;
+export function isReadyToFile({ date, merchant, grossAmount }: Receipt): boolean {
   return date !== null && merchant !== null && grossAmount !== null;
 }

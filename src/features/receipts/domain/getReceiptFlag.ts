@@ -4,18 +4,24 @@ import type { Receipt } from '@/core/records/receipt';
 import { isRateMissing } from './conversion';
 
 type ReceiptFlag =
-  'recognizing' | 'duplicate' | 'recognitionFailed' | 'incomplete' | 'rateMissing' | 'needsReview';
+  'recognizing' | 'duplicate' | 'unrecognized' | 'incomplete' | 'rateMissing' | 'needsReview';
+
+interface FlagConditions {
+  baseCurrency: CurrencyCode;
+  isRecognizing: boolean;
+  isDuplicate: boolean;
+}
 
 /** Returns the most urgent condition that a list row reports for `receipt`, or null. */
 export function getReceiptFlag(
   receipt: Receipt,
-  baseCurrency: CurrencyCode,
-  isDuplicate = false,
+  { baseCurrency, isRecognizing, isDuplicate }: FlagConditions,
 ): ReceiptFlag | null {
-  if (receipt.recognitionStatus === 'pending') return 'recognizing';
+  if (isRecognizing) return 'recognizing';
   if (isDuplicate) return 'duplicate';
   if (receipt.date === null || receipt.grossAmount === null) {
-    return receipt.recognitionStatus === 'failed' ? 'recognitionFailed' : 'incomplete';
+    const isUnrecognized = ['pending', 'failed'].includes(receipt.recognitionStatus);
+    return isUnrecognized ? 'unrecognized' : 'incomplete';
   }
   if (isRateMissing(receipt, baseCurrency)) return 'rateMissing';
   return receipt.needsReview ? 'needsReview' : null;

@@ -6,6 +6,7 @@ import type { Receipt } from '@/core/records/receipt';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
+import { useIsRecognizing } from './useIsRecognizing';
 import { getReceiptFlag } from '../domain/getReceiptFlag';
 
 interface ReceiptBadgeProps {
@@ -13,10 +14,14 @@ interface ReceiptBadgeProps {
   isDuplicate?: boolean;
 }
 
-export function ReceiptBadge({ receipt, isDuplicate }: ReceiptBadgeProps): ReactElement | null {
+export function ReceiptBadge({
+  receipt,
+  isDuplicate = false,
+}: ReceiptBadgeProps): ReactElement | null {
   const { translate } = useLocalizer();
   const { baseCurrency } = useTaxSettings();
-  const flag = getReceiptFlag(receipt, baseCurrency, isDuplicate);
+  const isRecognizing = useIsRecognizing(receipt);
+  const flag = getReceiptFlag(receipt, { baseCurrency, isRecognizing, isDuplicate });
 
   if (flag === null) return null;
   if (flag === 'needsReview') return <FieldMarker isLowConfidence />;

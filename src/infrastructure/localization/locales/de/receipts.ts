@@ -3,7 +3,7 @@ export const receipts = {
   noDate: 'Ohne Datum',
   flags: {
     recognizing: 'Wird gelesen…',
-    recognitionFailed: 'Nicht gelesen',
+    unrecognized: 'Nicht gelesen',
     duplicate: 'Mögliches Duplikat',
     rateMissing: 'Kurs fehlt',
     incomplete: 'Unvollständig',

@@ -3,7 +3,7 @@ export const receipts = {
   noDate: 'No date',
   flags: {
     recognizing: 'Reading…',
-    recognitionFailed: 'Not read',
+    unrecognized: 'Not read',
     duplicate: 'Possible duplicate',
     rateMissing: 'Rate missing',
     incomplete: 'Incomplete',

@@ -3,7 +3,7 @@ export const receipts = {
   noDate: 'Sin fecha',
   flags: {
     recognizing: 'Leyendo…',
-    recognitionFailed: 'Sin leer',
+    unrecognized: 'Sin leer',
     duplicate: 'Posible duplicado',
     rateMissing: 'Falta el cambio',
     incomplete: 'Incompleto',

@@ -3,7 +3,7 @@ export const receipts = {
   noDate: 'Без даты',
   flags: {
     recognizing: 'Распознаём…',
-    recognitionFailed: 'Не распознан',
+    unrecognized: 'Не распознан',
     duplicate: 'Возможный дубликат',
     rateMissing: 'Нет курса',
     incomplete: 'Не заполнен',
