@@ -18,6 +18,12 @@ config.resolver.blockList = [
 
 config.server.enhanceMiddleware = (metroMiddleware) => {
   const { createDevServer } = require('./server/createDevServer');
+  const {
+    isModelInstalled,
+    MISSING_RUSSIAN_MODEL_NOTICE,
+  } = require('./server/recognition/startTesseractWorker');
+  if (!isModelInstalled('ru')) console.warn(MISSING_RUSSIAN_MODEL_NOTICE);
+
   const devServer = createDevServer();
   return (request, response, next) =>
     (request.url.startsWith('/devices/') ? devServer : metroMiddleware)(request, response, next);

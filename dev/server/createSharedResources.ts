@@ -11,7 +11,6 @@ import { createMemoryNasServer, NAS_LOGIN } from '@test/fakes/createMemoryNasSer
 import { nodeCrypto } from '@test/fakes/nodeCrypto';
 
 import { createOcrEngine, type OcrEngine } from './recognition/createOcrEngine';
-import { isModelInstalled, MISSING_RUSSIAN_MODEL_NOTICE } from './recognition/startTesseractWorker';
 import { createSampleFile } from './samples/createSampleFile';
 
 /** What all devices share while the dev server runs. */
@@ -28,8 +27,6 @@ function serializeArguments(...values: unknown[]): string {
 }
 
 export function createSharedResources(): SharedResources {
-  if (!isModelInstalled('ru')) console.warn(MISSING_RUSSIAN_MODEL_NOTICE);
-
   const cloudServer = createMemoryCloudServer();
   const nasServer = createMemoryNasServer();
 
