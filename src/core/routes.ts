@@ -3,13 +3,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AreaFilter, AttentionReason, FigureQuery, Quarter } from './figureQuery';
 
 export type HomeStackRoutes = {
-  Dashboard: undefined;
+  Overview: undefined;
   Summary: { year: number; area: AreaFilter };
 };
 
 export type FolderStackRoutes = {
   FolderList: undefined;
-  FolderDetail: { folderId: string; year: number };
+  FolderReceipts: { folderId: string; year: number };
 };
 
 export type TabRoutes = {

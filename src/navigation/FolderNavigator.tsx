@@ -2,8 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import type { FolderStackRoutes } from '@/core/routes';
-import { FolderDetailScreen } from '@/features/folder-browser/presentation/FolderDetailScreen';
 import { FolderListScreen } from '@/features/folder-browser/presentation/FolderListScreen';
+import { FolderReceiptsScreen } from '@/features/folder-browser/presentation/FolderReceiptsScreen';
 
 import { useStackOptions } from './useStackOptions';
 
@@ -13,7 +13,7 @@ export function FolderNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={useStackOptions('default')}>
       <Stack.Screen name="FolderList" component={FolderListScreen} />
-      <Stack.Screen name="FolderDetail" component={FolderDetailScreen} />
+      <Stack.Screen name="FolderReceipts" component={FolderReceiptsScreen} />
     </Stack.Navigator>
   );
 }

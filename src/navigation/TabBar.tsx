@@ -14,8 +14,8 @@ import { NavigationSidebar } from './bars/NavigationSidebar';
 
 function findOpenFolderId(state: BottomTabBarProps['state']): string | undefined {
   const route = findFocusedRoute(state);
-  if (route?.name !== 'FolderDetail') return undefined;
-  return (route.params as FolderStackRoutes['FolderDetail']).folderId;
+  if (route?.name !== 'FolderReceipts') return undefined;
+  return (route.params as FolderStackRoutes['FolderReceipts']).folderId;
 }
 
 export function TabBar(props: BottomTabBarProps): ReactElement {

@@ -6,14 +6,14 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { CaptureOption } from './CaptureOption';
 import { type StartCapture, useCapture } from './useCapture';
-import { IDLE_STEP, useCaptureStep, useSetCaptureStep } from './useCaptureStep';
+import { IDLE_PHASE, useCapturePhase, useSetCapturePhase } from './useCapturePhase';
 
 export function AddReceiptSheet(): ReactElement {
   const { translate } = useLocalizer();
   const { scanReceipt, importPhotos, importDocuments, enterManually } = useCapture();
-  const step = useCaptureStep();
-  const setStep = useSetCaptureStep();
-  const activeStep = step.kind === 'choosingSource' ? step : null;
+  const phase = useCapturePhase();
+  const setPhase = useSetCapturePhase();
+  const activePhase = phase.kind === 'choosingSource' ? phase : null;
   const options = [
     { name: 'scan', icon: 'line-scan', startCapture: scanReceipt },
     { name: 'photos', icon: 'image-multiple-outline', startCapture: importPhotos },
@@ -22,14 +22,14 @@ export function AddReceiptSheet(): ReactElement {
   ] as const;
 
   function chooseOption(startCapture: StartCapture): void {
-    setStep(IDLE_STEP);
-    startCapture(activeStep?.preselectedFolderId);
+    setPhase(IDLE_PHASE);
+    startCapture(activePhase?.preselectedFolderId);
   }
 
   return (
     <ModalSheet
-      isVisible={activeStep !== null}
-      onClose={() => setStep(IDLE_STEP)}
+      isVisible={activePhase !== null}
+      onClose={() => setPhase(IDLE_PHASE)}
       title={translate('capture.addSheet.title')}
       footer={
         <IconLabel icon="shield-check-outline" align="center">

@@ -4,7 +4,7 @@ import { removePickedFiles } from '@/features/receipts/data/pickedFiles';
 import { useServices } from '@/infrastructure/services/useServices';
 
 import { ImportFailureSheet } from './ImportFailureSheet';
-import { IDLE_STEP, useCaptureStep, useSetCaptureStep } from './useCaptureStep';
+import { IDLE_PHASE, useCapturePhase, useSetCapturePhase } from './useCapturePhase';
 import { useDiscardScanSheet } from './useDiscardScanSheet';
 import { useReceiptImport } from './useReceiptImport';
 import { EMPTY_IMPORT_RESULT, listRetryableFiles } from '../data/importResult';
@@ -14,21 +14,21 @@ export function CaptureFailureSheet(): ReactElement {
   const { fileSystem } = useServices();
   const { addReceipts } = useReceiptImport();
   const { discardSheet, confirmDiscard } = useDiscardScanSheet();
-  const step = useCaptureStep();
-  const setStep = useSetCaptureStep();
+  const phase = useCapturePhase();
+  const setPhase = useSetCapturePhase();
   const { result, request } =
-    step.kind === 'failed' ? step : { result: EMPTY_IMPORT_RESULT, request: null };
+    phase.kind === 'failed' ? phase : { result: EMPTY_IMPORT_RESULT, request: null };
 
   function retryImport(): void {
     if (request) void addReceipts(listRetryableFiles(result), request);
   }
 
   function chooseAnotherFile(): void {
-    setStep({ kind: 'choosingSource', preselectedFolderId: request?.preselectedFolderId });
+    setPhase({ kind: 'choosingSource', preselectedFolderId: request?.preselectedFolderId });
   }
 
   function discardFiles(): void {
-    setStep(IDLE_STEP);
+    setPhase(IDLE_PHASE);
     void removePickedFiles(fileSystem, listRetryableFiles(result));
   }
 

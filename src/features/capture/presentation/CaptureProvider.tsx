@@ -4,17 +4,17 @@ import { useToast } from '@/components/overlays/useToast';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
 
-import { CaptureStepContext, IDLE_STEP, SetCaptureStepContext } from './useCaptureStep';
+import { CapturePhaseContext, IDLE_PHASE, SetCapturePhaseContext } from './useCapturePhase';
 import { RecognitionStoreContext } from './useRecognition';
 import { createRecognitionStore } from '../data/createRecognitionStore';
 
-/** Runs text recognition, and holds the step of the capture flow that `CaptureSheets` shows. */
+/** Runs text recognition, and holds the phase of the capture flow that `CaptureSheets` shows. */
 export function CaptureProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
   const { translate } = useLocalizer();
   const { showError } = useToast();
   const [recognitionStore] = useState(() => createRecognitionStore(services));
-  const [step, setStep] = useState(IDLE_STEP);
+  const [phase, setPhase] = useState(IDLE_PHASE);
 
   const reportError = useEffectEvent(() =>
     showError(translate('capture.errors.recognitionNotSaved')),
@@ -26,9 +26,9 @@ export function CaptureProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <RecognitionStoreContext value={recognitionStore}>
-      <SetCaptureStepContext value={setStep}>
-        <CaptureStepContext value={step}>{children}</CaptureStepContext>
-      </SetCaptureStepContext>
+      <SetCapturePhaseContext value={setPhase}>
+        <CapturePhaseContext value={phase}>{children}</CapturePhaseContext>
+      </SetCapturePhaseContext>
     </RecognitionStoreContext>
   );
 }

@@ -3,23 +3,23 @@ import type { ReactElement } from 'react';
 import { ProgressSheet } from '@/components/sheets/ProgressSheet';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { useCaptureStep } from './useCaptureStep';
+import { useCapturePhase } from './useCapturePhase';
 
 export function ImportProgressSheet(): ReactElement {
   const { translate } = useLocalizer();
-  const step = useCaptureStep();
+  const phase = useCapturePhase();
 
-  if (step.kind !== 'importing') {
+  if (phase.kind !== 'importing') {
     return (
       <ProgressSheet
-        isVisible={step.kind === 'picking' || step.kind === 'joiningPages'}
-        title={translate(step.kind === 'picking' ? 'capture.picking' : 'capture.pages.joining')}
+        isVisible={phase.kind === 'picking' || phase.kind === 'joiningPages'}
+        title={translate(phase.kind === 'picking' ? 'capture.picking' : 'capture.pages.joining')}
         progress={null}
       />
     );
   }
 
-  const { processedFileCount, fileCount } = step;
+  const { processedFileCount, fileCount } = phase;
   return (
     <ProgressSheet
       // A single file is stored before the sheet would have opened.

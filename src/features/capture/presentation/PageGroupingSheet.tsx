@@ -8,7 +8,7 @@ import { useServices } from '@/infrastructure/services/useServices';
 
 import { CaptureOption } from './CaptureOption';
 import { PageStrip } from './PageStrip';
-import { IDLE_STEP, useCaptureStep, useSetCaptureStep } from './useCaptureStep';
+import { IDLE_PHASE, useCapturePhase, useSetCapturePhase } from './useCapturePhase';
 import { useDiscardScanSheet } from './useDiscardScanSheet';
 import { useReceiptImport } from './useReceiptImport';
 
@@ -18,13 +18,13 @@ export function PageGroupingSheet(): ReactElement {
   const { translate } = useLocalizer();
   const { addReceipts, addJoinedPages } = useReceiptImport();
   const { discardSheet, confirmDiscard } = useDiscardScanSheet();
-  const step = useCaptureStep();
-  const setStep = useSetCaptureStep();
-  const isVisible = step.kind === 'groupingPages';
-  const pages = isVisible ? step.pages : [];
+  const phase = useCapturePhase();
+  const setPhase = useSetCapturePhase();
+  const isVisible = phase.kind === 'groupingPages';
+  const pages = isVisible ? phase.pages : [];
 
   function discardPages(): void {
-    setStep(IDLE_STEP);
+    setPhase(IDLE_PHASE);
     void removePickedFiles(fileSystem, pages);
   }
 
@@ -39,23 +39,23 @@ export function PageGroupingSheet(): ReactElement {
         {isVisible && (
           <>
             <PageStrip pages={pages} />
-            {step.failure && (
+            {phase.failure && (
               <Banner
                 tone="error"
-                message={translate(`capture.pages.joinFailures.${step.failure}`)}
+                message={translate(`capture.pages.joinFailures.${phase.failure}`)}
               />
             )}
             <CaptureOption
               icon="file-document-outline"
               title={translate('capture.pages.join.title')}
               subtitle={translate('capture.pages.join.subtitle')}
-              onPress={() => void addJoinedPages(pages, step.request)}
+              onPress={() => void addJoinedPages(pages, phase.request)}
             />
             <CaptureOption
               icon="file-document-multiple-outline"
               title={translate('capture.pages.separate.title', { count: pages.length })}
               subtitle={translate('capture.pages.separate.subtitle')}
-              onPress={() => void addReceipts(pages, step.request)}
+              onPress={() => void addReceipts(pages, phase.request)}
             />
           </>
         )}

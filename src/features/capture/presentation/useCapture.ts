@@ -6,7 +6,7 @@ import type { PickedFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
 
 import { useCaptureNavigation } from './useCaptureNavigation';
-import { IDLE_STEP, useSetCaptureStep } from './useCaptureStep';
+import { IDLE_PHASE, useSetCapturePhase } from './useCapturePhase';
 import { useReceiptImport } from './useReceiptImport';
 
 /** The editor preselects `preselectedFolderId` if the capture results in a single receipt. */
@@ -26,7 +26,7 @@ export function useCapture(): CaptureActions {
   const navigation = useNavigation();
   const { openCaptureScreen } = useCaptureNavigation();
   const { addReceipts, addScan } = useReceiptImport();
-  const setStep = useSetCaptureStep();
+  const setPhase = useSetCapturePhase();
 
   const [scanReceipt] = useAsyncAction(
     async (preselectedFolderId?: string) => {
@@ -45,15 +45,16 @@ export function useCapture(): CaptureActions {
   const [importFromPicker] = useAsyncAction(
     async (pickFiles: () => Promise<PickedFile[]>, preselectedFolderId?: string) => {
       // After it has closed, a picker can take seconds to download and copy the chosen files.
-      setStep({ kind: 'picking' });
-      const files = await pickFiles().finally(() => setStep(IDLE_STEP));
+      setPhase({ kind: 'picking' });
+      const files = await pickFiles().finally(() => setPhase(IDLE_PHASE));
       await addReceipts(files, { source: 'import', preselectedFolderId });
     },
     { errorMessage: translate('capture.errors.pickerFailed') },
   );
 
   return {
-    openAddSheet: (preselectedFolderId) => setStep({ kind: 'choosingSource', preselectedFolderId }),
+    openAddSheet: (preselectedFolderId) =>
+      setPhase({ kind: 'choosingSource', preselectedFolderId }),
     scanReceipt,
     importPhotos: (folderId) => importFromPicker(() => filePicker.pickPhotos(), folderId),
     importDocuments: (folderId) => importFromPicker(() => filePicker.pickDocuments(), folderId),

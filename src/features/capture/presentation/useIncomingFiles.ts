@@ -37,7 +37,7 @@ function useAddedToast(): (receipts: readonly Receipt[]) => void {
   };
 }
 
-/** Imports the files that other apps hand over, and reports them when the app is unlocked. */
+/** Imports the files that other apps share, and reports them when the app is unlocked. */
 export function useIncomingFiles(): IncomingFiles {
   const services = useServices();
   const { translate } = useLocalizer();

@@ -7,10 +7,10 @@ import { isDiskFullError } from '@/infrastructure/storage/isDiskFullError';
 import { useCaptureNavigation } from './useCaptureNavigation';
 import {
   type CaptureRequest,
-  IDLE_STEP,
+  IDLE_PHASE,
   type JoinFailure,
-  useSetCaptureStep,
-} from './useCaptureStep';
+  useSetCapturePhase,
+} from './useCapturePhase';
 import { importFiles } from '../data/importFiles';
 import type { ImportResult } from '../data/importResult';
 import { joinScannedPages } from '../data/joinScannedPages';
@@ -32,18 +32,18 @@ export function useReceiptImport(): ReceiptImport {
   const { translate } = useLocalizer();
   const { showSuccess } = useToast();
   const { openCaptureScreen, openInbox } = useCaptureNavigation();
-  const setStep = useSetCaptureStep();
+  const setPhase = useSetCapturePhase();
 
   function showResult(result: ImportResult, request: CaptureRequest): void {
     const { receipts, failures } = result;
     const [firstReceipt] = receipts;
     if (failures.length > 0) {
       if (firstReceipt) openInbox();
-      setStep({ kind: 'failed', result, request });
+      setPhase({ kind: 'failed', result, request });
       return;
     }
 
-    setStep(IDLE_STEP);
+    setPhase(IDLE_PHASE);
     if (firstReceipt && receipts.length === 1) {
       const { preselectedFolderId } = request;
       openCaptureScreen('Recognition', { receiptId: firstReceipt.id, preselectedFolderId });
@@ -57,7 +57,7 @@ export function useReceiptImport(): ReceiptImport {
     if (files.length === 0) return;
 
     function showProgress(processedFileCount: number): void {
-      setStep({ kind: 'importing', processedFileCount, fileCount: files.length });
+      setPhase({ kind: 'importing', processedFileCount, fileCount: files.length });
     }
 
     showProgress(0);
@@ -67,15 +67,15 @@ export function useReceiptImport(): ReceiptImport {
 
   async function addScan(pages: PickedFile[], preselectedFolderId?: string): Promise<void> {
     const request: CaptureRequest = { source: 'camera', preselectedFolderId };
-    if (pages.length > 1) setStep({ kind: 'groupingPages', pages, request });
+    if (pages.length > 1) setPhase({ kind: 'groupingPages', pages, request });
     else await addReceipts(pages, request);
   }
 
   async function addJoinedPages(pages: PickedFile[], request: CaptureRequest): Promise<void> {
-    setStep({ kind: 'joiningPages' });
+    setPhase({ kind: 'joiningPages' });
     const result = await joinScannedPages(services, pages).catch(convertToJoinFailure);
     if (result.kind === 'joined') await addReceipts([result.file], request);
-    else setStep({ kind: 'groupingPages', pages, request, failure: result.kind });
+    else setPhase({ kind: 'groupingPages', pages, request, failure: result.kind });
   }
 
   return { addReceipts, addScan, addJoinedPages };

@@ -50,7 +50,7 @@ export function FolderListScreen(): ReactElement {
         <AreaSection
           key={summary.area}
           summary={summary}
-          onOpenFolder={({ id }) => navigation.navigate('FolderDetail', { folderId: id, year })}
+          onOpenFolder={({ id }) => navigation.navigate('FolderReceipts', { folderId: id, year })}
           onEditFolder={setEditedFolder}
           onAddFolder={() => setNewFolderArea(summary.area)}
         />

@@ -9,9 +9,9 @@ import { useTotalLabel } from '@/features/receipt-list/presentation/useTotalLabe
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { SearchEmptyState } from './SearchEmptyState';
+import { SearchFilterBar } from './SearchFilterBar';
 import { SearchHeader } from './SearchHeader';
 import { SearchResultCard } from './SearchResultCard';
 import { useSearchEntries } from './useSearchEntries';
@@ -51,7 +51,7 @@ export function SearchScreen(): ReactElement {
               filterCount={filterCount}
               onOpenFilters={openFilterSheet}
             />
-            <FilterChips
+            <SearchFilterBar
               filters={activeFilters}
               onChange={setActiveFilters}
               onOpenFilters={openFilterSheet}

@@ -13,14 +13,14 @@ import { type AttachmentSource, pickAttachment } from '../../data/pickAttachment
 import { useEditor } from '../form/useEditor';
 import { formatAttachmentFailure } from '../formatAttachmentFailure';
 
-interface Attachment {
+interface AttachmentSelection {
   attachment: PickedFile | null;
   chooseAttachment: (source: AttachmentSource) => void;
   removeAttachment: () => void;
 }
 
 /** Holds the file to attach on save, and removes its temporary copy when the form drops it. */
-export function useAttachment(): Attachment {
+export function useAttachment(): AttachmentSelection {
   const services = useServices();
   const { translate } = useLocalizer();
   const { showError } = useToast();

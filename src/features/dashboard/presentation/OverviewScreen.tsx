@@ -15,7 +15,7 @@ import { TwoColumnDashboard } from './TwoColumnDashboard';
 
 const DASHBOARD_AREAS: readonly AreaFilter[] = ['overall', 'business', 'private'];
 
-export function DashboardScreen(): ReactElement {
+export function OverviewScreen(): ReactElement {
   const { isWide, isStacked } = useLayout();
   const source = useFigureSource();
   const taxYear = useTaxYear(source);

@@ -6,7 +6,9 @@ import { useFolder } from '@/features/folders/presentation/useFolder';
 
 import { FolderReceiptList } from './FolderReceiptList';
 
-export function FolderDetailScreen({ route }: ScreenProps<'FolderDetail'>): ReactElement | null {
+export function FolderReceiptsScreen({
+  route,
+}: ScreenProps<'FolderReceipts'>): ReactElement | null {
   const navigation = useNavigation();
   const folder = useFolder(route.params.folderId);
   const isDeleted = folder === null;

@@ -10,8 +10,8 @@ export interface CaptureRequest {
 
 export type JoinFailure = 'tooLarge' | 'diskFull' | 'failed';
 
-/** Each step except `idle` has its own sheet. */
-export type CaptureStep =
+/** Each phase except `idle` has its own sheet. */
+export type CapturePhase =
   | { kind: 'idle' }
   | { kind: 'choosingSource'; preselectedFolderId?: string }
   | { kind: 'picking' }
@@ -20,11 +20,11 @@ export type CaptureStep =
   | { kind: 'importing'; processedFileCount: number; fileCount: number }
   | { kind: 'failed'; result: ImportResult; request: CaptureRequest };
 
-export const IDLE_STEP: CaptureStep = { kind: 'idle' };
+export const IDLE_PHASE: CapturePhase = { kind: 'idle' };
 
-export const [CaptureStepContext, useCaptureStep] =
-  createRequiredContext<CaptureStep>('CaptureStepContext');
+export const [CapturePhaseContext, useCapturePhase] =
+  createRequiredContext<CapturePhase>('CapturePhaseContext');
 
-/** Separate from the step, so that import progress re-renders only the sheets. */
-export const [SetCaptureStepContext, useSetCaptureStep] =
-  createRequiredContext<(step: CaptureStep) => void>('SetCaptureStepContext');
+/** Separate from the phase, so that import progress re-renders only the sheets. */
+export const [SetCapturePhaseContext, useSetCapturePhase] =
+  createRequiredContext<(phase: CapturePhase) => void>('SetCapturePhaseContext');

@@ -8,7 +8,7 @@ import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import type { SearchFilters } from '../domain/searchFilters';
 
-interface FilterChipsProps {
+interface SearchFilterBarProps {
   filters: SearchFilters;
   onChange: (filters: SearchFilters) => void;
   onOpenFilters: () => void;
@@ -24,7 +24,11 @@ function useAmountRangeLabel({ minAmount, maxAmount }: SearchFilters): string | 
   return `${minimum} – ${formatMoney(maxAmount, baseCurrency)}`;
 }
 
-export function FilterChips({ filters, onChange, onOpenFilters }: FilterChipsProps): ReactElement {
+export function SearchFilterBar({
+  filters,
+  onChange,
+  onOpenFilters,
+}: SearchFilterBarProps): ReactElement {
   const { translate } = useLocalizer();
   const { screenMargin } = useLayout();
   const chips = [
