@@ -33,9 +33,7 @@ export type Figure =
   | { type: 'withholding'; direction?: Direction }
   | { type: 'vat'; vatType: VatType; vatRate?: DecimalString | null }
   | { type: 'vatInOtherPeriod' }
-  | { type: 'excluded'; reason?: ExclusionReason }
-  // Everything that the folders hold, whether a result counts it or not.
-  | { type: 'filed' }
+  | { type: 'excluded' }
   | { type: 'inbox' };
 
 /** Identifies one figure, and so the receipts behind it. Serializable, as a route parameter. */
@@ -44,4 +42,4 @@ export interface FigureQuery extends FigureScope {
 }
 
 /** Why a receipt of any year needs user action. */
-export type AttentionReason = 'inbox' | 'doubtful' | 'rateMissing' | 'incomplete';
+export type AttentionReason = 'inbox' | 'needsReview' | 'rateMissing' | 'incomplete';

@@ -26,8 +26,8 @@ export interface SeedOptions {
 
 function saveTaxSettings(database: Database, options: SeedOptions): Promise<void> {
   const { jurisdiction = getTaxSettings(database).jurisdiction } = options;
-  const { currency, asksChargesVat } = COUNTRY_PROFILES[jurisdiction.taxCountry];
-  const { chargesVat = asksChargesVat } = options;
+  const { currency, hasVatQuestion } = COUNTRY_PROFILES[jurisdiction.taxCountry];
+  const { chargesVat = hasVatQuestion } = options;
   return database.saveChanges(() => ({
     taxSettings: createTaxSettingRecords({
       jurisdiction,

@@ -25,6 +25,18 @@ interface ImportOptions {
   onProgress?: (processedFileCount: number) => void;
 }
 
+function createPendingReceipt(
+  services: AppServices,
+  source: ReceiptSource,
+  file: ImportFile,
+  { fileHash, fileType }: Pick<Receipt, 'fileHash' | 'fileType'>,
+): Receipt {
+  const receipt = createNewReceipt(services, source);
+  // A receipt cannot be saved under an id whose partition is unreadable.
+  const id = file.id && services.database.receipts.isRecordReadable(file.id) ? file.id : receipt.id;
+  return { ...receipt, id, fileHash, fileType, recognitionStatus: 'pending' };
+}
+
 async function importBatch(
   services: AppServices,
   files: readonly ImportFile[],
@@ -35,22 +47,8 @@ async function importBatch(
   const failures: FileFailure[] = [];
   for (const file of files) {
     const result = await storePickedFile(services, file);
-    if (result.kind === 'failed') {
-      failures.push(result);
-    } else {
-      const receipt = createNewReceipt(services, source);
-      const { fileHash, fileType } = result;
-      // A receipt cannot be saved under an id whose partition is unreadable.
-      const id =
-        file.id && services.database.receipts.isRecordReadable(file.id) ? file.id : receipt.id;
-      receiptsByFile.set(file, {
-        ...receipt,
-        id,
-        fileHash,
-        fileType,
-        recognitionStatus: 'pending',
-      });
-    }
+    if (result.kind === 'failed') failures.push(result);
+    else receiptsByFile.set(file, createPendingReceipt(services, source, file, result));
     await reportProgress();
   }
 

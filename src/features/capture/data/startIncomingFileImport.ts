@@ -52,7 +52,7 @@ export function startIncomingFileImport(
   services: AppServices,
   { onResult, onError }: IncomingFileListeners,
 ): IncomingFileImport {
-  // Reported with the next run's result, so that one hand-over gives one message.
+  // Reported with the next run's result, so that one arrival gives one message.
   const arrivalFailures: FileFailure[] = [];
 
   function reportResult({ receipts, failures }: ImportResult): void {

@@ -14,7 +14,7 @@ import { RADIUS } from '@/infrastructure/theme/metrics';
 
 const REASON_ICONS: Record<AttentionReason, IconName> = {
   inbox: 'inbox-arrow-down-outline',
-  doubtful: 'eye-outline',
+  needsReview: 'eye-outline',
   rateMissing: 'swap-horizontal',
   incomplete: 'file-alert-outline',
 };

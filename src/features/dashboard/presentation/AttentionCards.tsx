@@ -8,10 +8,10 @@ import { groupByAttentionReason } from '@/features/summary/domain/groupByAttenti
 
 import { AttentionCard } from './AttentionCard';
 
-const REASONS: readonly AttentionReason[] = ['inbox', 'doubtful', 'rateMissing', 'incomplete'];
+const REASONS: readonly AttentionReason[] = ['inbox', 'needsReview', 'rateMissing', 'incomplete'];
 const CARDS_PER_ROW = 2;
 
-/** Covers all years and areas, so that no filter hides a receipt that awaits the user. */
+/** Covers all years and areas, so that no filter hides a receipt that needs user action. */
 export function AttentionCards({ source }: { source: FigureSource }): ReactElement[] {
   const receipts = groupByAttentionReason(source.receipts, source.taxSettings.baseCurrency);
   const reasons = REASONS.filter((reason) => receipts[reason].length > 0);

@@ -3,9 +3,10 @@ import findLastIndex from 'lodash/findLastIndex';
 import { type ReactElement, useState } from 'react';
 
 import { TotalCard } from '@/components/cards/TotalCard';
-import { getTaxNameKey, type ReportContext } from '@/features/summary/domain/report/reportContext';
+import type { ReportContext } from '@/features/summary/domain/report/reportContext';
 import { useExcludedNote } from '@/features/summary/presentation/useExcludedNote';
 import { useOpenFigure } from '@/features/summary/presentation/useOpenFigure';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 
 import { MonthLegend } from './chart/MonthLegend';
 import { MonthlyChart } from './chart/MonthlyChart';

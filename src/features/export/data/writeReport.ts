@@ -1,5 +1,5 @@
-import type { TaskControl } from '@/core/taskControl';
-import { getTaxNameKey } from '@/features/summary/domain/report/reportContext';
+import type { FractionControl } from '@/core/taskControl';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { assertFreeSpace } from '@/infrastructure/storage/freeSpace';
 
@@ -20,7 +20,7 @@ import { createReceiptTable } from '../domain/report/receiptTables';
 async function drawRecordTables(
   flow: PageFlow,
   context: ExportContext,
-  control: TaskControl<number>,
+  control: FractionControl,
 ): Promise<void> {
   const { getText, localizer, source, totals } = context;
   if (context.entries.length > 0) {
@@ -39,7 +39,7 @@ async function drawRecordTables(
 
 export async function writeReport(services: AppServices, job: ExportJob): Promise<FileProblems> {
   const { content, options, control, outputUri } = job;
-  const imageFraction = options.includesImages ? 0.9 : 0;
+  const imageFraction = options.hasImages ? 0.9 : 0;
   const flow = await openReport(services, content);
 
   // Images are rendered first, because the tables name the files that cannot be read.
@@ -47,7 +47,7 @@ export async function writeReport(services: AppServices, job: ExportJob): Promis
     services,
     {
       pdfDocument: flow.canvas.pdfDocument,
-      entries: options.includesImages ? content.entries : [],
+      entries: options.hasImages ? content.entries : [],
     },
     createStageControl(control, 'files', [0, imageFraction]),
   );

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/layout/Row';
-import { Chip } from '@/components/selection/Chip';
+import { ChipPicker } from '@/components/selection/ChipPicker';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 interface YearChipsProps {
@@ -18,16 +17,12 @@ export function YearChips({ year, years, onChange }: YearChipsProps): ReactEleme
 
   if (options.length === 1) return null;
   return (
-    <Row role="radiogroup" aria-label={translate('common.taxYear')} gap={8} isWrapping>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          label={String(option)}
-          isSelected={option === year}
-          onPress={() => onChange(option)}
-        />
-      ))}
-    </Row>
+    <ChipPicker
+      label={translate('common.taxYear')}
+      options={options}
+      formatOption={String}
+      value={year}
+      onChange={onChange}
+    />
   );
 }

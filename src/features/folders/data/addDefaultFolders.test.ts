@@ -48,7 +48,7 @@ describe('default folders', () => {
     expect(services.database.folders.getRecords()).toEqual(folders);
   });
 
-  it('outrank their deletion when they are added again', async () => {
+  it('supersede their deletion when they are added again', async () => {
     const folders = germanFolders.map((folder) => ({
       ...folder,
       deletedAt: 9e12,

@@ -12,7 +12,7 @@ export function addDefaultFolders(
   jurisdiction: Jurisdiction,
   translate: Translate,
 ): Promise<void> {
-  function outrankDeletion(folder: Folder): Folder {
+  function supersedeDeletion(folder: Folder): Folder {
     const deletedFolder = database.folders.getRecord(folder.id);
     if (!deletedFolder) return folder;
     return stampUserEdit({ ...folder, updatedAt: deletedFolder.updatedAt }, clock.getTimestamp());
@@ -21,6 +21,6 @@ export function addDefaultFolders(
   return database.saveChanges(() => {
     const folders = database.folders.getRecords();
     const missingFolders = listMissingDefaultFolders(folders, jurisdiction, translate);
-    return { folders: missingFolders.map(outrankDeletion) };
+    return { folders: missingFolders.map(supersedeDeletion) };
   });
 }

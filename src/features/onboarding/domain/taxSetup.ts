@@ -15,11 +15,11 @@ export function createInitialTaxSettings(
   { jurisdiction, chargesVat }: TaxSetup,
   currentYear: number,
 ): TaxSettings {
-  const { currency, asksChargesVat } = COUNTRY_PROFILES[jurisdiction.taxCountry];
+  const { currency, hasVatQuestion } = COUNTRY_PROFILES[jurisdiction.taxCountry];
   return {
     jurisdiction,
     baseCurrency: currency,
-    vatPeriods: [{ startYear: currentYear, chargesVat: asksChargesVat && chargesVat }],
+    vatPeriods: [{ startYear: currentYear, chargesVat: hasVatQuestion && chargesVat }],
     mileageRates: [],
   };
 }

@@ -12,7 +12,7 @@ const HEIGHT = 286;
 const LEFT_X = 14;
 const CENTER_X = WIDTH / 2;
 const RIGHT_X = WIDTH - LEFT_X;
-const INK_COLOR = '#2B2F38';
+const TEXT_COLOR = '#2B2F38';
 const FONT_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
 
 const PAPER_PATH = `M0 0h${WIDTH}v${HEIGHT}${'l-5-5-5 5'.repeat(WIDTH / 10)}z`;
@@ -22,7 +22,7 @@ const QR_DATA_PATH =
   'M17 0v42M21 3v39M25 1v41M0 17h42M3 21h39M1 25h41M17 29h25M20 33h22M18 37h24M22 41h20M31 18v24M39 21v21';
 
 function PrintedText(textProps: TextProps): ReactElement {
-  return <Text fill={INK_COLOR} fontFamily={FONT_FAMILY} fontSize={9.5} {...textProps} />;
+  return <Text fill={TEXT_COLOR} fontFamily={FONT_FAMILY} fontSize={9.5} {...textProps} />;
 }
 
 export function ReceiptDrawing(): ReactElement {
@@ -71,7 +71,7 @@ export function ReceiptDrawing(): ReactElement {
           </Fragment>
         );
       })}
-      <G transform="translate(79 180)" fill="none" stroke={INK_COLOR} strokeWidth={2.4}>
+      <G transform="translate(79 180)" fill="none" stroke={TEXT_COLOR} strokeWidth={2.4}>
         <Path d={QR_FINDER_PATH} />
         <Path d={QR_DATA_PATH} strokeDasharray="4 2 2 4 6 2 2 3" />
       </G>

@@ -80,7 +80,7 @@ export function TaxSetupScreen(): ReactElement {
         onChange={jurisdiction.field.onChange}
       />
       <ListGroup style={{ marginVertical: 4 }}>
-        {COUNTRY_PROFILES[taxCountry].asksChargesVat && (
+        {COUNTRY_PROFILES[taxCountry].hasVatQuestion && (
           <SelectionRow
             role="switch"
             icon="percent-outline"

@@ -18,7 +18,7 @@ type Submission = ReceiptEdit & { values: SubmittedValues };
 /** After `attachmentFailed`, the values are saved. */
 type SubmissionResult =
   | SaveReceiptResult
-  | { kind: 'attachmentFailed'; reason: AttachmentFailureReason; canRetry: boolean };
+  | { kind: 'attachmentFailed'; reason: AttachmentFailureReason; isRetryable: boolean };
 
 /** Finds a receipt that already has the attached file. */
 async function findAttachmentDuplicate(
@@ -51,11 +51,9 @@ export async function submitReceipt(
 
   const attachResult = await attachFile(services, result.receipt.id, attachment);
   if (attachResult.kind === 'attached') return result;
-  return attachResult.kind === 'failed'
-    ? {
-        kind: 'attachmentFailed',
-        reason: attachResult.reason,
-        canRetry: isRetryableFailure(attachResult),
-      }
-    : { kind: 'attachmentFailed', reason: attachResult.kind, canRetry: false };
+  if (attachResult.kind === 'receiptChanged') {
+    return { kind: 'attachmentFailed', reason: 'receiptChanged', isRetryable: false };
+  }
+  const isRetryable = isRetryableFailure(attachResult);
+  return { kind: 'attachmentFailed', reason: attachResult.reason, isRetryable };
 }

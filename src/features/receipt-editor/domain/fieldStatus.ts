@@ -16,7 +16,7 @@ interface ExtractionState extends Pick<Receipt, 'needsReview'> {
   extractedFields: ExtractedFields;
 }
 
-/** No value is doubtful once the user has reviewed the receipt. */
+/** No value is `lowConfidence` once the user has reviewed the receipt. */
 export function getFieldStatus(
   fieldName: ExtractedFieldName,
   { extractedFields, needsReview }: ExtractionState,

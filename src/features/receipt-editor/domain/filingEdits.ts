@@ -61,16 +61,17 @@ export function changeBusinessShare(values: ReceiptFormValues, text: string): Re
   return { ...values, businessSharePercent: text, filingSource: 'user' };
 }
 
-/** A suggestion yields to a saved choice of area, and to every direction but the default one. */
+/** A saved area, and any direction except the default, take precedence over `suggestion`. */
 function isSuggestionApplicable(
   suggestion: FilingSuggestion,
   values: ReceiptFormValues,
   receipt: Receipt,
 ): boolean {
   const hasDefaultDirection = values.direction === 'expense' && !values.isDirectionConfirmed;
-  const fitsDirection = hasDefaultDirection || suggestion.direction === values.direction;
-  const fitsArea = receipt.area === receipt.suggestedArea || receipt.area === suggestion.area;
-  return fitsDirection && fitsArea;
+  const isDirectionCompatible = hasDefaultDirection || suggestion.direction === values.direction;
+  const isAreaCompatible =
+    receipt.area === receipt.suggestedArea || receipt.area === suggestion.area;
+  return isDirectionCompatible && isAreaCompatible;
 }
 
 /** Replaces any earlier suggestion. Without a new one, the values of `receipt` return. */
@@ -95,9 +96,9 @@ export function applyFilingSuggestion(
     : storedValues;
   if (!suggestion || !isSuggestionApplicable(suggestion, baseValues, receipt)) return baseValues;
 
-  const keepsCategory =
+  const isCategoryValid =
     suggestion.area === baseValues.area && suggestion.direction === baseValues.direction;
-  const category = (keepsCategory ? baseValues.category : null) ?? suggestion.category;
+  const category = (isCategoryValid ? baseValues.category : null) ?? suggestion.category;
   const businessSharePercent = String(resolveBusinessShare(receipt, suggestion));
   return { ...baseValues, ...suggestion, category, businessSharePercent, filingSource: 'history' };
 }

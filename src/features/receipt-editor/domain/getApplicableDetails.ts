@@ -28,12 +28,12 @@ export function getApplicableDetails(
   const profile = COUNTRY_PROFILES[taxSettings.jurisdiction.taxCountry];
   const isBusinessExpense = area === 'business' && direction === 'expense';
   const period = { type: 'year', year: getYear(date) } as const;
-  const { deductsInputVat } = getVatStatus(taxSettings, { period, area });
+  const { hasInputVatDeduction } = getVatStatus(taxSettings, { period, area });
 
   return {
     hasPaymentDate: profile.hasPaymentDate,
     hasBusinessShare: isBusinessExpense,
-    hasVatDeduction: isBusinessExpense && deductsInputVat,
+    hasVatDeduction: isBusinessExpense && hasInputVatDeduction,
     hasWithholding: withholdingAmount !== null || (profile.hasWithholding && area !== 'private'),
   };
 }

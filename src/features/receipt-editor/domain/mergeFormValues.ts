@@ -17,6 +17,7 @@ const FILING_FIELD_NAMES: readonly FieldName[] = [
   'isDirectionConfirmed',
   'filingSource',
 ];
+const CONVERSION_FIELD_NAMES: readonly FieldName[] = ['currency', 'manualRate'];
 
 interface FormVersions {
   /** What the form was filled with. */
@@ -46,13 +47,11 @@ export function mergeFormValues(
     editedNames.includes('grossAmount') &&
     normalizeAmount(values.grossAmount) !== incomingValues.grossAmount;
   const hasFilingEdit = FILING_FIELD_NAMES.some((name) => editedNames.includes(name));
+  const hasConversionEdit = CONVERSION_FIELD_NAMES.some((name) => editedNames.includes(name));
 
-  return {
-    ...incomingValues,
-    ...pick(values, editedNames),
-    ...(hasDifferentTotal && pick(values, MONEY_FIELD_NAMES)),
-    ...(hasFilingEdit && pick(values, FILING_FIELD_NAMES)),
-    ...((editedNames.includes('manualRate') || editedNames.includes('currency')) &&
-      pick(values, 'currency', 'manualRate')),
-  };
+  const retainedNames = [...editedNames];
+  if (hasDifferentTotal) retainedNames.push(...MONEY_FIELD_NAMES);
+  if (hasFilingEdit) retainedNames.push(...FILING_FIELD_NAMES);
+  if (hasConversionEdit) retainedNames.push(...CONVERSION_FIELD_NAMES);
+  return { ...incomingValues, ...pick(values, retainedNames) };
 }

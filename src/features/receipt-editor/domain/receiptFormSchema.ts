@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { allowBlankText } from '@/core/allowBlankText';
 import { createParsingSchema } from '@/core/createParsingSchema';
 import type { CurrencyCode } from '@/core/currencies';
 import type { DecimalString } from '@/core/money';
@@ -11,7 +12,7 @@ import {
   receiptSchema,
 } from '@/core/records/receipt';
 import { RECURRENCE_INTERVALS } from '@/core/records/recurringEntry';
-import { canRepeat } from '@/features/recurring/domain/canRepeat';
+import { isRepeatable } from '@/features/recurring/domain/isRepeatable';
 
 import type { AmountCodec } from './amountText';
 import { parseRate } from './rateText';
@@ -34,16 +35,8 @@ interface SchemaOptions {
   isTotalRequired: boolean;
 }
 
-/** Blank text becomes null. */
-function allowBlank<TValue>(schema: z.ZodType<TValue, string>): z.ZodType<TValue | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(schema.nullable());
-}
-
 function createTextSchema(maxLength: number): z.ZodType<string | null, string> {
-  return allowBlank(z.string().max(maxLength, 'tooLong' satisfies FormErrorCode));
+  return allowBlankText(z.string().max(maxLength, 'tooLong' satisfies FormErrorCode));
 }
 
 function parsePercent(text: string): DecimalString | null {
@@ -85,7 +78,9 @@ export function createReceiptFormSchema({
   baseCurrency,
   isTotalRequired,
 }: SchemaOptions): z.ZodType<SubmittedValues, ReceiptFormValues> {
-  const amountSchema = allowBlank(createParsingSchema(amountCodec.parseAmount, 'invalidAmount'));
+  const amountSchema = allowBlankText(
+    createParsingSchema(amountCodec.parseAmount, 'invalidAmount'),
+  );
   const lineAmountSchema = amountSchema.transform((amount) => amount ?? 0);
   const vatLineSchema = z
     .object({
@@ -108,12 +103,12 @@ export function createReceiptFormSchema({
       ),
       withholdingAmount: amountSchema,
       vatLines: z.array(vatLineSchema),
-      manualRate: allowBlank(
+      manualRate: allowBlankText(
         createParsingSchema((text) => parseRate(text, baseCurrency), 'invalidRate'),
       ),
       businessSharePercent: createParsingSchema(parseIntegerPercent, 'invalidShare'),
     })
-    .refine((values) => values.recurrenceInterval === null || canRepeat(values), {
+    .refine((values) => values.recurrenceInterval === null || isRepeatable(values), {
       path: ['recurrenceInterval'],
       error: 'notRepeatable' satisfies FormErrorCode,
     });

@@ -76,8 +76,8 @@ export function changeVatRate(
   vatRate: DecimalString | null,
   codec: AmountCodec,
 ): VatLineValues {
-  const fitsRate = isVatAmountPlausible({ ...parseVatLine(line, codec), vatRate });
-  return { ...line, vatRate, isCalculated: line.isCalculated || !fitsRate };
+  const isPlausible = isVatAmountPlausible({ ...parseVatLine(line, codec), vatRate });
+  return { ...line, vatRate, isCalculated: line.isCalculated || !isPlausible };
 }
 
 /** In a refund, an unsigned amount becomes negative: the iOS decimal pad has no minus key. */

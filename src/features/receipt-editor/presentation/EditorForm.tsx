@@ -55,11 +55,11 @@ export function EditorForm({
     scrollRef,
     handleScroll,
     measureFolderField,
-    revealFields,
+    scrollToFields,
   } = useEditorScroll();
   const { submitForm, isSaving, duplicateSheet } = useReceiptSubmission(form, receipt, {
     onSaved: onDone,
-    onInvalid: revealFields,
+    onInvalid: scrollToFields,
   });
   useDirtyListener(form, onDirtyChange);
 

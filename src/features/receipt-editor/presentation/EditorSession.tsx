@@ -13,7 +13,7 @@ export interface EditorSessionProps extends EditorCallbacks {
   preselectedFolderId?: string;
 }
 
-/** Edits one receipt from mount to unmount. The form survives a purge by another device. */
+/** Edits one receipt from mount to unmount. The form remains after a purge by another device. */
 export function EditorSession({ receiptId, ...formProps }: EditorSessionProps): ReactElement {
   const services = useServices();
   const { receipts } = services.database;

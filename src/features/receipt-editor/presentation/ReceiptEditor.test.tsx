@@ -88,12 +88,17 @@ describe('VAT', () => {
     expect(await saveForm()).toMatchObject([{ grossAmount: 6340, vatLines }]);
   });
 
-  it('saves VAT that does not fit its rate, with a warning', async () => {
+  it('warns about VAT that does not match its rate', async () => {
+    await openReceipt({ vatLines: misreadLines });
+
+    expect(screen.getByText(/the tax would be €3\.80/)).toBeOnTheScreen();
+  });
+
+  it('saves VAT that does not match its rate', async () => {
     const { saveForm } = await openReceipt({ vatLines: misreadLines });
 
     await fillField('Merchant', 'Hofladen Weber');
 
-    expect(screen.getByText(/the tax would be €3\.80/)).toBeOnTheScreen();
     expect(await saveForm()).toMatchObject([
       { merchant: 'Hofladen Weber', vatLines: misreadLines },
     ]);
@@ -216,7 +221,7 @@ describe('filing', () => {
 });
 
 describe('markers', () => {
-  it('marks a doubtful value until it is visited', async () => {
+  it('marks a low-confidence value until it is visited', async () => {
     const merchant = { origin: 'text', confidence: 0.2, location: null } as const;
     const reliableField = { ...merchant, confidence: 1 };
     const fields = { merchant, date: reliableField, grossAmount: reliableField };

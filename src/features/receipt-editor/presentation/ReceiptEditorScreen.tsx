@@ -12,7 +12,7 @@ export function ReceiptEditorScreen({ route }: ScreenProps<'ReceiptEditor'>): Re
   const [isDirty, setIsDirty] = useState(false);
   const { discardSheet, bypassGuard } = useUnsavedChangesGuard(isDirty);
 
-  function leaveReceipt(nextReceiptId: string | null): void {
+  function handleDone(nextReceiptId: string | null): void {
     if (nextReceiptId === null) bypassGuard(() => navigation.goBack());
     else navigation.replaceParams({ receiptId: nextReceiptId });
   }
@@ -23,7 +23,7 @@ export function ReceiptEditorScreen({ route }: ScreenProps<'ReceiptEditor'>): Re
         receiptId={route.params.receiptId ?? null}
         preselectedFolderId={route.params.preselectedFolderId}
         onDirtyChange={setIsDirty}
-        onDone={leaveReceipt}
+        onDone={handleDone}
         onClose={navigation.goBack}
       />
       {discardSheet}

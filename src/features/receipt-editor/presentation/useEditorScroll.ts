@@ -17,7 +17,7 @@ interface EditorScroll {
   handleScroll: NonNullable<ScrollViewProps['onScroll']>;
   /** Call when the content above the folder field changes its height. */
   measureFolderField: () => void;
-  revealFields: (fieldNames: readonly string[]) => void;
+  scrollToFields: (fieldNames: readonly string[]) => void;
 }
 
 export function useEditorScroll(): EditorScroll {
@@ -34,7 +34,7 @@ export function useEditorScroll(): EditorScroll {
     );
   }
 
-  function revealFields(fieldNames: readonly string[]): void {
+  function scrollToFields(fieldNames: readonly string[]): void {
     const hasUpperField = fieldNames.some((name) => UPPER_FIELD_NAMES.includes(name));
     if (hasUpperField) scrollRef.current?.scrollTo({ y: 0, animated: false });
     else scrollRef.current?.scrollToEnd({ animated: false });
@@ -46,7 +46,7 @@ export function useEditorScroll(): EditorScroll {
     folderFieldRef,
     scrollRef,
     measureFolderField,
-    revealFields,
+    scrollToFields,
     handleScroll: (event) => {
       setIsPreviewCollapsed(event.nativeEvent.contentOffset.y >= collapseOffset);
       measureFolderField();

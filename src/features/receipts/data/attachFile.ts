@@ -38,7 +38,7 @@ export async function attachFile(
   const result = await services.mediaStore
     .runExclusive(() => storeAndLinkFile(services, receiptId, file))
     .catch((error: unknown) => createWriteFailure(file, error));
-  const canRetry = result.kind === 'failed' && isRetryableFailure(result);
-  if (!canRetry) await removePickedFiles(services.fileSystem, [file]);
+  const isRetryable = result.kind === 'failed' && isRetryableFailure(result);
+  if (!isRetryable) await removePickedFiles(services.fileSystem, [file]);
   return result;
 }

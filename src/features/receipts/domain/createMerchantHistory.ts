@@ -29,7 +29,7 @@ function createSuggestion(merchantReceipts: readonly Receipt[]): FilingSuggestio
 
   const { area, category, direction, folderId, businessSharePercent } = latestReceipt;
   const hasSingleFolder = recentReceipts.every((receipt) => receipt.folderId === folderId);
-  // Repeating a tenant's deposit category would remove the next rent from the result.
+  // Suggesting a deposit's category would exclude the payer's next receipt from the result.
   const isOutsideResult = findCategory(category)?.treatment === 'outsideResult';
   return {
     area,

@@ -1,4 +1,5 @@
 import type { CurrencyCode } from '@/core/currencies';
+import { getOrCreate } from '@/core/getOrCreate';
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
 import { getRateId, isPastPublicationDeadline } from '@/features/exchange-rates/domain/rateRules';
@@ -37,9 +38,12 @@ export function listMissingRates(
 
     const request = { date, currency, baseCurrency };
     const rateId = getRateId(request);
-    const missingRate = missingRates.get(rateId) ?? { rateId, request, receiptIds: [] };
+    const missingRate = getOrCreate(missingRates, rateId, () => ({
+      rateId,
+      request,
+      receiptIds: [],
+    }));
     missingRate.receiptIds.push(id);
-    missingRates.set(rateId, missingRate);
   }
   return [...missingRates.values()];
 }

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { calculateIncludedVat, type MinorUnits } from '@/core/money';
 import type { Receipt, VatLine } from '@/core/records/receipt';
 
-/** Tills round per item, so printed VAT can differ slightly from the VAT of the line's total. */
+/** Cash registers round per item, so printed VAT can differ from the VAT of the line's total. */
 const MIN_VAT_TOLERANCE: MinorUnits = 2;
 const RELATIVE_VAT_TOLERANCE = 0.005;
 /** Cash rounding lowers the total, but not the VAT lines. */
@@ -22,7 +22,7 @@ export function getVatLinesTotal(
 }
 
 export function sumVatAmounts(vatLines: readonly VatLine[]): MinorUnits {
-  return sumBy(vatLines, (line) => line.vatAmount);
+  return vatLines.reduce((sum, line) => sum + line.vatAmount, 0);
 }
 
 /** Call after a change to the line's rate or gross amount. A tax without a rate stays as entered. */

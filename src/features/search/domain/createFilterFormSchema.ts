@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+import { allowBlankText } from '@/core/allowBlankText';
+import { createParsingSchema } from '@/core/createParsingSchema';
 import type { CurrencyCode } from '@/core/currencies';
+import type { MinorUnits } from '@/core/money';
 import { parseAmountInput } from '@/core/numberInput';
 import { AREAS } from '@/core/records/fields';
 
@@ -22,14 +25,14 @@ export function createFilterFormSchema({
   groupSeparator,
   messages,
 }: FilterFormOptions): z.ZodType<SearchFilters, FilterFormValues> {
-  const amountSchema = z.string().transform((text, context) => {
-    if (text.trim() === '') return null;
-
+  function parseUnsignedAmount(text: string): MinorUnits | null {
     const amount = parseAmountInput(text, currency, groupSeparator);
-    if (amount !== null) return Math.abs(amount);
-    context.addIssue({ code: 'custom', message: messages.invalidAmount });
-    return z.NEVER;
-  });
+    return amount === null ? null : Math.abs(amount);
+  }
+
+  const amountSchema = allowBlankText(
+    createParsingSchema(parseUnsignedAmount, messages.invalidAmount),
+  );
 
   return z
     .object({

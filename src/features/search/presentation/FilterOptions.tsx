@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/layout/Row';
 import { SectionHeader } from '@/components/screen/SectionHeader';
-import { Chip } from '@/components/selection/Chip';
+import { ChipPicker } from '@/components/selection/ChipPicker';
 
 interface FilterOptionsProps<TValue> {
   title: string;
@@ -25,17 +24,13 @@ export function FilterOptions<TValue>({
   return (
     <>
       <SectionHeader title={title} />
-      <Row role="radiogroup" aria-label={title} gap={8} isWrapping>
-        {[null, ...options].map((option) => (
-          <Chip
-            key={String(option)}
-            role="radio"
-            label={option === null ? allLabel : formatOption(option)}
-            isSelected={option === value}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </Row>
+      <ChipPicker
+        label={title}
+        options={[null, ...options]}
+        formatOption={(option) => (option === null ? allLabel : formatOption(option))}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { ActionButton } from '@/components/buttons/ActionButton';
-import { PairedFieldError } from '@/components/forms/PairedFieldError';
 import { FormInputField } from '@/components/forms/FormInputField';
+import { PairedFieldError } from '@/components/forms/PairedFieldError';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { SectionHeader } from '@/components/screen/SectionHeader';
 import { ModalSheet } from '@/components/sheets/ModalSheet';
@@ -83,7 +83,7 @@ export function FilterSheet({
         name="area"
         render={({ field }) => (
           <FilterOptions
-            title={translate('search.filters.area')}
+            title={translate('folders.area')}
             allLabel={translate('search.filters.allAreas')}
             options={AREAS}
             formatOption={(area) => translate(`common.areas.${area}`)}

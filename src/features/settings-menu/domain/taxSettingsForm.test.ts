@@ -14,13 +14,13 @@ it('keeps the base currency by default when the country changes', () => {
 });
 
 it('adopts the currency of the new country if the option is selected', () => {
-  const values = { ...INITIAL_VALUES, jurisdiction: US_JURISDICTION, usesCountryCurrency: true };
+  const values = { ...INITIAL_VALUES, jurisdiction: US_JURISDICTION, isUsingCountryCurrency: true };
 
   expect(getChangedSettings(GERMAN_SETTINGS, values).baseCurrency).toBe('USD');
 });
 
 it('ignores the currency option after a return to the initial country', () => {
-  const values = { ...INITIAL_VALUES, usesCountryCurrency: true };
+  const values = { ...INITIAL_VALUES, isUsingCountryCurrency: true };
 
   expect(getChangedSettings({ ...GERMAN_SETTINGS, baseCurrency: 'CHF' }, values)).toEqual({});
 });

@@ -13,13 +13,13 @@ export const taxSettingsFormSchema = z.object({
   jurisdiction: jurisdictionFieldSchema,
   vatPeriods: z.custom<VatPeriod[]>(),
   // These two options apply only if the jurisdiction changes.
-  addsDefaultFolders: z.boolean(),
-  usesCountryCurrency: z.boolean(),
+  isAddingDefaultFolders: z.boolean(),
+  isUsingCountryCurrency: z.boolean(),
 });
 export type TaxSettingsFormValues = z.infer<typeof taxSettingsFormSchema>;
 
 export function createFormValues({ jurisdiction, vatPeriods }: TaxSettings): TaxSettingsFormValues {
-  return { jurisdiction, vatPeriods, addsDefaultFolders: true, usesCountryCurrency: false };
+  return { jurisdiction, vatPeriods, isAddingDefaultFolders: true, isUsingCountryCurrency: false };
 }
 
 /** Returns the switch positions for `taxCountry`: all off in a new country where they start off. */
@@ -28,14 +28,14 @@ export function getVatPeriodsForCountry(
   taxCountry: TaxCountry,
 ): VatPeriod[] {
   const isStoredCountry = taxCountry === jurisdiction.taxCountry;
-  if (isStoredCountry || COUNTRY_PROFILES[taxCountry].asksChargesVat) return vatPeriods;
+  if (isStoredCountry || COUNTRY_PROFILES[taxCountry].hasVatQuestion) return vatPeriods;
   return vatPeriods.map((period) => ({ ...period, chargesVat: false }));
 }
 
-/** Omits unchanged settings, whose new version would outrank an edit on another device. */
+/** Omits unchanged settings, whose new version would supersede an edit on another device. */
 export function getChangedSettings(
   initialSettings: TaxSettings,
-  { jurisdiction, vatPeriods, usesCountryCurrency }: TaxSettingsFormValues,
+  { jurisdiction, vatPeriods, isUsingCountryCurrency }: TaxSettingsFormValues,
 ): Partial<TaxSettings> {
   const changes: Partial<TaxSettings> = {};
   if (!isSameVatStatus(vatPeriods, initialSettings.vatPeriods)) changes.vatPeriods = vatPeriods;
@@ -43,7 +43,7 @@ export function getChangedSettings(
 
   changes.jurisdiction = jurisdiction;
   const { currency } = COUNTRY_PROFILES[jurisdiction.taxCountry];
-  if (usesCountryCurrency && currency !== initialSettings.baseCurrency) {
+  if (isUsingCountryCurrency && currency !== initialSettings.baseCurrency) {
     changes.baseCurrency = currency;
   }
   return changes;

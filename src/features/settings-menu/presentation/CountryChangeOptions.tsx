@@ -29,8 +29,8 @@ export function CountryChangeOptions({
   const { translate } = useLocalizer();
   const { baseCurrency } = useTaxSettings();
   const folders = useRecords(useServices().database.folders);
-  const folderField = useController({ control, name: 'addsDefaultFolders' }).field;
-  const currencyField = useController({ control, name: 'usesCountryCurrency' }).field;
+  const folderField = useController({ control, name: 'isAddingDefaultFolders' }).field;
+  const currencyField = useController({ control, name: 'isUsingCountryCurrency' }).field;
   const missingFolders = listMissingDefaultFolders(folders, jurisdiction, translate);
   const { currency } = COUNTRY_PROFILES[jurisdiction.taxCountry];
   const isCurrencyOffered = currency !== baseCurrency;

@@ -60,7 +60,7 @@ export function useTaxSettingsForm(): TaxSettingsForm {
 
   async function saveValues(values: TaxSettingsFormValues): Promise<void> {
     const changes = getChangedSettings(initialSettings, values);
-    if (changes.jurisdiction && values.addsDefaultFolders) {
+    if (changes.jurisdiction && values.isAddingDefaultFolders) {
       await addDefaultFolders(services, changes.jurisdiction, translate);
     }
     await updateTaxSettings(services, changes);

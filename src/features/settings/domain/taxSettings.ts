@@ -19,7 +19,7 @@ export function mergeTaxSettingRecords(records: readonly TaxSetting[]): TaxSetti
   return { ...INITIAL_TAX_SETTINGS, ...storedValues };
 }
 
-/** Returns one record per value, with `updatedAt` 0 so that any synced edit outranks it. */
+/** Returns one record per value, with `updatedAt` 0 so that any synced edit supersedes it. */
 export function createTaxSettingRecords(values: Partial<TaxSettings>): TaxSetting[] {
   return Object.entries(values).map(
     ([id, value]) => ({ id, updatedAt: 0, deletedAt: null, value }) as TaxSetting,

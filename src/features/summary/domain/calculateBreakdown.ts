@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/core/calendarDate';
 import type { VatType } from '@/core/figureQuery';
 import type { MinorUnits } from '@/core/money';
 import type { Receipt, VatLine } from '@/core/records/receipt';
+import { sumVatAmounts } from '@/features/receipts/domain/vatLines';
 import { type Category, findCategory } from '@/features/tax/domain/categories';
 
 import { getBusinessPercent, type Shares, splitAmounts } from './businessShare';
@@ -56,12 +57,8 @@ function classifyVatLines(receipt: Receipt, shares: Shares, rules: FigureRules):
   return { collected: NO_LINES, input: NO_LINES, other: shares.total.vatLines };
 }
 
-export function sumVat(lines: readonly VatLine[]): MinorUnits {
-  return lines.reduce((sum, line) => sum + line.vatAmount, 0);
-}
-
 function hasVat({ collected, input, other }: VatLinesByType): boolean {
-  return sumVat(collected) + sumVat(input) + sumVat(other) !== 0;
+  return sumVatAmounts(collected) + sumVatAmounts(input) + sumVatAmounts(other) !== 0;
 }
 
 export function calculateBreakdown(
@@ -90,7 +87,7 @@ export function calculateBreakdown(
     resultDate,
     amount: isInResult ? amount : null,
     businessAmount: isInResult ? businessAmount : null,
-    amountWithoutVat: isInProfit ? businessAmount - sumVat(businessVatLines) : null,
+    amountWithoutVat: isInProfit ? businessAmount - sumVatAmounts(businessVatLines) : null,
     withholdingAmount: isInResult && withholdingAmount !== 0 ? withholdingAmount : null,
     outsideResultAmount: isPaidInPeriod && !isInResult ? amount : null,
     vatLines: isVatInPeriod ? vatLines : NO_VAT,

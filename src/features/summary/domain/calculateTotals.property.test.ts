@@ -11,7 +11,7 @@ import { figureSourceArbitrary } from '@test/factories/figureSourceArbitrary';
 
 import { calculateTotals, type Totals } from './calculateTotals';
 import type { FigureSource } from './figureSource';
-import { listFigureReceipts } from './listFigureReceipts';
+import { listFigureReceipts, listFiledReceipts } from './listFigureReceipts';
 
 const PARAMETERS = { seed: 20260816, numRuns: 50 };
 const VAT_TYPES = ['collected', 'input', 'other'] as const;
@@ -133,16 +133,22 @@ describe('the receipts behind a figure', () => {
     [{ type: 'result' }, (totals) => totals.result.receiptCount],
     [{ type: 'excluded' }, (totals) => totals.excludedReceipts.length],
     [{ type: 'vatInOtherPeriod' }, (totals) => totals.vatInOtherPeriodCount],
-    [
-      { type: 'filed' },
-      ({ result, outsideResult, excludedReceipts }) =>
-        result.receiptCount + outsideResult.receiptCount + excludedReceipts.length,
-    ],
   ])('are as many as the count of %j', (figure, getCount) => {
     assertProperty((source, scope) => {
       const expectedCount = getCount(calculateTotals(source, scope));
 
       expect(listFigureReceipts(source, { ...scope, figure })).toHaveLength(expectedCount);
     });
+  });
+});
+
+it('lists each filed receipt as counted, outside the result or excluded', () => {
+  assertProperty((source, scope) => {
+    const totals = calculateTotals(source, scope);
+    const { result, outsideResult, excludedReceipts } = totals;
+
+    expect(listFiledReceipts(totals)).toHaveLength(
+      result.receiptCount + outsideResult.receiptCount + excludedReceipts.length,
+    );
   });
 });

@@ -62,7 +62,7 @@ export function calculateTotals(source: FigureSource, scope: FigureScope): Total
     outsideResult,
     withholding,
     vat,
-    paidVatType: rules.deductsInputVat ? 'input' : 'other',
+    paidVatType: rules.hasInputVatDeduction ? 'input' : 'other',
     vatPayable: rules.chargesVat ? vat.collected.vatAmount - vat.input.vatAmount : null,
     vatInOtherPeriodCount: breakdowns.filter((breakdown) => breakdown.hasVatInOtherPeriod).length,
     mileage: sumMileage(source, rules),

@@ -35,10 +35,10 @@ export function createFigureRules(taxSettings: TaxSettings, scope: FigureScope):
 /** Follows the VAT status of the invoice's year, which may differ from the year of payment. */
 export function hasInputVat(receipt: Receipt, rules: FigureRules): boolean {
   if (!receipt.isVatDeductible || receipt.date === null) return false;
-  if (isInDateRange(receipt.date, rules.dateRange)) return rules.deductsInputVat;
+  if (isInDateRange(receipt.date, rules.dateRange)) return rules.hasInputVatDeduction;
 
   const period: Period = { type: 'year', year: getYear(receipt.date) };
-  return getVatStatus(rules.taxSettings, { period, area: rules.area }).deductsInputVat;
+  return getVatStatus(rules.taxSettings, { period, area: rules.area }).hasInputVatDeduction;
 }
 
 /** Returns the date on which `receipt` is income or an expense. Its VAT always follows `date`. */

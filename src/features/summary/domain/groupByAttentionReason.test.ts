@@ -4,7 +4,7 @@ import { createBusinessReceipt } from '@test/factories/figures';
 
 import { groupByAttentionReason } from './groupByAttentionReason';
 
-const EMPTY_GROUPS = { inbox: [], incomplete: [], rateMissing: [], doubtful: [] };
+const EMPTY_GROUPS = { inbox: [], incomplete: [], rateMissing: [], needsReview: [] };
 
 describe('groupByAttentionReason', () => {
   it.each<[Partial<Receipt>, AttentionReason]>([
@@ -12,7 +12,7 @@ describe('groupByAttentionReason', () => {
     [{ date: null, currency: 'USD' }, 'incomplete'],
     [{ grossAmount: null }, 'incomplete'],
     [{ currency: 'USD', needsReview: true }, 'rateMissing'],
-    [{ needsReview: true }, 'doubtful'],
+    [{ needsReview: true }, 'needsReview'],
   ])('lists a receipt with %j only under %s', (overrides, reason) => {
     const receipts = [createBusinessReceipt(overrides)];
 

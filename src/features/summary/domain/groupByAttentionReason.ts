@@ -8,11 +8,11 @@ import { getExclusionReason } from './figureRules';
 function getAttentionReason(receipt: Receipt, baseCurrency: CurrencyCode): AttentionReason | null {
   if (receipt.status === 'inbox') return 'inbox';
   const exclusionReason = getExclusionReason(receipt, baseCurrency);
-  if (exclusionReason === null) return receipt.needsReview ? 'doubtful' : null;
+  if (exclusionReason === null) return receipt.needsReview ? 'needsReview' : null;
   return exclusionReason === 'rateMissing' ? 'rateMissing' : 'incomplete';
 }
 
-/** Returns the receipts of all years that await the user, each under its most urgent reason. */
+/** Returns the receipts of all years that need user action, each under its most urgent reason. */
 export function groupByAttentionReason(
   receipts: readonly Receipt[],
   baseCurrency: CurrencyCode,
@@ -21,7 +21,7 @@ export function groupByAttentionReason(
     inbox: [],
     incomplete: [],
     rateMissing: [],
-    doubtful: [],
+    needsReview: [],
   };
   for (const receipt of receipts) {
     const reason = getAttentionReason(receipt, baseCurrency);

@@ -1,8 +1,9 @@
 import type { Figure, FigureQuery } from '@/core/figureQuery';
 import type { MinorUnits } from '@/core/money';
 import type { Receipt } from '@/core/records/receipt';
+import { sumVatAmounts } from '@/features/receipts/domain/vatLines';
 
-import { type ReceiptBreakdown, sumVat } from './calculateBreakdown';
+import type { ReceiptBreakdown } from './calculateBreakdown';
 import { createFigureRules } from './figureRules';
 import type { FigureSource } from './figureSource';
 import { type ReceiptSelection, selectReceipts } from './selectReceipts';
@@ -38,7 +39,7 @@ function getVatAmount(
   const lines = breakdown.vatLines[vatType].filter(
     (line) => vatRate === undefined || getVatRateKey(line.vatRate) === getVatRateKey(vatRate),
   );
-  return lines.length === 0 ? null : sumVat(lines);
+  return lines.length === 0 ? null : sumVatAmounts(lines);
 }
 
 function listByFigure(selection: ReceiptSelection, figure: Figure): FigureReceipt[] {
@@ -59,11 +60,7 @@ function listByFigure(selection: ReceiptSelection, figure: Figure): FigureReceip
     case 'vatInOtherPeriod':
       return breakdowns.filter((breakdown) => breakdown.hasVatInOtherPeriod).map(omitAmount);
     case 'excluded':
-      return excludedReceipts
-        .filter(({ reason }) => matchesFilter(reason, figure.reason))
-        .map(omitAmount);
-    case 'filed':
-      return listFiledReceipts(selection);
+      return excludedReceipts.map(omitAmount);
     case 'inbox':
       return inboxReceipts.map((receipt) => ({ receipt, amount: null }));
   }

@@ -7,7 +7,7 @@ import { calculateBreakdown, type ReceiptBreakdown } from './calculateBreakdown'
 import { type FigureRules, getExclusionReason, getResultDate } from './figureRules';
 import { isInDateRange } from './period';
 
-export interface ExcludedReceipt {
+interface ExcludedReceipt {
   receipt: Receipt;
   reason: ExclusionReason;
 }

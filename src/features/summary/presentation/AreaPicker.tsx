@@ -17,7 +17,7 @@ export function AreaPicker({ area, areas, onChange }: AreaPickerProps): ReactEle
 
   return (
     <SegmentPicker
-      label={translate('summary.area')}
+      label={translate('folders.area')}
       options={areas.map((value) => ({ value, label: translate(getAreaNameKey(value)) }))}
       value={area}
       onChange={onChange}

@@ -30,9 +30,10 @@ export function FigureReceiptsScreen({ route }: ScreenProps<'FigureReceipts'>): 
 
   const { translate } = localizer;
   const { hasPaymentDate } = COUNTRY_PROFILES[source.taxSettings.jurisdiction.taxCountry];
-  const followsPaymentDate = hasPaymentDate && query.figure.type !== 'vat';
-  const namesFolder = folder !== null && query.folderIds?.length === 1 && folder.name !== title;
-  const scopeName = namesFolder ? folder.name : translate(getAreaNameKey(query.area));
+  const isGroupedByPaymentDate = hasPaymentDate && query.figure.type !== 'vat';
+  const isFolderNameShown =
+    folder !== null && query.folderIds?.length === 1 && folder.name !== title;
+  const scopeName = isFolderNameShown ? folder.name : translate(getAreaNameKey(query.area));
 
   return (
     <MonthlyReceiptListScreen
@@ -46,7 +47,7 @@ export function FigureReceiptsScreen({ route }: ScreenProps<'FigureReceipts'>): 
       }
       selection={selection}
       entries={entries}
-      getDate={(receipt) => getResultDate(receipt, followsPaymentDate)}
+      getDate={(receipt) => getResultDate(receipt, isGroupedByPaymentDate)}
       ListHeaderComponent={<FigureTotal source={source} query={query} entries={entries} />}
       emptyState={
         <EmptyState

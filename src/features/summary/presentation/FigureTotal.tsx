@@ -4,12 +4,12 @@ import { TotalCard } from '@/components/cards/TotalCard';
 import { Banner } from '@/components/feedback/Banner';
 import type { Figure, FigureQuery } from '@/core/figureQuery';
 import { joinLabels } from '@/core/joinLabels';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { useExcludedNote } from './useExcludedNote';
 import type { FigureSource } from '../domain/figureSource';
 import { type FigureReceipt, listFigureReceipts } from '../domain/listFigureReceipts';
-import { getTaxNameKey } from '../domain/report/reportContext';
 import { sumFigureReceipts } from '../domain/sumFigureReceipts';
 
 const VAT_NOTES: Partial<Record<Figure['type'], 'included' | 'excluded'>> = {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/layout/Row';
 import { ListGroup } from '@/components/lists/ListGroup';
-import { Chip } from '@/components/selection/Chip';
+import { ChipPicker } from '@/components/selection/ChipPicker';
 import { SelectionRow } from '@/components/selection/SelectionRow';
 import { type Quarter, QUARTERS } from '@/core/figureQuery';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -23,21 +22,17 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactEleme
 
   return (
     <>
-      <Row role="radiogroup" aria-label={translate('summary.period.label')} gap={8} isWrapping>
-        {[null, ...QUARTERS].map((quarter) => (
-          <Chip
-            key={quarter ?? 'year'}
-            role="radio"
-            label={
-              quarter === null
-                ? translate('summary.period.year')
-                : translate('summary.period.quarter', { quarter })
-            }
-            isSelected={quarter === value.quarter}
-            onPress={() => onChange({ ...value, quarter })}
-          />
-        ))}
-      </Row>
+      <ChipPicker
+        label={translate('summary.period.label')}
+        options={[null, ...QUARTERS]}
+        formatOption={(quarter) =>
+          quarter === null
+            ? translate('summary.period.year')
+            : translate('summary.period.quarter', { quarter })
+        }
+        value={value.quarter}
+        onChange={(quarter) => onChange({ ...value, quarter })}
+      />
       {value.quarter !== null && (
         <ListGroup>
           <SelectionRow

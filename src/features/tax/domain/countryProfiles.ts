@@ -17,7 +17,7 @@ interface CountryProfile {
   /** Whether invoices subtract withheld income tax. */
   hasWithholding: boolean;
   /** Whether onboarding asks if the user charges VAT. The setting starts on only where it asks. */
-  asksChargesVat: boolean;
+  hasVatQuestion: boolean;
 }
 
 export const COUNTRY_PROFILES: Record<TaxCountry, CountryProfile> = {
@@ -29,7 +29,7 @@ export const COUNTRY_PROFILES: Record<TaxCountry, CountryProfile> = {
     taxName: 'vat',
     hasPaymentDate: true,
     hasWithholding: false,
-    asksChargesVat: true,
+    hasVatQuestion: true,
   },
   ES: {
     nameKey: 'tax.countries.ES',
@@ -39,7 +39,7 @@ export const COUNTRY_PROFILES: Record<TaxCountry, CountryProfile> = {
     taxName: 'vat',
     hasPaymentDate: false,
     hasWithholding: true,
-    asksChargesVat: true,
+    hasVatQuestion: true,
   },
   US: {
     nameKey: 'tax.countries.US',
@@ -49,7 +49,7 @@ export const COUNTRY_PROFILES: Record<TaxCountry, CountryProfile> = {
     taxName: 'salesTax',
     hasPaymentDate: true,
     hasWithholding: false,
-    asksChargesVat: false,
+    hasVatQuestion: false,
   },
   RU: {
     nameKey: 'tax.countries.RU',
@@ -59,7 +59,7 @@ export const COUNTRY_PROFILES: Record<TaxCountry, CountryProfile> = {
     taxName: 'vat',
     hasPaymentDate: true,
     hasWithholding: false,
-    asksChargesVat: false,
+    hasVatQuestion: false,
   },
 };
 

@@ -5,16 +5,16 @@ import { canChargeVat, COUNTRY_PROFILES } from './countryProfiles';
 
 export interface VatStatus {
   chargesVat: boolean;
-  deductsInputVat: boolean;
+  hasInputVatDeduction: boolean;
 }
 
 /** Returns the status of the business in the year of `scope`; all false if `scope` omits it. */
 export function getVatStatus(taxSettings: TaxSettings, scope: FigureScope): VatStatus {
   const { jurisdiction, vatPeriods } = taxSettings;
   const { taxName } = COUNTRY_PROFILES[jurisdiction.taxCountry];
-  const includesBusiness = scope.area === 'business' || scope.area === 'overall';
-  // The stored choice survives a change to a regime that has no VAT.
+  const isBusinessInScope = scope.area === 'business' || scope.area === 'overall';
+  // `vatPeriods` remains stored after a change to a regime that has no VAT.
   const chargesVat =
-    includesBusiness && canChargeVat(jurisdiction) && isChargingVat(vatPeriods, scope.period.year);
-  return { chargesVat, deductsInputVat: chargesVat && taxName === 'vat' };
+    isBusinessInScope && canChargeVat(jurisdiction) && isChargingVat(vatPeriods, scope.period.year);
+  return { chargesVat, hasInputVatDeduction: chargesVat && taxName === 'vat' };
 }

@@ -2,7 +2,7 @@ import type { TaxCountry } from '@/core/records/fields';
 
 import type { CategoryId } from './categories';
 
-const EVERYDAY_CATEGORY_IDS: CategoryId[] = [
+const COMMON_CATEGORY_IDS: CategoryId[] = [
   'salary',
   'otherIncome',
   'groceries',
@@ -30,14 +30,14 @@ const EVERYDAY_CATEGORY_IDS: CategoryId[] = [
 
 export const PRIVATE_CATEGORY_IDS: Record<TaxCountry, CategoryId[]> = {
   DE: [
-    ...EVERYDAY_CATEGORY_IDS,
+    ...COMMON_CATEGORY_IDS,
     'householdServices',
     'householdEmployee',
     'employmentExpenses',
     'specialExpenses',
     'otherExpense',
   ],
-  ES: [...EVERYDAY_CATEGORY_IDS, 'otherExpense'],
-  US: [...EVERYDAY_CATEGORY_IDS, 'mortgageInterest', 'propertyTax', 'otherExpense'],
-  RU: [...EVERYDAY_CATEGORY_IDS, 'mortgageInterest', 'otherExpense'],
+  ES: [...COMMON_CATEGORY_IDS, 'otherExpense'],
+  US: [...COMMON_CATEGORY_IDS, 'mortgageInterest', 'propertyTax', 'otherExpense'],
+  RU: [...COMMON_CATEGORY_IDS, 'mortgageInterest', 'otherExpense'],
 };

@@ -95,7 +95,7 @@ function getResultTerms(jurisdiction: Jurisdiction, area: AreaFilter): ResultTer
 export function getTaxTerms(taxSettings: TaxSettings, scope: FigureScope): TaxTerms {
   const { jurisdiction } = taxSettings;
   const { taxName } = COUNTRY_PROFILES[jurisdiction.taxCountry];
-  const { chargesVat, deductsInputVat } = getVatStatus(taxSettings, scope);
+  const { chargesVat, hasInputVatDeduction } = getVatStatus(taxSettings, scope);
   const terms = getResultTerms(jurisdiction, scope.area);
 
   return {
@@ -106,7 +106,7 @@ export function getTaxTerms(taxSettings: TaxSettings, scope: FigureScope): TaxTe
     vat: {
       collected: `tax.taxNames.${taxName}.collected`,
       input: 'tax.inputVat',
-      other: deductsInputVat ? 'tax.nonDeductibleVat' : `tax.taxNames.${taxName}.paid`,
+      other: hasInputVatDeduction ? 'tax.nonDeductibleVat' : `tax.taxNames.${taxName}.paid`,
     },
   };
 }

@@ -6,8 +6,8 @@ import type { Direction } from '@/core/records/fields';
 import type { VatLine } from '@/core/records/receipt';
 import { getBusinessPercent } from '@/features/summary/domain/businessShare';
 import type { ReceiptBreakdown } from '@/features/summary/domain/calculateBreakdown';
-import { getTaxNameKey } from '@/features/summary/domain/report/reportContext';
 import { getVatRateKey } from '@/features/summary/domain/sumVatByRate';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 
 import { createCsvColumn, formatCsvAmount } from './csvColumns';

@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 
 import type { Receipt } from '@/core/records/receipt';
-import { sumVat } from '@/features/summary/domain/calculateBreakdown';
-import { getTaxNameKey } from '@/features/summary/domain/report/reportContext';
+import { sumVatAmounts } from '@/features/receipts/domain/vatLines';
 import { findCategory } from '@/features/tax/domain/categories';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 import type { TranslationKey } from '@/infrastructure/localization/translations';
 
 import { createCsvColumn, formatCsvAmount } from './csvColumns';
@@ -53,7 +53,7 @@ function listRecordColumns(context: ExportContext): EntryColumn[] {
       formatCsvAmount(grossAmount, currency),
     ),
     createColumn(getTaxNameKey(source.taxSettings, 'name'), 'number', ({ vatLines, currency }) =>
-      formatCsvAmount(vatLines.length > 0 ? sumVat(vatLines) : null, currency),
+      formatCsvAmount(vatLines.length > 0 ? sumVatAmounts(vatLines) : null, currency),
     ),
     createColumn('dataExport.columns.vatRates', 'text', formatVatRates),
   ];

@@ -2,8 +2,8 @@ import type { Area } from '@/core/records/fields';
 import type { Balance } from '@/features/summary/domain/balance';
 import { calculateTotals } from '@/features/summary/domain/calculateTotals';
 import { createSummaryReport } from '@/features/summary/domain/report/createSummaryReport';
-import { getTaxNameKey } from '@/features/summary/domain/report/reportContext';
 import type { SummaryReport } from '@/features/summary/domain/report/summaryReport';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 
 import type { ReportTable, TableColumn } from './reportTable';
 import type { ExportContext } from '../exportContext';

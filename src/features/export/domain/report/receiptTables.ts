@@ -1,8 +1,8 @@
 import { joinLabels } from '@/core/joinLabels';
 import type { Direction } from '@/core/records/fields';
 import type { Receipt } from '@/core/records/receipt';
-import { sumVat } from '@/features/summary/domain/calculateBreakdown';
-import { getTaxNameKey } from '@/features/summary/domain/report/reportContext';
+import { sumVatAmounts } from '@/features/receipts/domain/vatLines';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 
 import { formatPrintedTotal, listReceiptDetails } from './receiptDetails';
 import type { ReportTable, TableColumn } from './reportTable';
@@ -37,7 +37,7 @@ export function createReceiptTable(context: ExportContext): ReportTable<ExportEn
 
   function formatVat({ breakdown }: ExportEntry): string | null {
     const lines = Object.values(breakdown?.vatLines ?? {}).flat();
-    return lines.length > 0 ? formatAmount(sumVat(lines)) : null;
+    return lines.length > 0 ? formatAmount(sumVatAmounts(lines)) : null;
   }
 
   function createAmountColumn(title: string, direction: Direction): EntryColumn {

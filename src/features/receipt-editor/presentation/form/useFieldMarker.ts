@@ -10,7 +10,7 @@ import { getFieldStatus } from '../../domain/fieldStatus';
 
 const SOURCE_ICONS = { qr: 'qrcode', eInvoice: 'file-check-outline' } as const;
 
-/** A doubtful value is marked until the user visits it, an exact one until the user edits it. */
+/** A low-confidence value is marked until the user visits it, an exact one until the user edits it. */
 export function useFieldMarker(name: ExtractedFieldName): {
   markerProps: FieldMarkerProps;
   markVisited: () => void;

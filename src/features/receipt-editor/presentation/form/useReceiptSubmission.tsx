@@ -59,7 +59,7 @@ export function useReceiptSubmission(
 
     setConflict(result.kind === 'duplicate' ? { ...request, duplicate: result.duplicate } : null);
     if (result.kind === 'attachmentFailed') {
-      if (!result.canRetry) form.setValue('attachment', null, { shouldDirty: true });
+      if (!result.isRetryable) form.setValue('attachment', null, { shouldDirty: true });
       const reason = formatAttachmentFailure(result.reason, translate);
       showError(translate('editor.attachment.savedWithoutFile', { reason }));
     } else if (result.kind === 'saved') {

@@ -4,8 +4,9 @@ import type { Direction } from '@/core/records/fields';
 import type { Folder } from '@/core/records/folder';
 import { groupFoldersByArea } from '@/features/folders/domain/folderSections';
 import { getFolderIcon } from '@/features/tax/domain/folderPresets';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 
-import { createLine, createPlainLabel, getTaxNameKey, type ReportContext } from './reportContext';
+import { createLine, createPlainLabel, type ReportContext } from './reportContext';
 import type { CategorySection, FolderLine, FolderSection } from './summaryReport';
 
 function getAmountNote({ localizer, taxSettings }: ReportContext): string {

@@ -1,8 +1,6 @@
 import type { Figure, FigureScope } from '@/core/figureQuery';
 import type { IconName } from '@/core/iconName';
 import type { MinorUnits } from '@/core/money';
-import type { TaxSettings } from '@/features/settings/domain/taxSettings';
-import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 import type { TranslationKey } from '@/infrastructure/localization/translations';
 
@@ -42,11 +40,4 @@ export function createLine(context: ReportContext, definition: LineDefinition): 
 /** For a text that is no tax term, and so has no native form. */
 export function createPlainLabel(text: string): SummaryLabel {
   return { text, nativeText: null };
-}
-
-export function getTaxNameKey(
-  { jurisdiction }: TaxSettings,
-  form: 'name' | 'included' | 'excluded' | 'payable',
-): TranslationKey {
-  return `tax.taxNames.${COUNTRY_PROFILES[jurisdiction.taxCountry].taxName}.${form}`;
 }

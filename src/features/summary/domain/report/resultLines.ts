@@ -1,7 +1,8 @@
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 import { getTaxScheme } from '@/features/tax/domain/taxScheme';
 import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 
-import { createLine, createPlainLabel, getTaxNameKey, type ReportContext } from './reportContext';
+import { createLine, createPlainLabel, type ReportContext } from './reportContext';
 import type { AmountSection, SummaryLine, SummaryReport } from './summaryReport';
 
 interface ResultLines {

@@ -1,7 +1,8 @@
 import type { VatType } from '@/core/figureQuery';
+import { getTaxNameKey } from '@/features/tax/domain/getTaxNameKey';
 import { getTaxTerms } from '@/features/tax/domain/taxTerms';
 
-import { createLine, createPlainLabel, getTaxNameKey, type ReportContext } from './reportContext';
+import { createLine, createPlainLabel, type ReportContext } from './reportContext';
 import type { AmountSection, VatRateSection } from './summaryReport';
 
 export function createVatRateSection(context: ReportContext, vatType: VatType): VatRateSection {

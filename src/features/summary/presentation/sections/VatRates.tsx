@@ -20,8 +20,8 @@ export function VatRates({ section }: { section: VatRateSection }): ReactElement
   const isNarrow = useIsNarrow();
   const openFigure = useOpenFigure();
   const cellLength = formatMoney(section.totalLine.grossAmount, section.currency).length;
-  const fitsTable = !isStacked && !isNarrow && (isTablet || cellLength <= MAX_CELL_LENGTH);
-  const Layout = fitsTable ? VatRateTable : VatRateList;
+  const isTableLayout = !isStacked && !isNarrow && (isTablet || cellLength <= MAX_CELL_LENGTH);
+  const Layout = isTableLayout ? VatRateTable : VatRateList;
 
   return (
     <Layout

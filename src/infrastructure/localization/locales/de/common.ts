@@ -3,7 +3,6 @@ export const common = {
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
-  continue: 'Weiter',
   delete: 'Löschen',
   done: 'Fertig',
   openSettings: 'Einstellungen öffnen',
@@ -26,12 +25,6 @@ export const common = {
   directions: {
     expense: 'Ausgabe',
     income: 'Einnahme',
-  },
-  countries: {
-    DE: 'Deutschland',
-    ES: 'Spanien',
-    US: 'USA',
-    RU: 'Russland',
   },
   receiptCount: {
     one: '%{count} Beleg',

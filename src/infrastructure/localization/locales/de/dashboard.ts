@@ -19,7 +19,7 @@ export const dashboard = {
       },
       subtitle: 'Im Eingang',
     },
-    doubtful: {
+    needsReview: {
       title: {
         one: '%{count} unsicher',
         other: '%{count} unsicher',

@@ -15,7 +15,6 @@ export const search = {
     showResults: { one: '%{count} Treffer anzeigen', other: '%{count} Treffer anzeigen' },
     remove: 'Filter %{filter} entfernen',
     allYears: 'Alle Jahre',
-    area: 'Bereich',
     allAreas: 'Alle Bereiche',
     amount: 'Betrag',
     minAmount: 'Von',

@@ -1,6 +1,5 @@
 export const summary = {
   title: 'Steuerjahr',
-  area: 'Bereich',
   overall: 'Gesamt',
   period: {
     label: 'Zeitraum',
@@ -27,7 +26,7 @@ export const summary = {
       'Kein abgelegter Beleg zählt zu dieser Zahl. Belege zählen, sobald sie in einem Ordner liegen.',
   },
   attention: {
-    doubtful: {
+    needsReview: {
       title: 'Unsicher gelesen',
       message:
         'Diese Belege zählen mit, aber ein Wert könnte falsch gelesen sein. Öffne sie, vergleiche mit dem Original und speichere.',

@@ -3,7 +3,6 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
-  continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
   openSettings: 'Open settings',
@@ -26,12 +25,6 @@ export const common = {
   directions: {
     expense: 'Expense',
     income: 'Income',
-  },
-  countries: {
-    DE: 'Germany',
-    ES: 'Spain',
-    US: 'United States',
-    RU: 'Russia',
   },
   receiptCount: {
     one: '%{count} receipt',

@@ -19,7 +19,7 @@ export const dashboard = {
       },
       subtitle: 'In your Inbox',
     },
-    doubtful: {
+    needsReview: {
       title: {
         one: '%{count} to check',
         other: '%{count} to check',

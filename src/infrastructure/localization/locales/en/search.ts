@@ -15,7 +15,6 @@ export const search = {
     showResults: { one: 'Show %{count} result', other: 'Show %{count} results' },
     remove: 'Remove filter %{filter}',
     allYears: 'All years',
-    area: 'Area',
     allAreas: 'All areas',
     amount: 'Amount',
     minAmount: 'From',

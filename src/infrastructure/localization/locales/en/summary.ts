@@ -1,6 +1,5 @@
 export const summary = {
   title: 'Tax year',
-  area: 'Area',
   overall: 'Overall',
   period: {
     label: 'Period',
@@ -26,7 +25,7 @@ export const summary = {
     message: 'No filed receipt counts toward this figure. Receipts count once they’re in a folder.',
   },
   attention: {
-    doubtful: {
+    needsReview: {
       title: 'To check',
       message:
         'These receipts count in your totals, but a value may be misread. Open each one, compare it with the original and save.',

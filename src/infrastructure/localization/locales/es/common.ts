@@ -3,7 +3,6 @@ export const common = {
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
-  continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Listo',
   openSettings: 'Abrir ajustes',
@@ -26,12 +25,6 @@ export const common = {
   directions: {
     expense: 'Gasto',
     income: 'Ingreso',
-  },
-  countries: {
-    DE: 'Alemania',
-    ES: 'España',
-    US: 'Estados Unidos',
-    RU: 'Rusia',
   },
   receiptCount: {
     one: '%{count} recibo',

@@ -19,7 +19,7 @@ export const dashboard = {
       },
       subtitle: 'En tu Bandeja',
     },
-    doubtful: {
+    needsReview: {
       title: {
         one: '%{count} dudoso',
         other: '%{count} dudosos',

@@ -15,7 +15,6 @@ export const search = {
     showResults: { one: 'Ver %{count} resultado', other: 'Ver %{count} resultados' },
     remove: 'Quitar el filtro %{filter}',
     allYears: 'Todos los años',
-    area: 'Ámbito',
     allAreas: 'Todos los ámbitos',
     amount: 'Importe',
     minAmount: 'Desde',

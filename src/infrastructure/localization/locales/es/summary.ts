@@ -1,6 +1,5 @@
 export const summary = {
   title: 'Año fiscal',
-  area: 'Ámbito',
   overall: 'Todo',
   period: {
     label: 'Periodo',
@@ -27,7 +26,7 @@ export const summary = {
       'Ningún recibo archivado cuenta para esta cifra. Los recibos cuentan cuando están en una carpeta.',
   },
   attention: {
-    doubtful: {
+    needsReview: {
       title: 'Lectura dudosa',
       message:
         'Estos recibos cuentan en tus totales, pero algún dato puede estar mal leído. Ábrelos, compáralos con el original y guarda.',

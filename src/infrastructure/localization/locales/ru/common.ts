@@ -3,7 +3,6 @@ export const common = {
   back: 'Назад',
   cancel: 'Отмена',
   close: 'Закрыть',
-  continue: 'Продолжить',
   delete: 'Удалить',
   done: 'Готово',
   openSettings: 'Открыть настройки',
@@ -26,12 +25,6 @@ export const common = {
   directions: {
     expense: 'Расход',
     income: 'Доход',
-  },
-  countries: {
-    DE: 'Германия',
-    ES: 'Испания',
-    US: 'США',
-    RU: 'Россия',
   },
   receiptCount: {
     one: '%{count} чек',

@@ -21,7 +21,7 @@ export const dashboard = {
       },
       subtitle: 'Во Входящих',
     },
-    doubtful: {
+    needsReview: {
       title: {
         one: '%{count} неточный',
         few: '%{count} неточных',

@@ -25,7 +25,6 @@ export const search = {
     },
     remove: 'Убрать фильтр %{filter}',
     allYears: 'Все годы',
-    area: 'Раздел',
     allAreas: 'Все разделы',
     amount: 'Сумма',
     minAmount: 'От',
