@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { MAX_FILE_SIZE_BYTES } from '@/core/fileFormats';
-import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
+import { findLocalOriginal } from '@/features/receipts/data/files/findLocalOriginal';
 import { createPickedFile } from '@test/factories/createPickedFile';
 import { createPickedPhotos } from '@test/factories/createPickedPhotos';
 import { createJpegBytes } from '@test/factories/documentBytes';

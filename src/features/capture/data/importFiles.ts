@@ -4,8 +4,8 @@ import difference from 'lodash/difference';
 import { createTimeSlicer } from '@/core/createTimeSlicer';
 import type { Receipt, ReceiptSource } from '@/core/records/receipt';
 import { createNewReceipt } from '@/features/receipts/data/createNewReceipt';
-import { createWriteFailure, type FileFailure } from '@/features/receipts/data/fileFailure';
-import { removePickedFiles, storePickedFile } from '@/features/receipts/data/pickedFiles';
+import { createWriteFailure, type FileFailure } from '@/features/receipts/data/files/fileFailure';
+import { removePickedFiles, storePickedFile } from '@/features/receipts/data/files/pickedFiles';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
 

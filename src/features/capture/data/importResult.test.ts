@@ -1,4 +1,4 @@
-import type { FileFailure } from '@/features/receipts/data/fileFailure';
+import type { FileFailure } from '@/features/receipts/data/files/fileFailure';
 
 import { appendRetryResult, type ImportResult } from './importResult';
 

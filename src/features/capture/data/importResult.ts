@@ -1,5 +1,5 @@
 import type { Receipt } from '@/core/records/receipt';
-import { type FileFailure, isRetryableFailure } from '@/features/receipts/data/fileFailure';
+import { type FileFailure, isRetryableFailure } from '@/features/receipts/data/files/fileFailure';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
 
 export interface ImportResult {

@@ -1,7 +1,7 @@
 import { PageSizes, PDFDocument } from 'pdf-lib';
 
 import { MAX_FILE_SIZE_BYTES } from '@/core/fileFormats';
-import { removePickedFiles } from '@/features/receipts/data/pickedFiles';
+import { removePickedFiles } from '@/features/receipts/data/files/pickedFiles';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
 import { createTemporaryDirectoryUri } from '@/infrastructure/storage/temporaryFiles';

@@ -8,9 +8,9 @@ import {
   type ExtractionResult,
   extractReceiptFields,
 } from '@/features/extraction/domain/extractReceiptFields';
-import type { LocalOriginal } from '@/features/receipts/data/findLocalOriginal';
-import { readEInvoice } from '@/features/receipts/data/readEInvoice';
-import { renderPage } from '@/features/receipts/data/renderPage';
+import type { LocalOriginal } from '@/features/receipts/data/files/findLocalOriginal';
+import { readEInvoice } from '@/features/receipts/data/files/readEInvoice';
+import { renderPage } from '@/features/receipts/data/rendering/renderPage';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import type { Services } from '@/infrastructure/services/services';
 

@@ -1,9 +1,12 @@
 import type { Receipt } from '@/core/records/receipt';
 import { stampAutomaticChange } from '@/core/records/syncedRecord';
 import type { ExtractionResult } from '@/features/extraction/domain/extractReceiptFields';
-import { type CrashGuard, createCrashGuard } from '@/features/receipts/data/createCrashGuard';
-import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
+import { findLocalOriginal } from '@/features/receipts/data/files/findLocalOriginal';
 import { getReceiptText, listTextChanges } from '@/features/receipts/data/receiptTexts';
+import {
+  type CrashGuard,
+  createCrashGuard,
+} from '@/features/receipts/data/rendering/createCrashGuard';
 import type { MerchantHistory } from '@/features/receipts/domain/createMerchantHistory';
 import { findInboxDuplicates } from '@/features/receipts/domain/findInboxDuplicates';
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';

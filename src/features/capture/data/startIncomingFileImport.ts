@@ -1,5 +1,5 @@
 import { createBackgroundTask } from '@/core/createBackgroundTask';
-import type { FileFailure } from '@/features/receipts/data/fileFailure';
+import type { FileFailure } from '@/features/receipts/data/files/fileFailure';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { subscribeToForeground } from '@/infrastructure/services/subscribeToForeground';
 

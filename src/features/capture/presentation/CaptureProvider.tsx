@@ -4,8 +4,8 @@ import { useToast } from '@/components/overlays/useToast';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
 
+import { RecognitionStoreContext } from './recognition/useRecognition';
 import { CapturePhaseContext, IDLE_PHASE, SetCapturePhaseContext } from './useCapturePhase';
-import { RecognitionStoreContext } from './useRecognition';
 import { createRecognitionStore } from '../data/createRecognitionStore';
 
 /** Runs text recognition, and holds the phase of the capture flow that `CaptureSheets` shows. */

@@ -9,8 +9,8 @@ import type { Folder } from '@/core/records/folder';
 import { EditFolderSheet } from '@/features/folders/presentation/EditFolderSheet';
 import { formatFolderType } from '@/features/folders/presentation/formatFolderType';
 import { MonthlyReceiptListScreen } from '@/features/receipt-list/presentation/MonthlyReceiptListScreen';
-import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
-import { useReceiptSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { SelectButton } from '@/features/receipt-list/presentation/selection/SelectButton';
+import { useReceiptSelection } from '@/features/receipt-list/presentation/selection/useReceiptSelection';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { EmptyFolderState } from './EmptyFolderState';

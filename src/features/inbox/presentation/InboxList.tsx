@@ -10,9 +10,9 @@ import { AppText } from '@/components/text/AppText';
 import type { Receipt } from '@/core/records/receipt';
 import { useCapture } from '@/features/capture/presentation/useCapture';
 import { CardSeparator } from '@/features/receipt-list/presentation/CardSeparator';
-import { SelectableListScreen } from '@/features/receipt-list/presentation/SelectableListScreen';
-import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
-import { useReceiptSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { SelectableListScreen } from '@/features/receipt-list/presentation/selection/SelectableListScreen';
+import { SelectButton } from '@/features/receipt-list/presentation/selection/SelectButton';
+import { useReceiptSelection } from '@/features/receipt-list/presentation/selection/useReceiptSelection';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { InboxRow } from './InboxRow';

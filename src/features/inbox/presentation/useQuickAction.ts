@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import type { Chip } from '@/components/selection/Chip';
 import { joinLabels } from '@/core/joinLabels';
-import { useRecognition } from '@/features/capture/presentation/useRecognition';
+import { useRecognition } from '@/features/capture/presentation/recognition/useRecognition';
 import { isReadyToFile } from '@/features/receipts/domain/filing';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 

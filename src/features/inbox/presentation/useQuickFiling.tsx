@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Receipt } from '@/core/records/receipt';
-import { MoveSheet } from '@/features/receipt-list/presentation/MoveSheet';
-import { useReceiptMove } from '@/features/receipt-list/presentation/useReceiptMove';
+import { MoveSheet } from '@/features/receipt-list/presentation/move/MoveSheet';
+import { useReceiptMove } from '@/features/receipt-list/presentation/move/useReceiptMove';
 
 import type { InboxItem } from '../domain/listInboxItems';
 

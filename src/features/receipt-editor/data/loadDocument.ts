@@ -1,7 +1,7 @@
 import type { Receipt } from '@/core/records/receipt';
 import type { EInvoice } from '@/features/extraction/domain/e-invoice/eInvoice';
-import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
-import { readEInvoice } from '@/features/receipts/data/readEInvoice';
+import { findLocalOriginal } from '@/features/receipts/data/files/findLocalOriginal';
+import { readEInvoice } from '@/features/receipts/data/files/readEInvoice';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
 export type ViewableDocument =

@@ -1,6 +1,6 @@
 import { joinScannedPages } from '@/features/capture/data/joinScannedPages';
-import type { FileFailure } from '@/features/receipts/data/fileFailure';
-import { readPickedFile, removePickedFiles } from '@/features/receipts/data/pickedFiles';
+import type { FileFailure } from '@/features/receipts/data/files/fileFailure';
+import { readPickedFile, removePickedFiles } from '@/features/receipts/data/files/pickedFiles';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
 

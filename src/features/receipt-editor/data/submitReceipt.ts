@@ -1,6 +1,6 @@
-import { attachFile } from '@/features/receipts/data/attachFile';
-import { isRetryableFailure } from '@/features/receipts/data/fileFailure';
-import { readPickedFile } from '@/features/receipts/data/pickedFiles';
+import { attachFile } from '@/features/receipts/data/files/attachFile';
+import { isRetryableFailure } from '@/features/receipts/data/files/fileFailure';
+import { readPickedFile } from '@/features/receipts/data/files/pickedFiles';
 import {
   type ReceiptEdit,
   saveReceipt,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
-import { useRecognition } from '@/features/capture/presentation/useRecognition';
+import { useRecognition } from '@/features/capture/presentation/recognition/useRecognition';
 import { useIsRecognizing } from '@/features/receipts/presentation/useIsRecognizing';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { useToast } from '@/components/overlays/useToast';
 import type { Receipt } from '@/core/records/receipt';
-import { shareOriginal } from '@/features/receipts/data/shareOriginal';
+import { shareOriginal } from '@/features/receipts/data/files/shareOriginal';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
 

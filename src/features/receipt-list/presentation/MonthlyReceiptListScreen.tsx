@@ -6,8 +6,11 @@ import type { ReceiptRowProps } from '@/features/receipts/presentation/ReceiptRo
 import { useOpenReceipt } from '@/features/receipts/presentation/useOpenReceipt';
 
 import { MonthHeader } from './MonthHeader';
-import { SelectableListScreen, type SelectableListScreenProps } from './SelectableListScreen';
-import { SelectableReceiptRow } from './SelectableReceiptRow';
+import {
+  SelectableListScreen,
+  type SelectableListScreenProps,
+} from './selection/SelectableListScreen';
+import { SelectableReceiptRow } from './selection/SelectableReceiptRow';
 import { groupByMonth, type MonthlyListItem, type ReceiptEntry } from '../domain/groupByMonth';
 
 interface MonthlyReceiptListScreenProps extends Omit<

@@ -12,8 +12,8 @@ import {
   type TestServices,
 } from '@test/support/openTestServices';
 
-import { createPreviewCache } from './createPreviewCache';
 import { purgeExpiredReceipts, purgeReceipts } from './purgeReceipts';
+import { createPreviewCache } from './rendering/createPreviewCache';
 import { TRASH_RETENTION_MS } from '../domain/trash';
 
 const bytes = createJpegBytes('Summe 23,80');

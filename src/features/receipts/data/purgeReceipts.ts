@@ -4,8 +4,8 @@ import type { AppServices } from '@/infrastructure/services/appServices';
 import type { Database } from '@/infrastructure/storage/openDatabase';
 import { saveChangesWithResult } from '@/infrastructure/storage/saveChangesWithResult';
 
+import { removeUnreferencedFiles } from './files/removeUnreferencedFiles';
 import { getReceipts } from './getReceipts';
-import { removeUnreferencedFiles } from './removeUnreferencedFiles';
 import { createTombstone, getRemainingDayCount, isInTrash } from '../domain/trash';
 
 /** Resolves with the file hashes that the purged receipts had. */

@@ -12,7 +12,7 @@ import { selectColor } from '@/infrastructure/theme/selectColor';
 
 import { getReceiptIcon } from './getReceiptIcon';
 import { usePreview } from './usePreview';
-import type { Preview } from '../data/createPreviewCache';
+import type { Preview } from '../data/rendering/createPreviewCache';
 
 export const THUMBNAIL_SIZES = {
   small: { width: 40, height: 50, borderRadius: RADIUS.small },

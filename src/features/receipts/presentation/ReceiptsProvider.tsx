@@ -6,10 +6,10 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
 
 import { PreviewCacheContext } from './usePreview';
-import { createPreviewCache } from '../data/createPreviewCache';
 import { returnOrphanedReceiptsToInbox } from '../data/orphanedReceipts';
 import { purgeExpiredReceipts } from '../data/purgeReceipts';
-import { startRateResolver } from '../data/startRateResolver';
+import { startRateResolver } from '../data/rates/startRateResolver';
+import { createPreviewCache } from '../data/rendering/createPreviewCache';
 
 /** Provides the preview cache, purges expired receipts and fetches missing exchange rates. */
 export function ReceiptsProvider({ children }: { children: ReactNode }): ReactElement {

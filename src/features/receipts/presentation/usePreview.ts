@@ -4,8 +4,8 @@ import type { Receipt } from '@/core/records/receipt';
 import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
 import { createRequiredContext } from '@/infrastructure/createRequiredContext';
 
-import type { Preview, PreviewCache } from '../data/createPreviewCache';
-import type { PreviewRequest } from '../data/previewFiles';
+import type { Preview, PreviewCache } from '../data/rendering/createPreviewCache';
+import type { PreviewRequest } from '../data/rendering/previewFiles';
 
 const [PreviewCacheContext, usePreviewCache] =
   createRequiredContext<PreviewCache>('PreviewCacheContext');

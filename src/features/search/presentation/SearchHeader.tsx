@@ -5,8 +5,8 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { SearchField } from '@/components/forms/SearchField';
 import { Column } from '@/components/layout/Column';
 import { HeaderRow } from '@/components/screen/HeaderRow';
-import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
-import type { ListSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { SelectButton } from '@/features/receipt-list/presentation/selection/SelectButton';
+import type { ListSelection } from '@/features/receipt-list/presentation/selection/useReceiptSelection';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 const MAX_QUERY_LENGTH = 200;

@@ -11,7 +11,7 @@ import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings'
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { CurrencyRow } from './CurrencyRow';
+import { CurrencyRow } from './tax/CurrencyRow';
 
 export function GeneralSection(): ReactElement {
   const navigation = useNavigation();

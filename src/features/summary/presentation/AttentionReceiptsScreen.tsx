@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import type { ScreenProps } from '@/core/routes';
 import { MonthlyReceiptListScreen } from '@/features/receipt-list/presentation/MonthlyReceiptListScreen';
-import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
-import { useReceiptSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { SelectButton } from '@/features/receipt-list/presentation/selection/SelectButton';
+import { useReceiptSelection } from '@/features/receipt-list/presentation/selection/useReceiptSelection';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { useFigureSource } from './useFigureSource';

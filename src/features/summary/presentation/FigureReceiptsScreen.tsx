@@ -7,8 +7,8 @@ import { joinLabels } from '@/core/joinLabels';
 import type { ScreenProps } from '@/core/routes';
 import { useFolder } from '@/features/folders/presentation/useFolder';
 import { MonthlyReceiptListScreen } from '@/features/receipt-list/presentation/MonthlyReceiptListScreen';
-import { SelectButton } from '@/features/receipt-list/presentation/SelectButton';
-import { useReceiptSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { SelectButton } from '@/features/receipt-list/presentation/selection/SelectButton';
+import { useReceiptSelection } from '@/features/receipt-list/presentation/selection/useReceiptSelection';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 

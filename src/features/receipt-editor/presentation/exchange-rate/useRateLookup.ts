@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { DecimalString } from '@/core/money';
 import type { Receipt } from '@/core/records/receipt';
-import { resolveRate } from '@/features/receipts/data/resolveRate';
+import { resolveRate } from '@/features/receipts/data/rates/resolveRate';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { ExchangeRateRequest } from '@/infrastructure/services/exchangeRateSource';

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { useToast } from '@/components/overlays/useToast';
-import { removePickedFiles } from '@/features/receipts/data/pickedFiles';
+import { removePickedFiles } from '@/features/receipts/data/files/pickedFiles';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
