@@ -2,8 +2,8 @@ import { Dimensions } from 'react-native';
 
 import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
-/** react-native-web gives each top-level text and each input this attribute. */
-const TEXT_SELECTOR = '[dir="auto"]';
+/** react-native-web gives each top-level text and each input `dir`. A nested text is a span. */
+const TEXT_SELECTOR = '[dir="auto"], span[style*="font-size"]';
 /** Icon fonts do not scale. */
 const TEXT_FONT_FAMILY = /Outfit|Onest/;
 

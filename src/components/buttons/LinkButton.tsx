@@ -4,6 +4,7 @@ import styled from 'styled-components/native';
 import type { IconName } from '@/core/iconName';
 import type { ColorName } from '@/infrastructure/theme/colors';
 import { SIZES } from '@/infrastructure/theme/metrics';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { Touchable } from './Touchable';
 import { Icon } from '../icons/Icon';
@@ -19,7 +20,7 @@ interface LinkButtonProps extends LabeledAction {
   trailingIcon?: IconName;
   variant?: 'body' | 'label' | 'caption';
   color?: ColorName;
-  /** Occupies one text line in the layout. The touch target overflows it. */
+  /** Occupies one text line in the layout. Unless the text is large, the target overflows it. */
   isInline?: boolean;
   isDisabled?: boolean;
 }
@@ -34,6 +35,7 @@ export function LinkButton({
   isInline = false,
   isDisabled = false,
 }: LinkButtonProps): ReactElement {
+  const { isStacked } = useLayout();
   const foreground = isDisabled ? 'textSecondary' : color;
 
   return (
@@ -41,7 +43,7 @@ export function LinkButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      $isInline={isInline}
+      $isInline={isInline && !isStacked}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}
       <AppText variant={variant} weight={600} color={foreground}>

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { SIZES } from '@/infrastructure/theme/metrics';
+import { TEXT_VARIANTS } from '@/infrastructure/theme/typography';
 
 import { HeaderRow } from './HeaderRow';
 import { IconButton } from '../buttons/IconButton';
@@ -41,7 +42,7 @@ export function ScreenHeader({
           {Boolean(title) && (
             <AppText
               role="heading"
-              variant="heading"
+              variant="headerTitle"
               align="center"
               numberOfLines={subtitle ? 1 : 2}
             >
@@ -49,7 +50,13 @@ export function ScreenHeader({
             </AppText>
           )}
           {Boolean(subtitle) && (
-            <AppText variant="fieldLabel" color="textSecondary" align="center" numberOfLines={1}>
+            <AppText
+              variant="fieldLabel"
+              color="textSecondary"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={TEXT_VARIANTS.headerTitle.maxScale}
+            >
               {subtitle}
             </AppText>
           )}

@@ -5,6 +5,7 @@ import type { IconName } from '@/core/iconName';
 import type { ColorName, Tone } from '@/infrastructure/theme/colors';
 import { RADIUS, SIZES } from '@/infrastructure/theme/metrics';
 import { playHaptic } from '@/infrastructure/theme/playHaptic';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
@@ -45,6 +46,7 @@ export function Chip({
   icon,
   trailingIcon,
 }: ChipProps): ReactElement {
+  const { isStacked } = useLayout();
   const colors = getChipColors(isSelected, tone);
   const height = tone ? TINTED_CHIP_HEIGHT : FILTER_CHIP_HEIGHT;
 
@@ -75,7 +77,7 @@ export function Chip({
           variant={tone ? 'caption' : 'label'}
           weight={tone ? 600 : 500}
           color={colors.foreground}
-          numberOfLines={1}
+          numberOfLines={isStacked && tone ? 2 : 1}
         >
           {label}
         </AppText>
@@ -95,6 +97,6 @@ const TouchTarget = styled(Touchable)<{ $height: number }>`
 
 const Pill = styled(Row)<{ $colors: ChipColors }>`
   border: 1px solid ${({ theme, $colors }) => theme.colors[$colors.border]};
-  border-radius: ${RADIUS.full}px;
+  border-radius: ${RADIUS.sheet}px;
   background-color: ${({ theme, $colors }) => theme.colors[$colors.background]};
 `;

@@ -5,6 +5,7 @@ import type { IconName } from '@/core/iconName';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { RADIUS, SIZES } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { IconButton } from '../buttons/IconButton';
 import { type LabeledAction, LinkButton } from '../buttons/LinkButton';
@@ -12,13 +13,26 @@ import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
 
+type HeaderAction = LabeledAction & { icon?: IconName };
+
 export interface SheetHeaderProps {
   title?: string;
   subtitle?: string;
   /** Replaces the close button beside `title`. */
-  headerAction?: LabeledAction & { icon?: IconName };
+  headerAction?: HeaderAction;
   /** Requests closing. Without it, the user cannot dismiss the sheet. */
   onClose?: () => void;
+}
+
+function HeaderActionButton({ icon, ...action }: HeaderAction): ReactElement {
+  const { isStacked } = useLayout();
+  if (isStacked && icon) return <IconButton {...action} icon={icon} color="accentText" />;
+
+  return (
+    <ActionSlot>
+      <LinkButton {...action} icon={icon} />
+    </ActionSlot>
+  );
 }
 
 export function SheetHeader({
@@ -44,11 +58,7 @@ export function SheetHeader({
               </AppText>
             )}
           </Column>
-          {headerAction && (
-            <ActionSlot>
-              <LinkButton {...headerAction} />
-            </ActionSlot>
-          )}
+          {headerAction && <HeaderActionButton {...headerAction} />}
           {!headerAction && onClose && (
             <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
           )}

@@ -10,6 +10,7 @@ export const TEXT_VARIANTS = {
   titleLarge: { fontSize: 32, lineHeight: 40, weight: 700, maxScale: 1.3 },
   title: { fontSize: 24, lineHeight: 30, weight: 600, maxScale: 1.6 },
   heading: { fontSize: 18, lineHeight: 24, weight: 600, maxScale: 2 },
+  headerTitle: { fontSize: 18, lineHeight: 23, weight: 600, maxScale: 1.5 },
   body: { fontSize: 16, lineHeight: 22, weight: 400, maxScale: 2 },
   label: { fontSize: 14, lineHeight: 20, weight: 500, maxScale: 2 },
   caption: { fontSize: 13, lineHeight: 18, weight: 400, maxScale: 2 },

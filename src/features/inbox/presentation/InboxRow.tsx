@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 
@@ -6,13 +6,13 @@ import { Column } from '@/components/layout/Column';
 import { Row } from '@/components/layout/Row';
 import { Chip } from '@/components/selection/Chip';
 import type { Receipt } from '@/core/records/receipt';
-import { SelectableReceiptCard } from '@/features/receipt-list/presentation/SelectableReceiptCard';
-import type { ListSelection } from '@/features/receipt-list/presentation/useReceiptSelection';
+import { SelectableReceiptCard } from '@/features/receipt-list/presentation/selection/SelectableReceiptCard';
+import type { ListSelection } from '@/features/receipt-list/presentation/selection/useReceiptSelection';
 import {
   ReceiptThumbnail,
   THUMBNAIL_SIZES,
 } from '@/features/receipts/presentation/ReceiptThumbnail';
-import { SIZES, SPACING } from '@/infrastructure/theme/metrics';
+import { SPACING } from '@/infrastructure/theme/metrics';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { InboxRowDetails } from './InboxRowDetails';
@@ -41,7 +41,8 @@ export function InboxRow({ item, onFile, ...cardProps }: InboxRowProps): ReactEl
   const { isSelecting } = cardProps.selection;
   const hasChip = quickAction !== null && !isSelecting;
   const thumbnailSize = isSelecting ? 'medium' : 'large';
-  const chipHeight = isStacked ? SIZES.touchTarget : CHIP_HEIGHT;
+  // At a large font scale, the chip is taller and can have two lines.
+  const [chipHeight, setChipHeight] = useState(CHIP_HEIGHT);
 
   return (
     <View>
@@ -55,7 +56,10 @@ export function InboxRow({ item, onFile, ...cardProps }: InboxRowProps): ReactEl
         </Row>
       </SelectableReceiptCard>
       {hasChip && (
-        <ChipOverlay style={{ height: chipHeight, left: isStacked ? CARD_INSET : TEXT_INSET }}>
+        <ChipOverlay
+          style={{ left: isStacked ? CARD_INSET : TEXT_INSET }}
+          onLayout={(event) => setChipHeight(Math.round(event.nativeEvent.layout.height))}
+        >
           <Chip {...quickAction} />
         </ChipOverlay>
       )}
