@@ -1,9 +1,12 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createLocalizer, type Translate } from '@/infrastructure/localization/createLocalizer';
 import { type AppOptions, DEFAULT_APP_OPTIONS } from '@test/browser/support/appOptions';
 import type { RunningApp } from '@test/browser/support/launchApp';
 import { test } from '@test/browser/support/test';
+
+import { listViolations } from './audit/listViolations';
+import { readScreenContent } from './audit/readScreenContent';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const NARROW_VIEWPORT = { width: 360, height: 780 };
@@ -19,6 +22,7 @@ const VARIANTS: Record<string, Partial<AppOptions>> = {
     colorScheme: 'dark',
   },
   'en-tablet': { taxCountry: 'US', viewport: 'tablet' },
+  'de-portrait-tablet-dark': { language: 'de', viewport: 'portraitTablet', colorScheme: 'dark' },
   'en-large-text': { fontScale: 2 },
 };
 
@@ -30,7 +34,7 @@ export interface ScreenTour {
   translate: Translate;
   /** Presses the first control whose accessible name contains `name`. */
   pressControl(role: Role, name: string): Promise<void>;
-  /** Writes `screenshots/<variant>/<tour name>-<screen name>.png`. */
+  /** Writes `screenshots/<variant>/<tour name>-<screen name>.png` and audits the screen. */
   saveScreenshot(screenName: string): Promise<void>;
 }
 
@@ -50,8 +54,13 @@ export function captureScreens(
         page: app.page,
         translate: createLocalizer(options.language, options.taxCountry).translate,
         pressControl: (role, name) => app.page.getByRole(role, { name }).first().click(),
-        saveScreenshot: (screenName) =>
-          app.saveScreenshot(`${OUTPUT_DIRECTORY}/${variantName}/${tourName}-${screenName}.png`),
+
+        async saveScreenshot(screenName) {
+          const path = `${OUTPUT_DIRECTORY}/${variantName}/${tourName}-${screenName}.png`;
+          await app.saveScreenshot(path);
+          // A soft assertion lets the tour capture its remaining screens.
+          expect.soft(listViolations(await readScreenContent(app.page)), path).toEqual([]);
+        },
       });
     });
   }

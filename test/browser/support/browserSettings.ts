@@ -4,6 +4,16 @@ import path from 'node:path';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups start a renderer process for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's, so it repeats the entries for navigation and profiles.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export const DEV_SERVER_PORT = Number(process.env.DEV_SERVER_PORT ?? 8081);
 export const DEV_SERVER_ORIGIN = `http://localhost:${DEV_SERVER_PORT}`;
 
@@ -21,6 +31,9 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
     args: [
       '--disable-background-networking',
+      // Without a graphics card, GPU emulation costs more than software rendering.
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // The browser reaches only this machine.
       '--no-proxy-server',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',

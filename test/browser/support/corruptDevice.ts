@@ -1,18 +1,12 @@
 import uniqBy from 'lodash/uniqBy';
 
-import { DEV_SERVER_ORIGIN } from './browserSettings';
 import type { RunningApp } from './launchApp';
-import {
-  createServiceConnector,
-  DEVICE_ID_KEY,
-  getDeviceUrl,
-  getFileRootUrl,
-} from '../../../dev/protocol';
+import { readDeviceUrl } from './readDeviceUrl';
+import { createServiceConnector, getFileRootUrl } from '../../../dev/protocol';
 
 /** Removes one original, damages another, makes one partition unreadable, and relaunches. */
 export async function corruptDevice({ page, readRecords }: RunningApp): Promise<void> {
-  const deviceId = await page.evaluate((key) => localStorage.getItem(key) ?? '', DEVICE_ID_KEY);
-  const deviceUrl = getDeviceUrl(DEV_SERVER_ORIGIN, deviceId);
+  const deviceUrl = await readDeviceUrl(page);
   const connectService = createServiceConnector(deviceUrl);
   const originalsUri = `${getFileRootUrl(deviceUrl)}documents/originals/`;
 

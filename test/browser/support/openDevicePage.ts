@@ -28,6 +28,8 @@ export async function openDevicePage(
     locale: options.language,
     colorScheme: options.colorScheme,
     reducedMotion: options.isMotionReduced ? 'reduce' : 'no-preference',
+    // Compressing the bundle takes the dev server longer than sending it.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: { cookies: [], origins: [{ origin: DEV_SERVER_ORIGIN, localStorage }] },
   });
