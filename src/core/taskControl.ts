@@ -6,6 +6,9 @@ export interface TaskControl<TProgress> {
   onProgress: (progress: TProgress) => void;
 }
 
+/** Its progress is the completed fraction, from 0 to 1. */
+export type FractionControl = TaskControl<number>;
+
 /** React Native's `AbortSignal` has no `throwIfAborted` method. */
 export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('signal.aborted is true; the task was cancelled');
@@ -23,4 +26,16 @@ export async function runSteps<TItem>(
     throwIfAborted(signal);
     await runStep(item, index);
   }
+}
+
+/** Like `runSteps`, and reports the completed fraction after each step. */
+export function runStepsWithProgress<TItem>(
+  items: readonly TItem[],
+  { signal, onProgress }: FractionControl,
+  runStep: (item: TItem) => void | Promise<void>,
+): Promise<void> {
+  return runSteps(items, signal, async (item, index) => {
+    await runStep(item);
+    onProgress((index + 1) / items.length);
+  });
 }

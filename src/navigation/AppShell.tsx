@@ -4,11 +4,11 @@ import { useTheme } from 'styled-components/native';
 
 import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { CaptureProvider } from '@/features/capture/presentation/CaptureProvider';
-import { CaptureSheets } from '@/features/capture/presentation/CaptureSheets';
+import { CaptureSheets } from '@/features/capture/presentation/sheets/CaptureSheets';
 import { ProProvider } from '@/features/pro/presentation/ProProvider';
 import { PurchaseSheet } from '@/features/pro/presentation/PurchaseSheet';
 import { ReceiptsProvider } from '@/features/receipts/presentation/ReceiptsProvider';
-import { useRecurringCatchUp } from '@/features/recurring/presentation/useRecurringCatchUp';
+import { useOccurrenceGeneration } from '@/features/recurring/presentation/useOccurrenceGeneration';
 import { SyncProvider } from '@/features/sync/presentation/SyncProvider';
 
 import { RootNavigator } from './RootNavigator';
@@ -24,7 +24,7 @@ function useNavigationTheme(): Theme {
 
 /** Mounts the features that outlive a screen. Each provider creates its store from the services. */
 export function AppShell(): ReactElement {
-  useRecurringCatchUp();
+  useOccurrenceGeneration();
 
   return (
     <NavigationContainer theme={useNavigationTheme()}>

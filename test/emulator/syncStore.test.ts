@@ -36,9 +36,9 @@ beforeEach(async () => {
   phone = await openApp({ receipts: [receipt] });
   tablet = await openApp({});
   await phone.store.getState().turnOnCloud();
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
   await tablet.store.getState().joinCloud(phone.store.getState().recoveryCode ?? '');
-  await tablet.store.getState().syncNow();
+  await tablet.store.getState().requestSync();
 });
 
 afterEach(async () => {
@@ -61,9 +61,9 @@ it('delivers an edit through the snapshot listener', async () => {
 
 it('pauses the other device after the recovery code is replaced', async () => {
   await phone.store.getState().replaceRecoveryCode();
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
 
-  await tablet.store.getState().syncNow();
+  await tablet.store.getState().requestSync();
 
   expect([phone, tablet].map(({ store }) => store.getState().failureCause)).toEqual([
     null,

@@ -1,6 +1,6 @@
 import type { Language, TaxCountry } from '@/core/records/fields';
 import type { CustomMileageRate } from '@/core/records/taxSetting';
-import type { TripFormContext } from '@/features/mileage/domain/tripFormValues';
+import type { TripFormContext } from '@/features/mileage/domain/form/tripFormValues';
 import { COUNTRY_PROFILES } from '@/features/tax/domain/countryProfiles';
 import { createNumberFormatters } from '@/infrastructure/localization/createNumberFormatters';
 

@@ -1,7 +1,7 @@
 import { createRecognitionStore } from '@/features/capture/data/createRecognitionStore';
 import { resetFailedRecognition } from '@/features/capture/data/recognizeReceipt';
-import { createPreviewCache } from '@/features/receipts/data/createPreviewCache';
-import type { PreviewRequest } from '@/features/receipts/data/previewFiles';
+import { createPreviewCache } from '@/features/receipts/data/rendering/createPreviewCache';
+import type { PreviewRequest } from '@/features/receipts/data/rendering/previewFiles';
 
 import { createJpegBytes } from '../factories/documentBytes';
 import { createReceipt } from '../factories/records';
@@ -25,7 +25,7 @@ function startPreview(services: TestServices): void {
 }
 
 /** Launches the app `launchCount` times. Each launch ends inside the renderer, as a crash does. */
-async function crashInRenderer(
+async function simulateRendererCrashes(
   launchCount: number,
   startOperation: (services: TestServices) => void,
 ): Promise<void> {
@@ -51,7 +51,7 @@ describe('recognition', () => {
     [1, 'completed'],
     [2, 'failed'],
   ])('after %i crashed launches ends as %s', async (launchCount, expectedStatus) => {
-    await crashInRenderer(launchCount, startRecognition);
+    await simulateRendererCrashes(launchCount, startRecognition);
 
     startRecognition(device);
     await jest.runAllTimersAsync();
@@ -60,7 +60,7 @@ describe('recognition', () => {
   });
 
   it('reads the file again when the user retries it', async () => {
-    await crashInRenderer(2, startRecognition);
+    await simulateRendererCrashes(2, startRecognition);
     startRecognition(device);
     await jest.runAllTimersAsync();
 
@@ -76,7 +76,7 @@ describe('a thumbnail', () => {
     [1, 'ready'],
     [2, 'unrenderable'],
   ])('after %i crashed launches is %s', async (launchCount, expectedKind) => {
-    await crashInRenderer(launchCount, startPreview);
+    await simulateRendererCrashes(launchCount, startPreview);
 
     const preview = await createPreviewCache(device).loadPreview(previewRequest);
 

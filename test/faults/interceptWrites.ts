@@ -2,16 +2,16 @@ import type { FakeServices } from '../fakes/createFakeServices';
 
 type DeviceStorage = Pick<FakeServices, 'keyValueStorage' | 'fileSystem' | 'incomingFileSource'>;
 
-/** Returns the same storage, but calls `beforeWrite`, which may throw, before each write. */
+/** Returns the same storage, but calls `onBeforeWrite`, which may throw, before each write. */
 export function interceptWrites(
   { keyValueStorage, fileSystem, incomingFileSource }: DeviceStorage,
-  beforeWrite: () => void,
+  onBeforeWrite: () => void,
 ): DeviceStorage {
   function interceptWrite<TParameters extends unknown[]>(
     runWrite: (...parameters: TParameters) => Promise<void>,
   ): (...parameters: TParameters) => Promise<void> {
     return async (...parameters) => {
-      beforeWrite();
+      onBeforeWrite();
       await runWrite(...parameters);
     };
   }

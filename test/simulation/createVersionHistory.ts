@@ -8,6 +8,8 @@ interface UserChange {
   record: SyncedRecord;
   /** True if a user changed the record again on a device that had received this change. */
   isSuperseded: boolean;
+  /** True for a seeded or generated record that no user operation has changed. */
+  isInitialVersion: boolean;
 }
 
 /** Tracks which user change each record version descends from, without using its timestamp. */
@@ -37,7 +39,7 @@ export function createVersionHistory(): VersionHistory {
   }
 
   function addUserChange(record: SyncedRecord): UserChange {
-    const userChange = { record, isSuperseded: false };
+    const userChange = { record, isSuperseded: false, isInitialVersion: !isUserOperationRunning };
     userChanges.push(userChange);
     return userChange;
   }

@@ -1,14 +1,28 @@
 import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
 import assert from 'node:assert/strict';
 
-import { countPendingRecords, listReportedRecords } from '@/features/sync/data/syncBacklog';
+import { getLocalCalendarDate } from '@/core/calendarDate';
+import { getOccurrenceId } from '@/features/recurring/domain/occurrences';
+import { listOccurrenceDates } from '@/features/recurring/domain/schedule';
+import { countPendingRecords, listReportedRecords } from '@/features/sync/data/engine/syncBacklog';
 
 import type { SimulationResult } from './runSchedule';
 import type { Schedule } from './schedules';
+import { listGeneratedDates } from '../factories/recurringRent';
 import { listReceipts } from '../support/sync/deviceReceipts';
 
 /** The fields that the user operations set and no automatic change modifies, except a purge. */
-const USER_FIELD_NAMES = ['deletedAt', 'note', 'fileHash', 'name', 'purpose', 'value'];
+const USER_FIELD_NAMES = [
+  'deletedAt',
+  'note',
+  'fileHash',
+  'name',
+  'purpose',
+  'value',
+  'template',
+  'endDate',
+];
 
 function assertDevicesConverged({ devices, newDevice }: SimulationResult): void {
   for (const { listDocuments, services, engine } of devices) {
@@ -29,7 +43,10 @@ function assertNoUserChangeLost({ newDevice, history }: SimulationResult): void 
   for (const record of finalRecords) {
     const origin = history.findOrigin(record);
     assert(origin && !origin.isSuperseded, `A change to ${record.id} was reverted`);
-    const fieldNames = 'isPurged' in record && record.isPurged ? ['deletedAt'] : USER_FIELD_NAMES;
+    const isPurged = 'isPurged' in record && record.isPurged;
+    // An unedited occurrence is removed if its recurring entry was ended on another device.
+    if (isPurged && origin.isInitialVersion) continue;
+    const fieldNames = isPurged ? ['deletedAt'] : USER_FIELD_NAMES;
     expect(pick(record, fieldNames)).toEqual(pick(origin.record, fieldNames));
   }
 }
@@ -40,6 +57,23 @@ function assertNoOrphanedReceipt({ newDevice }: SimulationResult): void {
     const folder = newDevice.services.database.folders.getRecord(folderId);
     assert(folder?.deletedAt === null, `Receipt ${id} is in a missing or deleted folder`);
   }
+}
+
+function assertNoMissingOccurrence({ devices }: SimulationResult): void {
+  for (const { database, clock } of devices.map(({ services }) => services)) {
+    const [entry] = database.recurringEntries.getRecords();
+    assert(entry, 'The recurring entry is lost');
+    const lastDate = entry.endDate ?? getLocalCalendarDate(clock.getTimestamp());
+    for (const date of listOccurrenceDates(entry, lastDate)) {
+      const occurrence = database.receipts.getRecord(getOccurrenceId(entry, date));
+      assert(occurrence, `The occurrence on ${date} is missing`);
+    }
+  }
+}
+
+function assertNoDuplicateOccurrence({ newDevice }: SimulationResult): void {
+  const dates = listGeneratedDates(newDevice.services);
+  expect(dates).toEqual(uniq(dates));
 }
 
 async function assertNoFileLost(
@@ -66,5 +100,7 @@ export async function assertInvariants(
   assertDevicesConverged(result);
   assertNoUserChangeLost(result);
   assertNoOrphanedReceipt(result);
+  assertNoMissingOccurrence(result);
+  assertNoDuplicateOccurrence(result);
   await assertNoFileLost(result, schedule);
 }

@@ -1,4 +1,4 @@
-import type { SyncConnection } from '@/features/sync/data/openSyncEngine';
+import type { SyncConnection } from '@/features/sync/data/engine/openSyncEngine';
 
 import type { Injection, Step } from './schedules';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';

@@ -12,6 +12,7 @@ import { purgeReceipts } from '@/features/receipts/data/purgeReceipts';
 import { getReceiptText } from '@/features/receipts/data/receiptTexts';
 import { restoreReceipts } from '@/features/receipts/data/restoreReceipts';
 import { isInTrash } from '@/features/receipts/domain/trash';
+import { changeRecurringAmount, endRecurrence } from '@/features/recurring/data/editRecurrence';
 import { updateTaxSettings } from '@/features/settings/data/taxSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
@@ -89,6 +90,15 @@ export const USER_OPERATIONS = {
         .getRecords()
         .map((trip) => stampUserEdit({ ...trip, purpose: text }, clock.getTimestamp())),
     })),
+
+  async editRecurringEntry(services, { choice }) {
+    for (const { id } of services.database.recurringEntries
+      .getRecords()
+      .filter(({ endDate }) => endDate === null)) {
+      if (choice === 0) await endRecurrence(services, id);
+      else await changeRecurringAmount(services, id, choice * 10_000);
+    }
+  },
 
   editTaxSetting: (services, { choice }) =>
     updateTaxSettings(services, { vatPeriods: [{ startYear: 2024 + choice, chargesVat: true }] }),

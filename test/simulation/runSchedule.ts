@@ -1,6 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { createDeterministicId } from '@/core/records/createDeterministicId';
+import { addDueOccurrences } from '@/features/recurring/data/addDueOccurrences';
+import type { SyncConnection } from '@/features/sync/data/engine/openSyncEngine';
 import type { NasConnection } from '@/infrastructure/services/syncServices';
 
 import { createVersionHistory, type VersionHistory } from './createVersionHistory';
@@ -8,6 +10,7 @@ import { openSimulatedDevice, type SimulatedDevice } from './openSimulatedDevice
 import { AUTOMATIC_OPERATIONS, type OperationName, USER_OPERATIONS } from './operations';
 import type { DeviceIndex, Schedule, Step } from './schedules';
 import { createFolder, createTrip } from '../factories/records';
+import { createRentEntry } from '../factories/recurringRent';
 import { createFakeClock, TEST_TIMESTAMP } from '../fakes/createFakeClock';
 import { createMemoryCloudTarget } from '../fakes/createMemoryCloudTarget';
 import { createMemoryNasServer, NAS_LOGIN } from '../fakes/createMemoryNasServer';
@@ -20,6 +23,13 @@ const CLOUD_PAGE_SIZE = 2;
 const OPERATIONS = { ...USER_OPERATIONS, ...AUTOMATIC_OPERATIONS };
 const DEFAULT_FOLDER = createFolder({ id: createDeterministicId('folder'), updatedAt: 0 });
 const TRIP = createTrip({ id: createDeterministicId('trip') });
+/** One occurrence is due at the start, and the next three days later. */
+const RECURRING_ENTRY = {
+  ...createRentEntry(DEFAULT_FOLDER, '2026-10-21'),
+  id: createDeterministicId('recurringEntry'),
+};
+/** Each round distributes the changes that the downloads of the previous round caused. */
+const FINAL_ROUND_COUNT = 4;
 
 export interface SimulationResult {
   devices: readonly EngineDevice[];
@@ -27,6 +37,20 @@ export interface SimulationResult {
   newDevice: EngineDevice;
   history: VersionHistory;
   nas: NasConnection;
+}
+
+async function runFinalSyncs(
+  devices: readonly EngineDevice[],
+  connection: SyncConnection,
+): Promise<void> {
+  for (let roundIndex = 0; roundIndex < FINAL_ROUND_COUNT; roundIndex += 1) {
+    for (const device of devices) {
+      device.connection = connection;
+      device.engine.clearFailedTransfers();
+      await device.runSync();
+      await addDueOccurrences(device.services);
+    }
+  }
 }
 
 /** Runs the steps on three devices whose clocks are an hour apart, then syncs without faults. */
@@ -63,6 +87,7 @@ export async function runSchedule({ targetKind, steps }: Schedule): Promise<Simu
   async function runStep({ delayMs, deviceIndex, action }: Step): Promise<void> {
     for (const { services } of devices) services.clock.advanceTime(delayMs);
     const device = devices[deviceIndex];
+    await addDueOccurrences(device.services);
     if (action.kind === 'operation') return runOperation(device, action.name, action.choice);
 
     // A concurrent step can select the device whose run it interrupts.
@@ -77,19 +102,14 @@ export async function runSchedule({ targetKind, steps }: Schedule): Promise<Simu
   }
 
   const devices = [
-    await openDevice(0, { trips: [TRIP] }),
+    await openDevice(0, { trips: [TRIP], recurringEntries: [RECURRING_ENTRY] }),
     await openDevice(1, { taxSettings: { baseCurrency: 'USD' } }),
     await openDevice(2, { taxSettings: { baseCurrency: 'CHF' } }),
   ] as const;
   await runOperation(devices[0], 'addReceipt', 0);
   await runSteps(steps);
+  await runFinalSyncs(devices, finalConnection);
 
-  // One round uploads every change, one the resulting automatic changes, and one distributes them.
-  for (const device of [...devices, ...devices, ...devices]) {
-    device.connection = finalConnection;
-    device.engine.clearFailedTransfers();
-    await device.runSync();
-  }
   const newDevice = await openEngineDevice(finalConnection);
   await newDevice.runSync();
   return { devices, newDevice, history, nas };

@@ -14,7 +14,7 @@ export type TaskState<TProgress> =
 
 interface TaskCompletion {
   /** If true, the app may have locked meanwhile, and a system sheet would open above the lock. */
-  wasInBackground: boolean;
+  hasEnteredBackground: boolean;
 }
 
 interface CancellableTask<TProgress> {
@@ -55,9 +55,9 @@ export function useCancellableTask<TProgress>(): CancellableTask<TProgress> {
         if (controllerRef.current === controller) setTaskState({ kind: 'running', progress });
       }, PROGRESS_INTERVAL_MS);
 
-      let wasInBackground = false;
+      let hasEnteredBackground = false;
       const unsubscribe = appLifecycle.subscribeToState((state) => {
-        if (state === 'background') wasInBackground = true;
+        if (state === 'background') hasEnteredBackground = true;
       });
 
       runTask({ signal, onProgress })
@@ -66,7 +66,7 @@ export function useCancellableTask<TProgress>(): CancellableTask<TProgress> {
           (result) => {
             if (signal.aborted) return;
             endTask({ kind: 'idle' });
-            onSuccess(result, { wasInBackground });
+            onSuccess(result, { hasEnteredBackground });
           },
           (error: unknown) => {
             if (!signal.aborted) endTask({ kind: 'failed', error });

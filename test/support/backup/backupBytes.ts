@@ -1,6 +1,6 @@
-import { createBackup } from '@/features/backup/data/createBackup';
-import type { RestorePlan } from '@/features/backup/data/planRestore';
-import { restoreBackup, type RestoreResult } from '@/features/backup/data/restoreBackup';
+import { createBackup } from '@/features/backup/data/creation/createBackup';
+import type { RestorePlan } from '@/features/backup/data/restore/planRestore';
+import { restoreBackup, type RestoreResult } from '@/features/backup/data/restore/restoreBackup';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
 import { createPickedFile } from '../../factories/createPickedFile';

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, type Unzipped, unzipSync, zipSync } from 'fflate';
 
-import { type Manifest, MANIFEST_NAME } from '@/features/backup/domain/manifest';
+import { type Manifest, MANIFEST_NAME } from '@/features/backup/domain/format/manifest';
 
 import { nodeCrypto } from '../../fakes/nodeCrypto';
 

@@ -1,5 +1,5 @@
 import { sortById } from '@/core/records/sortById';
-import type { BackupRecords } from '@/features/backup/domain/backupRecords';
+import type { BackupRecords } from '@/features/backup/domain/format/backupRecords';
 import { getReceiptText } from '@/features/receipts/data/receiptTexts';
 import type { AppServices } from '@/infrastructure/services/appServices';
 

@@ -33,7 +33,7 @@ export async function runExport(
     period: { type: 'year', year: 2026 },
     folderIds: services.database.folders.getRecords().map((folder) => folder.id),
     csvDialect: getDefaultCsvDialect(language),
-    includesImages: false,
+    hasImages: false,
     ...overrides,
   };
   const localizer = createLocalizer(language, 'DE');

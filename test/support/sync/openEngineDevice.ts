@@ -1,13 +1,13 @@
 import sortBy from 'lodash/sortBy';
 
 import { SYNC_COLLECTIONS, type SyncDocument } from '@/core/records/syncDocument';
-import { createLocalDocument } from '@/features/sync/data/localDocuments';
+import { createLocalDocument } from '@/features/sync/data/engine/localDocuments';
 import {
   openSyncEngine,
   type SyncConnection,
   type SyncEngine,
   type SyncRunOptions,
-} from '@/features/sync/data/openSyncEngine';
+} from '@/features/sync/data/engine/openSyncEngine';
 
 import type { FakeServices } from '../../fakes/createFakeServices';
 import { createMemoryCloudTarget } from '../../fakes/createMemoryCloudTarget';

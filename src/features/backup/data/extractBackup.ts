@@ -1,21 +1,22 @@
 import sumBy from 'lodash/sumBy';
 
+import { type FractionControl, runStepsWithProgress } from '@/core/taskControl';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { ArchiveEntry, Archiver, FileSystem } from '@/infrastructure/services/storageServices';
 import { assertFreeSpace } from '@/infrastructure/storage/freeSpace';
 import { isDiskFullError } from '@/infrastructure/storage/isDiskFullError';
 import { verifyFile } from '@/infrastructure/storage/verifyFile';
 
-import { findBackupRoot } from '../domain/findBackupRoot';
-import { InvalidBackupError } from '../domain/InvalidBackupError';
+import { createStageControl } from '../domain/createStageControl';
+import { findBackupRoot } from '../domain/format/findBackupRoot';
+import { InvalidBackupError } from '../domain/format/InvalidBackupError';
 import {
   type Manifest,
   MANIFEST_NAME,
   type ManifestFile,
   MAX_JSON_BYTE_COUNT,
   parseManifest,
-} from '../domain/manifest';
-import { createStageControl, type FractionControl, runStepsWithProgress } from '../domain/progress';
+} from '../domain/format/manifest';
 
 export interface ExtractedBackup {
   /** The directory that the paths in `manifest` are relative to. */

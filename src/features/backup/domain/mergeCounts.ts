@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { isActiveRecord, type SyncedRecord } from '@/core/records/syncedRecord';
 import { isInTrash } from '@/features/receipts/domain/trash';
 
-import type { BackupRecords, BackupTableName } from './backupRecords';
+import type { BackupRecords, BackupTableName } from './format/backupRecords';
 import type { MergeAction, RecordMerge } from './mergeRules';
 
 export type BackupMerges = {

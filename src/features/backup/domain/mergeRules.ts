@@ -47,8 +47,8 @@ export function mergeTaxSetting(
   backupSetting: TaxSetting,
   now: number,
 ): RecordMerge<TaxSetting> | null {
-  const areOnboardingValues = localSetting?.updatedAt === 0 && backupSetting.updatedAt === 0;
-  if (areOnboardingValues && !isEqual(localSetting.value, backupSetting.value)) {
+  const hasOnlyOnboardingValues = localSetting?.updatedAt === 0 && backupSetting.updatedAt === 0;
+  if (hasOnlyOnboardingValues && !isEqual(localSetting.value, backupSetting.value)) {
     return { action: 'update', record: stampAutomaticChange(backupSetting) };
   }
   return mergeRecord(localSetting, backupSetting, now);

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 
-import type { BackupRecords } from './backupRecords';
+import type { BackupRecords } from './format/backupRecords';
 
 /**
  * Separates the records that a restore stores last. A recurring entry would generate the receipts

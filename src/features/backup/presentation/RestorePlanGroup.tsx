@@ -7,7 +7,7 @@ import { AmountText } from '@/components/text/AmountText';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import type { Tone } from '@/infrastructure/theme/colors';
 
-import type { RestorePlan } from '../data/planRestore';
+import type { RestorePlan } from '../data/restore/planRestore';
 
 const ROW_ICONS = {
   receipts: 'receipt-text-outline',

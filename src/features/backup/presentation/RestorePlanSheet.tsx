@@ -7,7 +7,7 @@ import { getLocalCalendarDate } from '@/core/calendarDate';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { RestorePlanGroup } from './RestorePlanGroup';
-import type { RestorePlan } from '../data/planRestore';
+import type { RestorePlan } from '../data/restore/planRestore';
 
 interface RestorePlanSheetProps {
   /** Null hides the sheet. */

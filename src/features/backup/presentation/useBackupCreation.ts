@@ -4,8 +4,8 @@ import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { type TaskState, useCancellableTask } from '@/components/tasks/useCancellableTask';
 import { useServices } from '@/infrastructure/services/useServices';
 
-import { createBackup, type CreatedBackup } from '../data/createBackup';
-import { shareBackup } from '../data/shareBackup';
+import { createBackup, type CreatedBackup } from '../data/creation/createBackup';
+import { shareBackup } from '../data/creation/shareBackup';
 import { hasOmissions } from '../domain/backupOmissions';
 
 interface BackupCreation {
@@ -37,9 +37,9 @@ export function useBackupCreation(): BackupCreation {
   function startBackup(): void {
     startTask(
       (control) => createBackup(services, control),
-      (backup, { wasInBackground }) => {
+      (backup, { hasEnteredBackground }) => {
         // After time in the background, the share sheet could open above the app lock.
-        if (wasInBackground || hasOmissions(backup)) setPendingBackup(backup);
+        if (hasEnteredBackground || hasOmissions(backup)) setPendingBackup(backup);
         else startSharing(backup);
       },
     );

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { type CalendarDate, convertToLocalDate, getLocalCalendarDate } from '@/core/calendarDate';
 import { useDeviceSetting } from '@/features/settings/presentation/useDeviceSetting';
+import { useSyncSelector } from '@/features/sync/presentation/useSyncSelector';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { useServices } from '@/infrastructure/services/useServices';
@@ -12,7 +13,6 @@ import { useRecords } from '@/infrastructure/storage/useRecords';
 
 import { useOriginalTotals } from './useOriginalTotals';
 import { listReceiptsWithNewFile } from '../domain/listReceiptsWithNewFile';
-import { useSyncSelector } from '@/features/sync/presentation/useSyncSelector';
 
 interface BackupStatus {
   lastBackupAt: number | null;

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import type { Receipt } from '@/core/records/receipt';
 import { useServices } from '@/infrastructure/services/useServices';
 
-import { measureOriginals, type OriginalTotals } from '../data/measureOriginals';
+import { measureOriginals, type OriginalTotals } from '../data/creation/measureOriginals';
 
 /** Measures the files of `receipts` while the screen has focus. Returns null while unknown. */
 export function useOriginalTotals(receipts: readonly Receipt[] | null): OriginalTotals | null {

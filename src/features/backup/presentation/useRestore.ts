@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { useToast } from '@/components/overlays/useToast';
 import { type TaskState, useCancellableTask } from '@/components/tasks/useCancellableTask';
+import type { FractionControl } from '@/core/taskControl';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import type { PickedFile } from '@/infrastructure/services/captureServices';
 import { useServices } from '@/infrastructure/services/useServices';
 
-import type { RestorePlan } from '../data/planRestore';
-import { restoreBackup, type RestoreResult } from '../data/restoreBackup';
-import type { FractionControl } from '../domain/progress';
+import type { RestorePlan } from '../data/restore/planRestore';
+import { restoreBackup, type RestoreResult } from '../data/restore/restoreBackup';
 
 type RestoreStage =
   | { kind: 'checking' }

@@ -21,7 +21,7 @@ describe('an original that was damaged after its upload to the NAS', () => {
     device = await testbed.openDevice();
     fileHash = (await addReceiptWithFile(device, 'Summe 23,80')).fileHash;
     await device.store.getState().turnOnNas(NAS_LOGIN);
-    await device.store.getState().syncNow();
+    await device.store.getState().requestSync();
     await corruptOriginal(device.services, fileHash);
   });
 

@@ -9,8 +9,8 @@ import { SectionHeader } from '@/components/screen/SectionHeader';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { CheckRow } from './CheckRow';
-import type { DataCheckReport } from '../data/checkData';
 import { NasRepairBanners } from './NasRepairBanners';
+import type { DataCheckReport } from '../data/checkData';
 
 const STATUS_ICONS = {
   unchecked: { icon: 'shield-search', tone: 'accent' },

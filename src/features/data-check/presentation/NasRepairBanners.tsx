@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
 import type { NasRepairResult } from '@/features/sync/data/repairFilesFromNas';
-import { describeFailureWithAdvice } from '@/features/sync/presentation/failureMessages';
+import { formatFailureWithAdvice } from '@/features/sync/presentation/failureMessages';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 export function NasRepairBanners({ repairedHashes, failureCause }: NasRepairResult): ReactElement {
@@ -22,7 +22,7 @@ export function NasRepairBanners({ repairedHashes, failureCause }: NasRepairResu
           tone="warning"
           icon="nas"
           title={translate('dataCheck.nasRepair.failed')}
-          message={describeFailureWithAdvice(translate, failureCause, 'nas')}
+          message={formatFailureWithAdvice(translate, failureCause, 'nas')}
         />
       )}
     </>

@@ -1,9 +1,8 @@
-import type { TaskControl } from '@/core/taskControl';
-import { findLocalOriginal } from '@/features/receipts/data/findLocalOriginal';
+import { type FractionControl, runStepsWithProgress } from '@/core/taskControl';
+import { findLocalOriginal } from '@/features/receipts/data/files/findLocalOriginal';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { isDiskFullError } from '@/infrastructure/storage/isDiskFullError';
 
-import { runStage } from './exportProgress';
 import { createPathAllocator } from '../domain/createPathAllocator';
 import type { ExportContent, ExportEntry, FileProblem } from '../domain/exportContent';
 
@@ -17,13 +16,13 @@ interface CopiedOriginals {
 export async function copyOriginals(
   services: AppServices,
   { content, directoryUri }: { content: ExportContent; directoryUri: string },
-  control: TaskControl<number>,
+  control: FractionControl,
 ): Promise<CopiedOriginals> {
   const { fileSystem } = services;
   const allocatePath = createPathAllocator(content.folders.values());
   const result: CopiedOriginals = { filePaths: new Map(), fileProblems: new Map() };
 
-  await runStage(content.entries, control, async (entry) => {
+  await runStepsWithProgress(content.entries, control, async (entry) => {
     if (entry.receipt.fileHash === null) return;
     const original = await findLocalOriginal(services, entry.receipt);
     if (!original) {

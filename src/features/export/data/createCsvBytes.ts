@@ -1,8 +1,7 @@
 import chunk from 'lodash/chunk';
 
-import type { TaskControl } from '@/core/taskControl';
+import { type FractionControl, runStepsWithProgress } from '@/core/taskControl';
 
-import { runStage } from './exportProgress';
 import type { CsvDialect } from '../domain/csv/csvDialects';
 import { type CsvColumn, formatCsvHeader, formatCsvRows } from '../domain/csv/formatCsv';
 
@@ -16,10 +15,10 @@ interface CsvFile<TItem> {
 
 export async function createCsvBytes<TItem>(
   { items, columns, dialect }: CsvFile<TItem>,
-  control: TaskControl<number>,
+  control: FractionControl,
 ): Promise<Uint8Array> {
   const parts = [formatCsvHeader(columns, dialect)];
-  await runStage(chunk(items, ROWS_PER_STEP), control, (batch) => {
+  await runStepsWithProgress(chunk(items, ROWS_PER_STEP), control, (batch) => {
     parts.push(formatCsvRows(batch, columns, dialect));
   });
   return new TextEncoder().encode(parts.join(''));

@@ -27,7 +27,7 @@ it.each([
 
 describe.each(EXPORT_FORMATS)('a %s export', (format) => {
   it('leaves only the exported file in the cache', async () => {
-    const { uri } = await runExport(services, { format, includesImages: true });
+    const { uri } = await runExport(services, { format, hasImages: true });
 
     expect(listCacheUris(services)).toEqual([uri]);
   });
@@ -37,7 +37,7 @@ describe.each(EXPORT_FORMATS)('a %s export', (format) => {
 
     await runExport(services, {
       format,
-      includesImages: true,
+      hasImages: true,
       onProgress: ({ fraction }) => fractions.push(fraction),
     });
 
@@ -48,7 +48,7 @@ describe.each(EXPORT_FORMATS)('a %s export', (format) => {
   it('rejects instead of skipping files when the disk becomes full', async () => {
     jest.spyOn(services.fileSystem, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
 
-    await expect(runExport(services, { format, includesImages: true })).rejects.toThrow('ENOSPC');
+    await expect(runExport(services, { format, hasImages: true })).rejects.toThrow('ENOSPC');
   });
 });
 
@@ -65,7 +65,7 @@ it.each([
 
     const exportPromise = runExport(services, {
       format,
-      includesImages: true,
+      hasImages: true,
       signal: controller.signal,
       onProgress: ({ stage }) => stage === cancelledStage && controller.abort(),
     });

@@ -7,11 +7,11 @@ import type { AppServices } from '@/infrastructure/services/appServices';
 import { createShareableFile } from '@/infrastructure/storage/createShareableFile';
 
 import type { ExportProgress } from './exportProgress';
+import { hasUnreadableRecords } from './hasUnreadableRecords';
 import { writeArchive } from './writeArchive';
 import { writeReport } from './writeReport';
 import { createExportContent, type FileProblems } from '../domain/exportContent';
 import { type ExportOptions, getExportFileName } from '../domain/exportOptions';
-import { hasUnreadableRecords } from './hasUnreadableRecords';
 
 export interface ExportedFile {
   uri: string;
@@ -22,7 +22,7 @@ export interface ExportedFile {
 
 const WRITERS = { zip: writeArchive, pdf: writeReport };
 
-/** Rejects after a failed write or a cancellation, and then leaves no file behind. */
+/** Rejects after a failed write or a cancellation, and then removes the partial file. */
 export async function createExport(
   services: AppServices,
   { options, localizer }: { options: ExportOptions; localizer: Localizer },

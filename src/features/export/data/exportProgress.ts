@@ -1,4 +1,4 @@
-import { runSteps, type TaskControl } from '@/core/taskControl';
+import type { FractionControl, TaskControl } from '@/core/taskControl';
 
 type ExportStage = 'files' | 'tables' | 'archive';
 
@@ -14,7 +14,7 @@ export function createStageControl(
   { signal, onProgress }: TaskControl<ExportProgress>,
   stage: ExportStage,
   [start, end]: [start: number, end: number],
-): TaskControl<number> {
+): FractionControl {
   return {
     signal,
     onProgress: (stageFraction) =>
@@ -23,18 +23,6 @@ export function createStageControl(
 }
 
 /** For work that can be cancelled but is too short to report. */
-export function createSilentControl(signal: AbortSignal): TaskControl<number> {
+export function createSilentControl(signal: AbortSignal): FractionControl {
   return { signal, onProgress: () => {} };
-}
-
-/** Like `runSteps`, and reports the completed fraction before each step. */
-export function runStage<TItem>(
-  items: readonly TItem[],
-  { signal, onProgress }: TaskControl<number>,
-  runStep: (item: TItem) => void | Promise<void>,
-): Promise<void> {
-  return runSteps(items, signal, (item, index) => {
-    onProgress(index / items.length);
-    return runStep(item);
-  });
 }

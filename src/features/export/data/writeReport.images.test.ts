@@ -17,7 +17,7 @@ import type { TestServices } from '@test/support/openTestServices';
 
 import { createDocumentRenderer } from '../../../../dev/server/documents/createDocumentRenderer';
 
-const WITH_IMAGES = { format: 'pdf', includesImages: true } as const;
+const WITH_IMAGES = { format: 'pdf', hasImages: true } as const;
 /** 8 by 16 pixels. */
 const JPEG_BYTES = createJpegBytes('receipt');
 

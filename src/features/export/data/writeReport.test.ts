@@ -8,10 +8,10 @@ import {
   RENTAL_FOLDER,
 } from '@test/factories/figures';
 import { createFiledReceipt, createTrip } from '@test/factories/records';
+import { corruptPartition } from '@test/faults/corruptStorage';
 import { openExportServices } from '@test/support/export/openExportServices';
 import { readPdfPages } from '@test/support/export/readPdf';
 import { runExport } from '@test/support/export/runExport';
-import { corruptPartition } from '@test/faults/corruptStorage';
 
 async function exportPages(receipts: Receipt[]): Promise<string[]> {
   const services = await openExportServices({ receipts, trips: [createTrip()] });

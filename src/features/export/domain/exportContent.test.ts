@@ -18,7 +18,7 @@ function listExportedTrips(records: Partial<FigureSource>): Trip[] {
     period: { type: 'year', year: 2026 },
     folderIds: listDefaultFolderIds(source),
     csvDialect: 'comma',
-    includesImages: false,
+    hasImages: false,
   }).trips;
 }
 

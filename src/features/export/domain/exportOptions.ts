@@ -17,7 +17,7 @@ export interface ExportOptions {
   /** Applies to the ZIP archive. */
   csvDialect: CsvDialect;
   /** Applies to the PDF report. */
-  includesImages: boolean;
+  hasImages: boolean;
 }
 
 /** Returns `Bonfolio-2026.zip` or `Bonfolio-2026-Q2.pdf`. */

@@ -5,6 +5,7 @@ import type { Receipt } from '@/core/records/receipt';
 import { ProProvider } from '@/features/pro/presentation/ProProvider';
 import { createBusinessReceipt, PRIVATE_FOLDER } from '@test/factories/figures';
 import { createFiledReceipt, createReceipt } from '@test/factories/records';
+import { corruptPartition } from '@test/faults/corruptStorage';
 import { MISSING_FILE, openExportServices } from '@test/support/export/openExportServices';
 import { listCacheUris } from '@test/support/listCacheUris';
 import type { TestServices } from '@test/support/openTestServices';
@@ -12,7 +13,6 @@ import { pressControl } from '@test/support/screens/pressControl';
 import { renderComponent } from '@test/support/screens/renderComponent';
 
 import { ExportScreen } from './ExportScreen';
-import { corruptPartition } from '@test/faults/corruptStorage';
 
 function openProServices(receipts: Receipt[] = [createBusinessReceipt()]): Promise<TestServices> {
   return openExportServices({ receipts, deviceSettings: { proOwned: true } });

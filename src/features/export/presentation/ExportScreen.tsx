@@ -13,10 +13,10 @@ import { ExportSheets } from './ExportSheets';
 import { FolderChecklist } from './FolderChecklist';
 import { FormatSection } from './FormatSection';
 import { InboxWarning } from './InboxWarning';
+import { IncompleteExportBanner } from './IncompleteExportBanner';
 import { QuarterPicker } from './QuarterPicker';
 import { useExportSelection } from './useExportSelection';
 import { useExportTask } from './useExportTask';
-import { IncompleteExportBanner } from './IncompleteExportBanner';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const navigation = useNavigation();

@@ -13,8 +13,8 @@ import { EXPORT_FORMATS, MAX_IMAGE_RECEIPT_COUNT } from '../domain/exportOptions
 
 export function FormatSection({ selection }: { selection: ExportSelection }): ReactElement {
   const { translate } = useLocalizer();
-  const { options, canIncludeImages, changeChoices } = selection;
-  const limitKey = canIncludeImages ? 'dataExport.images.limit' : 'dataExport.images.overLimit';
+  const { options, isWithinImageLimit, changeChoices } = selection;
+  const limitKey = isWithinImageLimit ? 'dataExport.images.limit' : 'dataExport.images.overLimit';
 
   return (
     <>
@@ -41,9 +41,9 @@ export function FormatSection({ selection }: { selection: ExportSelection }): Re
             icon="image-multiple-outline"
             title={translate('dataExport.images.title')}
             subtitle={translate(limitKey, { limit: MAX_IMAGE_RECEIPT_COUNT })}
-            isChecked={options.includesImages}
-            isDisabled={!canIncludeImages}
-            onChange={(includesImages) => changeChoices({ includesImages })}
+            isChecked={options.hasImages}
+            isDisabled={!isWithinImageLimit}
+            onChange={(hasImages) => changeChoices({ hasImages })}
           />
         )}
       </ListGroup>

@@ -35,7 +35,7 @@ export interface ExportSelection {
   folderOptions: FolderOption[];
   counts: SelectionCounts;
   notices: SummaryNotice[];
-  canIncludeImages: boolean;
+  isWithinImageLimit: boolean;
   changeChoices: (changes: Partial<ExportChoices>) => void;
 }
 
@@ -49,7 +49,7 @@ export function useExportSelection(params: RootStackRoutes['Export']): ExportSel
     format: 'zip',
     folderIds: listDefaultFolderIds(source),
     csvDialect: getDefaultCsvDialect(language),
-    includesImages: false,
+    hasImages: false,
   }));
 
   const { year } = taxYear;
@@ -58,18 +58,18 @@ export function useExportSelection(params: RootStackRoutes['Export']): ExportSel
     quarter === null ? { type: 'year', year } : { type: 'quarter', year, quarter };
   const reportContext = useReportContext(source, createExportScope(source, { period, folderIds }));
   const counts = countSelection(reportContext.totals);
-  const canIncludeImages = counts.fileCount <= MAX_IMAGE_RECEIPT_COUNT;
-  const includesImages = choices.includesImages && canIncludeImages;
+  const isWithinImageLimit = counts.fileCount <= MAX_IMAGE_RECEIPT_COUNT;
+  const hasImages = choices.hasImages && isWithinImageLimit;
 
   return {
-    options: { format, period, folderIds, csvDialect, includesImages },
+    options: { format, period, folderIds, csvDialect, hasImages },
     scope: reportContext.scope,
     taxYear,
     quarter,
     folderOptions: listFolderOptions(source, period),
     counts,
     notices: listNotices(reportContext),
-    canIncludeImages,
+    isWithinImageLimit,
     changeChoices: (changes) => setChoices((previous) => ({ ...previous, ...changes })),
   };
 }

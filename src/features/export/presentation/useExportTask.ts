@@ -39,9 +39,9 @@ export function useExportTask(options: ExportOptions): ExportTask {
   function startExport(): void {
     startTask(
       (control) => createExport(services, { options, localizer }, control),
-      (file, { wasInBackground }) => {
+      (file, { hasEnteredBackground }) => {
         const hasOmissions = file.isIncomplete || file.fileProblems.size > 0;
-        if (wasInBackground || hasOmissions) setPendingFile(file);
+        if (hasEnteredBackground || hasOmissions) setPendingFile(file);
         else shareFile(file);
       },
     );

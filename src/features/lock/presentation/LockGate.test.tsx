@@ -40,7 +40,7 @@ async function openManualEntry(): Promise<void> {
   await pressControl('button', /^Enter manually/);
 }
 
-async function shareFileIn(): Promise<void> {
+async function receiveSharedFile(): Promise<void> {
   const { incomingFileSource } = services;
   incomingFileSource.receiveFiles([await createIncomingFile(services)]);
   await waitFor(async () => expect(await incomingFileSource.listIncomingFiles()).toEqual([]));
@@ -72,7 +72,7 @@ describe('after a cancelled prompt', () => {
   it('announces no toast', async () => {
     await renderApp(services);
 
-    await shareFileIn();
+    await receiveSharedFile();
 
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
@@ -103,8 +103,8 @@ describe('after unlocking', () => {
 
   it('reports all files that were shared while locked in one toast', async () => {
     await renderApp(services);
-    await shareFileIn();
-    await shareFileIn();
+    await receiveSharedFile();
+    await receiveSharedFile();
 
     await unlockApp();
 

@@ -3,8 +3,8 @@ import { createTrip } from '@test/factories/records';
 import { openTestServices, reopenTestServices } from '@test/support/openTestServices';
 
 import { saveTrip } from './saveTrip';
-import { createTripFormSchema } from '../domain/tripFormSchema';
-import { createTripValues } from '../domain/tripFormValues';
+import { createTripFormSchema } from '../domain/form/tripFormSchema';
+import { createTripValues } from '../domain/form/tripFormValues';
 
 const trip = createTrip({
   distance: '123',

@@ -3,7 +3,7 @@ import { type Trip, tripSchema } from '@/core/records/trip';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
 import { calculateAllowance } from '../domain/allowance';
-import type { TripValues } from '../domain/tripFormSchema';
+import type { TripValues } from '../domain/form/tripFormSchema';
 
 /** Saving restores a trip that another device deleted meanwhile, so that no input is lost. */
 export function saveTrip(

@@ -7,7 +7,7 @@ import type { CurrencyCode } from '@/core/currencies';
 import { calendarDateSchema } from '@/core/records/fields';
 import type { CustomMileageRate } from '@/core/records/taxSetting';
 
-import { createRateSchema } from './tripFormSchema';
+import { createRateSchema } from './form/tripFormSchema';
 
 type RateScope = Pick<CustomMileageRate, 'taxCountry' | 'vehicle'>;
 export type DatedRate = Pick<CustomMileageRate, 'startDate' | 'ratePerUnit'>;

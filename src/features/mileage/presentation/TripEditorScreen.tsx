@@ -22,7 +22,7 @@ import { RecentRoutes } from './editor/RecentRoutes';
 import { TripFields } from './editor/TripFields';
 import { useTripForm } from './editor/useTripForm';
 import { saveTrip } from '../data/saveTrip';
-import type { TripValues } from '../domain/tripFormSchema';
+import type { TripValues } from '../domain/form/tripFormSchema';
 
 export function TripEditorScreen({ route: { params } }: ScreenProps<'TripEditor'>): ReactElement {
   const navigation = useNavigation();

@@ -6,6 +6,7 @@ import {
 } from '@/features/settings/data/deviceSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { subscribeToForeground } from '@/infrastructure/services/subscribeToForeground';
+import type { Database } from '@/infrastructure/storage/openDatabase';
 
 import { requestOwnership, requestPrice, requestPurchase, requestRestore } from './billingRequests';
 import {
@@ -36,22 +37,23 @@ interface ProState {
 
 export type ProStore = StoreApi<ProState>;
 
+async function saveOwnership(database: Database, proOwned: boolean): Promise<'saved' | 'notSaved'> {
+  try {
+    await updateDeviceSettings(database, { proOwned });
+    return 'saved';
+  } catch {
+    return 'notSaved';
+  }
+}
+
 /** Ownership itself is the `proOwned` device setting. Only this store writes it. */
 export function createProStore({ appLifecycle, billing, database }: AppServices): ProStore {
   let confirmationCount = 0;
 
-  async function saveOwnership(proOwned: boolean): Promise<'saved' | 'notSaved'> {
-    try {
-      await updateDeviceSettings(database, { proOwned });
-      return 'saved';
-    } catch {
-      return 'notSaved';
-    }
-  }
-
   async function unlockPro(): Promise<PurchaseOutcome> {
     confirmationCount += 1;
-    if (!getDeviceSettings(database).proOwned && (await saveOwnership(true)) === 'notSaved') {
+    const { proOwned } = getDeviceSettings(database);
+    if (!proOwned && (await saveOwnership(database, true)) === 'notSaved') {
       store.setState({ notice: 'notSaved' });
       return 'notSaved';
     }
@@ -64,7 +66,7 @@ export function createProStore({ appLifecycle, billing, database }: AppServices)
   /** After a failed write, the next ownership check repeats the revocation. */
   async function revokePro(): Promise<void> {
     if (!getDeviceSettings(database).proOwned) return;
-    if ((await saveOwnership(false)) === 'saved') store.setState({ notice: 'refunded' });
+    if ((await saveOwnership(database, false)) === 'saved') store.setState({ notice: 'refunded' });
   }
 
   async function checkOwnership(): Promise<void> {

@@ -9,11 +9,11 @@ export function useOwnershipToast(): void {
   const { translate } = useLocalizer();
   const { showSuccess, showInfo } = useToast();
   const isProOwned = useDeviceSetting('proOwned');
-  const wasProOwnedRef = useRef(isProOwned);
+  const previousOwnershipRef = useRef(isProOwned);
 
   useEffect(() => {
-    if (isProOwned === wasProOwnedRef.current) return;
-    wasProOwnedRef.current = isProOwned;
+    if (isProOwned === previousOwnershipRef.current) return;
+    previousOwnershipRef.current = isProOwned;
     if (isProOwned) showSuccess(translate('pro.unlocked'));
     else showInfo(translate('pro.locked'));
   }, [isProOwned, showInfo, showSuccess, translate]);

@@ -28,15 +28,15 @@ function openDevices(): Promise<[EngineDevice, EngineDevice]> {
   });
 }
 
-async function runCatchUpInJanuary({ services }: EngineDevice): Promise<void> {
+async function addJanuaryOccurrences({ services }: EngineDevice): Promise<void> {
   services.clock.setTimestamp(new Date(2027, 0, 5).getTime());
   await addDueOccurrences(services);
 }
 
 it('keeps one receipt when two devices generate the same occurrence', async () => {
   const [phone, tablet] = await openDevices();
-  await runCatchUpInJanuary(phone);
-  await runCatchUpInJanuary(tablet);
+  await addJanuaryOccurrences(phone);
+  await addJanuaryOccurrences(tablet);
 
   await syncInOrder(phone, tablet, phone);
 
@@ -45,9 +45,9 @@ it('keeps one receipt when two devices generate the same occurrence', async () =
 
 it('keeps a deletion when another device generates the occurrence later', async () => {
   const [phone, tablet] = await openDevices();
-  await runCatchUpInJanuary(phone);
+  await addJanuaryOccurrences(phone);
   await deleteReceipts(phone.services, [januaryId]);
-  await runCatchUpInJanuary(tablet);
+  await addJanuaryOccurrences(tablet);
 
   await syncInOrder(phone, tablet);
 
@@ -57,7 +57,7 @@ it('keeps a deletion when another device generates the occurrence later', async 
 it('applies an amount that was changed elsewhere to the later occurrences only', async () => {
   const [phone, tablet] = await openDevices();
   await changeRecurringAmount(phone.services, entry.id, 80000);
-  await runCatchUpInJanuary(tablet);
+  await addJanuaryOccurrences(tablet);
 
   await syncInOrder(phone, tablet);
   await addDueOccurrences(tablet.services);
@@ -70,7 +70,7 @@ it('applies an amount that was changed elsewhere to the later occurrences only',
 it('removes an occurrence that was generated after the entry was ended elsewhere', async () => {
   const [phone, tablet] = await openDevices();
   await endRecurrence(phone.services, entry.id);
-  await runCatchUpInJanuary(tablet);
+  await addJanuaryOccurrences(tablet);
 
   await syncInOrder(phone, tablet);
   await addDueOccurrences(tablet.services);
@@ -82,7 +82,7 @@ it('removes an occurrence that was generated after the entry was ended elsewhere
 it('keeps an edited occurrence after the entry was ended elsewhere', async () => {
   const [phone, tablet] = await openDevices();
   await endRecurrence(phone.services, entry.id);
-  await runCatchUpInJanuary(tablet);
+  await addJanuaryOccurrences(tablet);
   await editNote(tablet, januaryId, 'Paid in cash');
 
   await syncInOrder(phone, tablet);

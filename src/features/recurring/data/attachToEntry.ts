@@ -21,9 +21,9 @@ export function attachToEntry(
   return saveChangesWithResult<AttachToEntryResult>(database, () => {
     const entry = database.receipts.getRecord(entryId);
     const storedImport = database.receipts.getRecord(importedReceipt.id);
-    if (entry?.fileHash !== null || !storedImport || ![entry, storedImport].every(isActiveRecord)) {
-      return { result: { kind: 'receiptChanged' } };
-    }
+    const isEntryAvailable = entry !== null && isActiveRecord(entry) && entry.fileHash === null;
+    const isImportAvailable = storedImport !== null && isActiveRecord(storedImport);
+    if (!isEntryAvailable || !isImportAvailable) return { result: { kind: 'receiptChanged' } };
 
     const now = clock.getTimestamp();
     const { ocrText } = getReceiptText(database, importedReceipt.id);

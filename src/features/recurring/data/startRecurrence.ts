@@ -3,11 +3,11 @@ import type { RecurrenceInterval, RecurringEntry } from '@/core/records/recurrin
 import { stampUserEdit } from '@/core/records/syncedRecord';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
-import { canRepeat } from '../domain/canRepeat';
+import { isRepeatable } from '../domain/isRepeatable';
 import { createTemplate } from '../domain/template';
 
 /**
- * Repeats the stored receipt with `receiptId`, which must satisfy `canRepeat`. A second call, also
+ * Repeats the stored receipt with `receiptId`, which must satisfy `isRepeatable`. A second call, also
  * on another device, replaces the entry instead of adding one.
  */
 export function startRecurrence(
@@ -17,7 +17,7 @@ export function startRecurrence(
 ): Promise<void> {
   return database.saveChanges(() => {
     const receipt = database.receipts.getRecord(receiptId);
-    if (!receipt || !canRepeat(receipt)) {
+    if (!receipt || !isRepeatable(receipt)) {
       throw new RangeError(`receiptId ${receiptId} has no receipt with a date and a grossAmount`);
     }
 

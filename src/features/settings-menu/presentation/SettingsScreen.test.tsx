@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import { getTaxSettings } from '@/features/settings/data/taxSettingsStore';
-import { writeSyncSecret } from '@/features/sync/data/syncSecrets';
+import { writeSyncSecret } from '@/features/sync/data/setup/syncSecrets';
 import { createReceipt } from '@test/factories/records';
 import {
   openTestServices,

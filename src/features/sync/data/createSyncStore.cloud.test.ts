@@ -128,7 +128,7 @@ describe('with a second device that joined before onboarding', () => {
     for (const user of testbed.cloudServer.users) user.isEntitled = false;
 
     await editNote(phone, receipt.id, 'Ink');
-    await phone.store.getState().syncNow();
+    await phone.store.getState().requestSync();
 
     expect(phone.store.getState()).toMatchObject({ status: 'idle', pendingRecordCount: 0 });
   });
@@ -146,7 +146,7 @@ describe('with a second device that joined before onboarding', () => {
     phone.network.failureCause = 'timeout';
 
     await phone.store.getState().replaceRecoveryCode();
-    await phone.store.getState().syncNow();
+    await phone.store.getState().requestSync();
 
     expect(phone.store.getState().recoveryCode).toBeNull();
   });
@@ -162,8 +162,8 @@ describe('with a second device that joined before onboarding', () => {
   describe('after the recovery code is replaced', () => {
     beforeEach(async () => {
       await phone.store.getState().replaceRecoveryCode();
-      await phone.store.getState().syncNow();
-      await tablet.store.getState().syncNow();
+      await phone.store.getState().requestSync();
+      await tablet.store.getState().requestSync();
     });
 
     it('shows the new code', () => {
@@ -195,7 +195,7 @@ describe('with a second device that joined before onboarding', () => {
     });
 
     it('keeps the receipts on both devices', async () => {
-      await tablet.store.getState().syncNow();
+      await tablet.store.getState().requestSync();
 
       expect([...listReceipts(phone), ...listReceipts(tablet)]).toEqual([receipt, receipt]);
     });

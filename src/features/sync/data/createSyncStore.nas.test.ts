@@ -44,7 +44,7 @@ it('shows the last success', () => {
 });
 
 it('leaves no timer running while idle', async () => {
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
 
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -84,7 +84,7 @@ it('syncs once after several quick edits', async () => {
 it('does not treat a download as a local change', async () => {
   await uploadToNas(createReceiptDocument());
 
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
   await jest.runAllTimersAsync();
 
   expect(countRuns(phone)).toBe(1);
@@ -109,7 +109,7 @@ it('shows the progress of slow file downloads', async () => {
 it('lists a reported record without pausing', async () => {
   await uploadToNas(createReceiptDocument({ id: receipt.id, date: 'yesterday' }));
 
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
 
   expect(phone.store.getState()).toMatchObject({
     status: 'idle',
@@ -120,7 +120,7 @@ it('lists a reported record without pausing', async () => {
 it('pauses for data from a newer app version', async () => {
   await uploadToNas({ formatVersion: 2 });
 
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
 
   expect(phone.store.getState()).toMatchObject({ status: 'paused', failureCause: 'newerFormat' });
 });
@@ -129,7 +129,7 @@ it('pauses when the device is full', async () => {
   await uploadToNas(createReceiptDocument());
   phone.services.keyValueStorage.capacityByteCount = 0;
 
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
 
   expect(phone.store.getState()).toMatchObject({ status: 'paused', failureCause: 'deviceFull' });
 });
@@ -181,7 +181,7 @@ describe('after Pro is lost', () => {
 describe('while offline', () => {
   beforeEach(async () => {
     phone.network.failureCause = 'unreachable';
-    await phone.store.getState().syncNow();
+    await phone.store.getState().requestSync();
     phone.network.requests = [];
   });
 
@@ -260,8 +260,8 @@ describe('after 60 days with a wrong password, during which both devices added a
 
   it('merges both sets once the password is corrected', async () => {
     await phone.store.getState().turnOnNas(newLogin);
-    await phone.store.getState().syncNow();
-    await tablet.store.getState().syncNow();
+    await phone.store.getState().requestSync();
+    await tablet.store.getState().requestSync();
 
     expect(listReceipts(phone)).toHaveLength(3);
     expect(listReceipts(tablet)).toHaveLength(3);
@@ -270,11 +270,11 @@ describe('after 60 days with a wrong password, during which both devices added a
 
 it('does not report a damaged change file again after its dismissal', async () => {
   await uploadToNas(null);
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
 
   await phone.store.getState().dismissReport({ collection: 'receipts', id: 'unidentified' });
   const { store } = await relaunchDevice(phone);
-  await store.getState().syncNow();
+  await store.getState().requestSync();
 
   expect(store.getState().reportedRecords).toEqual([]);
 });

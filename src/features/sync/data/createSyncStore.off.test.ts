@@ -13,7 +13,7 @@ beforeEach(async () => {
 it('sends nothing while sync is off', async () => {
   await addReceiptWithFile(phone, 'Kiosk');
   phone.services.appLifecycle.changeState('active');
-  await phone.store.getState().syncNow();
+  await phone.store.getState().requestSync();
   await jest.runAllTimersAsync();
 
   expect(phone.network.requests).toEqual([]);

@@ -4,9 +4,8 @@ import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore'
 import type { AppServices } from '@/infrastructure/services/appServices';
 import type { DocumentKey, NasLogin } from '@/infrastructure/services/syncServices';
 
-import { createSessionController } from './createSessionController';
-import { getPauseCause } from './syncFailures';
-import { readSyncSecret } from './syncSecrets';
+import { createSessionController } from './session/createSessionController';
+import { readSyncSecret } from './setup/syncSecrets';
 import {
   deleteCloudData,
   joinCloud,
@@ -15,7 +14,8 @@ import {
   turnOffSync,
   turnOnCloud,
   turnOnNas,
-} from './syncSetup';
+} from './setup/syncSetup';
+import { getPauseCause } from './syncFailures';
 import { createInitialSyncState, type SyncActionResult, type SyncState } from '../domain/syncState';
 
 /** An action that turns sync on resolves before the first run, whose outcome the state shows. */
@@ -24,7 +24,7 @@ interface SyncActions {
   startSync(): void;
   stopSync(): void;
   /** Resolves when the run has ended, whether or not it succeeded. */
-  syncNow(): Promise<void>;
+  requestSync(): Promise<void>;
   /** Waits for the current run. A later run that meets the problem again reports it again. */
   dismissReport(key: DocumentKey): Promise<SyncActionResult>;
   turnOnCloud(): Promise<SyncActionResult>;
@@ -71,7 +71,7 @@ export function createSyncStore(services: AppServices): SyncStore {
     ...createInitialSyncState(getDeviceSettings(database)),
     startSync: controller.startSync,
     stopSync: controller.stopSync,
-    syncNow: controller.syncNow,
+    requestSync: controller.requestSync,
     dismissReport: (key) => runAction(() => controller.dismissReport(key)),
     turnOnCloud: () => changeSetup(() => turnOnCloud(services)),
     joinCloud: (recoveryCode) => changeSetup(() => joinCloud(services, recoveryCode)),

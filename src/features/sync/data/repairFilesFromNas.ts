@@ -2,8 +2,8 @@ import { runSteps, throwIfAborted } from '@/core/taskControl';
 import { getDeviceSettings } from '@/features/settings/data/deviceSettingsStore';
 import type { AppServices } from '@/infrastructure/services/appServices';
 
-import { connectStoredNas } from './connectStoredNas';
-import { downloadFile } from './fileTransfers';
+import { downloadFile } from './engine/fileTransfers';
+import { connectStoredNas } from './setup/connectStoredNas';
 import { getPauseCause } from './syncFailures';
 import type { SyncPauseCause } from '../domain/syncState';
 

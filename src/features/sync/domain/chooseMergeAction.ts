@@ -6,13 +6,13 @@ interface MergeInput {
   localDocument: SyncDocument | null;
   downloadedDocument: SyncDocument;
   /** Whether this device has synced any version of the record with this data set. */
-  wasSynced: boolean;
+  hasSyncedVersion: boolean;
 }
 
 export function chooseMergeAction({
   localDocument,
   downloadedDocument,
-  wasSynced,
+  hasSyncedVersion,
 }: MergeInput): 'storeDownloaded' | 'uploadLocal' | 'none' {
   if (localDocument === null) return 'storeDownloaded';
 
@@ -20,6 +20,6 @@ export function chooseMergeAction({
   if (order === 0) return 'none';
 
   // The onboarding values of a joining device must not win a tie against those already in use.
-  const isOnboardingValue = localDocument.record.updatedAt === 0 && !wasSynced;
+  const isOnboardingValue = localDocument.record.updatedAt === 0 && !hasSyncedVersion;
   return order < 0 || isOnboardingValue ? 'storeDownloaded' : 'uploadLocal';
 }

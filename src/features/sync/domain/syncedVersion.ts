@@ -10,7 +10,7 @@ export interface SyncedVersion {
   /** Of the version last uploaded or downloaded. Null if there is none. */
   updatedAt: number | null;
   /** True if the target returned a version that loses to the local one. */
-  needsUpload: boolean;
+  isUploadRequired: boolean;
   /** When this device first synced the record's deletion, by its own clock. */
   deletionSyncedAt: number | null;
   problem: RecordProblem | null;
@@ -25,7 +25,7 @@ export function createInitialVersion(id: string): SyncedVersion {
   return {
     id,
     updatedAt: null,
-    needsUpload: false,
+    isUploadRequired: false,
     deletionSyncedAt: null,
     problem: null,
     fileHash: null,
@@ -35,7 +35,7 @@ export function createInitialVersion(id: string): SyncedVersion {
 
 /** Every change raises `updatedAt`, so no outbox has to be written together with the record. */
 export function isUploadPending(record: SyncedRecord, version: SyncedVersion | null): boolean {
-  return version === null || version.needsUpload || version.updatedAt !== record.updatedAt;
+  return version === null || version.isUploadRequired || version.updatedAt !== record.updatedAt;
 }
 
 /** Returns the update for a `record` that both this device and the target now have. */
@@ -46,5 +46,5 @@ export function createSyncedUpdate(
 ): SyncedVersionUpdate {
   const firstSyncedAt = version?.updatedAt === updatedAt ? version.deletionSyncedAt : null;
   const deletionSyncedAt = deletedAt === null ? null : (firstSyncedAt ?? now);
-  return { id, updatedAt, needsUpload: false, deletionSyncedAt, problem: null };
+  return { id, updatedAt, isUploadRequired: false, deletionSyncedAt, problem: null };
 }

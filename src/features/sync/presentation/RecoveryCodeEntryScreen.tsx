@@ -14,7 +14,7 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { useCloudAccount } from './cloud/useCloudAccount';
 import { useRecoveryCodeForm } from './cloud/useRecoveryCodeForm';
-import { describeFailureWithAdvice } from './failureMessages';
+import { formatFailureWithAdvice } from './failureMessages';
 import { EmptyTargetBanner } from './status/EmptyTargetBanner';
 import { PauseBanner } from './status/PauseBanner';
 import { SyncNote } from './SyncNote';
@@ -29,7 +29,7 @@ export function RecoveryCodeEntryScreen(): ReactElement {
 
   function formatError(errorCode: string): string {
     if (errorCode === 'required') return translate('sync.entry.required');
-    return describeFailureWithAdvice(translate, errorCode as SyncPauseCause, 'cloud');
+    return formatFailureWithAdvice(translate, errorCode as SyncPauseCause, 'cloud');
   }
 
   return (

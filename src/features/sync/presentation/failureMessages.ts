@@ -14,19 +14,15 @@ function getFailureKey(cause: SyncPauseCause, mode: SyncMode): FailureKey {
   return mode === 'nas' && nasCause ? `sync.nasFailures.${nasCause}` : `sync.failures.${cause}`;
 }
 
-export function describeFailure(
-  translate: Translate,
-  cause: SyncPauseCause,
-  mode: SyncMode,
-): string {
+export function formatFailure(translate: Translate, cause: SyncPauseCause, mode: SyncMode): string {
   return translate(`${getFailureKey(cause, mode)}.cause`);
 }
 
-export function describeFailureWithAdvice(
+export function formatFailureWithAdvice(
   translate: Translate,
   cause: SyncPauseCause,
   mode: SyncMode,
 ): string {
   const advice = translate(`${getFailureKey(cause, mode)}.advice`);
-  return `${describeFailure(translate, cause, mode)} ${advice}`;
+  return `${formatFailure(translate, cause, mode)} ${advice}`;
 }

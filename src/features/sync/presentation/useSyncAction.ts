@@ -2,7 +2,7 @@ import { useAsyncAction } from '@/components/forms/useAsyncAction';
 import { useToast } from '@/components/overlays/useToast';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { describeFailureWithAdvice } from './failureMessages';
+import { formatFailureWithAdvice } from './failureMessages';
 import { useSyncSelector } from './useSyncSelector';
 import type { SyncActionResult } from '../domain/syncState';
 
@@ -18,6 +18,6 @@ export function useSyncAction(
   return useAsyncAction(async () => {
     const result = await action();
     if (result.kind === 'succeeded') onSuccess?.();
-    else showError(describeFailureWithAdvice(translate, result.cause, mode));
+    else showError(formatFailureWithAdvice(translate, result.cause, mode));
   });
 }

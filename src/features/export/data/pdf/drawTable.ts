@@ -1,13 +1,12 @@
 import sumBy from 'lodash/sumBy';
 
-import type { TaskControl } from '@/core/taskControl';
+import { type FractionControl, runStepsWithProgress } from '@/core/taskControl';
 
 import type { PageFlow } from './createPageFlow';
 import type { TextLine } from './openPdfCanvas';
 import { FILL_COLORS, TEXT_STYLES } from './reportStyles';
 import { BLOCK_GAP } from './textBlocks';
 import type { ReportTable, TableColumn } from '../../domain/report/reportTable';
-import { runStage } from '../exportProgress';
 
 const CELL_PADDING = 6;
 const ROW_PADDING = 4;
@@ -98,7 +97,7 @@ function fillRow(flow: PageFlow, height: number, colorName: keyof typeof FILL_CO
 export async function drawTable<TItem>(
   flow: PageFlow,
   { columns, items, totalRows }: ReportTable<TItem>,
-  control: TaskControl<number>,
+  control: FractionControl,
 ): Promise<void> {
   const layouts = layOutColumns(flow, columns);
   const headerCells = createBoldCells(
@@ -122,7 +121,7 @@ export async function drawTable<TItem>(
   flow.reserveSpace(getRowHeight(getLineCount(headerCells)) + initialRowCount * getRowHeight(1));
   drawHeader();
 
-  await runStage(items, control, (item) => {
+  await runStepsWithProgress(items, control, (item) => {
     const cells = layouts.map((layout) => createItemCell(flow, layout, item));
     drawRow(flow, cells, continueOnNextPage);
     fillRow(flow, DIVIDER_HEIGHT, 'divider');

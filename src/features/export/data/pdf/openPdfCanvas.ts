@@ -60,16 +60,23 @@ function roundPoints(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
+async function embedFonts(
+  pdfDocument: PDFDocument,
+  fontSource: PdfFontSource,
+): Promise<PdfCanvas['fonts']> {
+  pdfDocument.registerFontkit(fontkit);
+  const embedFont = async (weight: TextStyle['weight']): Promise<ReportFont> =>
+    embedReportFont(pdfDocument, weight, await fontSource.readFontBytes(weight));
+  return { regular: await embedFont('regular'), semibold: await embedFont('semibold') };
+}
+
 /** Opens a document with one empty page, which is selected. */
 export async function openPdfCanvas(
   fontSource: PdfFontSource,
   pageSize: [width: number, height: number],
 ): Promise<PdfCanvas> {
   const pdfDocument = await PDFDocument.create({ updateMetadata: false });
-  pdfDocument.registerFontkit(fontkit);
-  const embedFont = async (weight: TextStyle['weight']): Promise<ReportFont> =>
-    embedReportFont(pdfDocument, weight, await fontSource.readFontBytes(weight));
-  const fonts = { regular: await embedFont('regular'), semibold: await embedFont('semibold') };
+  const fonts = await embedFonts(pdfDocument, fontSource);
 
   const [, pageHeight] = pageSize;
   const getColorOperator = memoize(setFillingColor);

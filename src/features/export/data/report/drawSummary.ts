@@ -1,5 +1,5 @@
 import { AREAS } from '@/core/records/fields';
-import { runSteps, type TaskControl } from '@/core/taskControl';
+import { type FractionControl, runSteps } from '@/core/taskControl';
 import type { SummaryLine, SummaryReport } from '@/features/summary/domain/report/summaryReport';
 import type { Localizer } from '@/infrastructure/localization/createLocalizer';
 
@@ -54,7 +54,7 @@ async function drawAreaSummary(
   flow: PageFlow,
   { area, report }: AreaSummary,
   localizer: Localizer,
-  control: TaskControl<number>,
+  control: FractionControl,
 ): Promise<void> {
   if (report === null) return;
   drawHeading(flow, localizer.translate(`common.areas.${area}`), formatLabel(report.title));

@@ -1,14 +1,16 @@
 import type { PDFDocument, PDFImage } from 'pdf-lib';
 
-import type { TaskControl } from '@/core/taskControl';
-import { findLocalOriginal, type LocalOriginal } from '@/features/receipts/data/findLocalOriginal';
-import { renderPage } from '@/features/receipts/data/renderPage';
+import { type FractionControl, runStepsWithProgress } from '@/core/taskControl';
+import {
+  findLocalOriginal,
+  type LocalOriginal,
+} from '@/features/receipts/data/files/findLocalOriginal';
+import { renderPage } from '@/features/receipts/data/rendering/renderPage';
 import type { AppServices } from '@/infrastructure/services/appServices';
 import { isDiskFullError } from '@/infrastructure/storage/isDiskFullError';
 
 import type { ExportEntry, FileProblem, FileProblems } from '../../domain/exportContent';
 import { MAX_IMAGE_BYTE_COUNT, MAX_PAGES_PER_RECEIPT } from '../../domain/exportOptions';
-import { runStage } from '../exportProgress';
 
 /** About 150 dpi on a page. */
 const MAX_IMAGE_DIMENSION = 1500;
@@ -37,7 +39,7 @@ async function renderJpeg(
 export async function embedReceiptImages(
   services: AppServices,
   { pdfDocument, entries }: { pdfDocument: PDFDocument; entries: readonly ExportEntry[] },
-  control: TaskControl<number>,
+  control: FractionControl,
 ): Promise<{ images: ReceiptImage[]; fileProblems: FileProblems }> {
   const images: ReceiptImage[] = [];
   const fileProblems = new Map<ExportEntry, FileProblem>();
@@ -61,7 +63,7 @@ export async function embedReceiptImages(
     return null;
   }
 
-  await runStage(entries, control, async (entry) => {
+  await runStepsWithProgress(entries, control, async (entry) => {
     if (entry.receipt.fileHash === null) return;
     try {
       const fileProblem = await embedPages(entry);

@@ -13,7 +13,7 @@ import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import type { TripForm } from './useTripForm';
 import { useTripValues } from './useTripValues';
-import { previewAllowance } from '../../domain/previewAllowance';
+import { previewAllowance } from '../../domain/form/previewAllowance';
 
 /** Matches the buttons below it, which are at the trailing edge on a tablet. */
 const TABLET_STYLE: ViewStyle = { width: 370, alignSelf: 'flex-end' };

@@ -11,7 +11,7 @@ import { useFolder } from '@/features/folders/presentation/useFolder';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { TripForm } from './useTripForm';
-import { chooseArea } from '../../domain/tripFormEdits';
+import { chooseArea } from '../../domain/form/tripFormEdits';
 
 function PropertyField({ form }: { form: TripForm }): ReactElement {
   const { translate } = useLocalizer();

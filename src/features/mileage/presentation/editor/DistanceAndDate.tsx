@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/forms/DateField';
-import { PairedFieldError } from '@/components/forms/PairedFieldError';
 import { FormInputField } from '@/components/forms/FormInputField';
+import { PairedFieldError } from '@/components/forms/PairedFieldError';
 import { EqualColumns } from '@/components/layout/EqualColumns';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { SelectionRow } from '@/components/selection/SelectionRow';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { TripForm } from './useTripForm';
-import { chooseDate } from '../../domain/tripFormEdits';
+import { chooseDate } from '../../domain/form/tripFormEdits';
 
 export function DistanceAndDate({ form }: { form: TripForm }): ReactElement {
   const { control, context, editValues, formatError } = form;

@@ -5,7 +5,7 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { TripForm } from './useTripForm';
 import { useTripValues } from './useTripValues';
-import { findAppliedDefaultRate } from '../../domain/tripFormValues';
+import { findAppliedDefaultRate } from '../../domain/form/tripFormValues';
 import { RateNotice } from '../RateNotice';
 
 export function RateField({ form }: { form: TripForm }): ReactElement {

@@ -10,8 +10,8 @@ import { SPACING } from '@/infrastructure/theme/metrics';
 import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import type { TripForm } from './useTripForm';
+import { chooseRoute } from '../../domain/form/tripFormEdits';
 import { formatRoute } from '../../domain/mileageLabels';
-import { chooseRoute } from '../../domain/tripFormEdits';
 import { listActiveTrips, listRecentRoutes } from '../../domain/tripLists';
 
 const MAX_CHIP_WIDTH = 280;

@@ -11,7 +11,7 @@ import { VEHICLES } from '@/core/records/trip';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import type { TripForm } from './useTripForm';
-import { chooseVehicle } from '../../domain/tripFormEdits';
+import { chooseVehicle } from '../../domain/form/tripFormEdits';
 import { VEHICLE_ICONS } from '../vehicleIcons';
 
 export function VehiclePicker({ form }: { form: TripForm }): ReactElement {

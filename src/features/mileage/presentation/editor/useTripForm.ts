@@ -11,17 +11,15 @@ import { useServices } from '@/infrastructure/services/useServices';
 import { useToday } from '@/infrastructure/services/useToday';
 import { useRecords } from '@/infrastructure/storage/useRecords';
 
-import { formatTripError } from '../../domain/formatTripError';
-import { chooseArea, type TripEdit } from '../../domain/tripFormEdits';
-import { createTripFormSchema, type TripValues } from '../../domain/tripFormSchema';
+import { createNewTripValues } from '../../domain/form/createNewTripValues';
+import { formatTripError } from '../../domain/form/formatTripError';
+import type { TripEdit } from '../../domain/form/tripFormEdits';
+import { createTripFormSchema, type TripValues } from '../../domain/form/tripFormSchema';
 import {
-  createBlankValues,
-  createRepeatedValues,
   createTripValues,
   type TripFormContext,
   type TripFormValues,
-} from '../../domain/tripFormValues';
-import { listActiveTrips } from '../../domain/tripLists';
+} from '../../domain/form/tripFormValues';
 
 export interface TripForm {
   control: Control<TripFormValues, unknown, TripValues>;
@@ -49,16 +47,11 @@ export function useTripForm(openedTrip: Trip | null, templateTripId?: string): T
     propertyIds: properties.map((folder) => folder.id),
   };
 
-  const [defaultValues] = useState(() => {
-    if (openedTrip) return createTripValues(openedTrip, context);
-
-    const trips = listActiveTrips(database.trips.getRecords());
-    const templateTrip = trips.find((trip) => trip.id === templateTripId);
-    if (templateTrip) return createRepeatedValues(templateTrip, today, context);
-
-    const { vehicle = 'car', area = 'business' } = trips[0] ?? {};
-    return chooseArea(area)(createBlankValues(today, vehicle, context), context);
-  });
+  const [defaultValues] = useState(() =>
+    openedTrip
+      ? createTripValues(openedTrip, context)
+      : createNewTripValues(database.trips.getRecords(), { date: today, templateTripId }, context),
+  );
   const { control, handleSubmit, getValues, getFieldState, setValue, trigger } = useForm({
     defaultValues,
     resolver: zodResolver(createTripFormSchema(context)),

@@ -15,7 +15,7 @@ import { useCurrentYear } from '@/infrastructure/services/useCurrentYear';
 import { useCustomRate } from './useCustomRate';
 import { formatRateInput } from '../../domain/allowance';
 import { createRateFormSchema, suggestStartDate } from '../../domain/customRates';
-import { formatTripError } from '../../domain/formatTripError';
+import { formatTripError } from '../../domain/form/formatTripError';
 import { useDefaultRate } from '../useDefaultRate';
 
 export function RateSheet({

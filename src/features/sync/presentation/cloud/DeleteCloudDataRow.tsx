@@ -12,7 +12,7 @@ import { SPACING } from '@/infrastructure/theme/metrics';
 
 import { useCloudAccount } from './useCloudAccount';
 import type { SyncPauseCause } from '../../domain/syncState';
-import { describeFailureWithAdvice } from '../failureMessages';
+import { formatFailureWithAdvice } from '../failureMessages';
 import { useSyncSelector } from '../useSyncSelector';
 
 export function DeleteCloudDataRow(): ReactElement {
@@ -79,7 +79,7 @@ export function DeleteCloudDataRow(): ReactElement {
           <Banner
             tone="error"
             title={translate('sync.deletion.failed')}
-            message={describeFailureWithAdvice(translate, failureCause, 'cloud')}
+            message={formatFailureWithAdvice(translate, failureCause, 'cloud')}
           />
         )}
       </ConfirmSheet>

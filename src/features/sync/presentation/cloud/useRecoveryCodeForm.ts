@@ -31,7 +31,7 @@ export function useRecoveryCodeForm(): RecoveryCodeForm {
   const { runProAction } = useProGate();
   const isOnboarded = useIsOnboarded();
   const joinCloud = useSyncSelector((state) => state.joinCloud);
-  const syncNow = useSyncSelector((state) => state.syncNow);
+  const requestSync = useSyncSelector((state) => state.requestSync);
   const { control, handleSubmit, reset, setError } = useForm({
     defaultValues: { recoveryCode: '' },
     resolver: zodResolver(recoveryCodeFormSchema),
@@ -50,7 +50,7 @@ export function useRecoveryCodeForm(): RecoveryCodeForm {
     showSuccess(translate('sync.activeMode.cloud'));
     // During onboarding, the navigator closes this screen when the tax settings arrive.
     if (isOnboarded) bypassGuard(() => navigation.goBack());
-    else await syncNow();
+    else await requestSync();
   });
 
   function submitCode(): void {

@@ -9,7 +9,7 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import type { NasLoginForm } from './useNasLoginForm';
 import { isPlainHttpUrl } from '../../domain/nasLoginForm';
 import type { SyncPauseCause } from '../../domain/syncState';
-import { describeFailureWithAdvice } from '../failureMessages';
+import { formatFailureWithAdvice } from '../failureMessages';
 import { SyncStatusSection } from '../status/SyncStatusSection';
 import { SyncNote } from '../SyncNote';
 import { useSyncSelector } from '../useSyncSelector';
@@ -25,7 +25,7 @@ export function NasSection({ form }: { form: NasLoginForm }): ReactElement {
 
   function formatError(errorCode: string): string {
     if (errorCode === 'required') return translate('sync.nas.urlRequired');
-    return describeFailureWithAdvice(translate, errorCode as SyncPauseCause, 'nas');
+    return formatFailureWithAdvice(translate, errorCode as SyncPauseCause, 'nas');
   }
 
   const fieldProps = {

@@ -6,7 +6,7 @@ import { useProGate } from '@/features/pro/presentation/useProGate';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { usePauseMessage } from './usePauseMessage';
-import { needsCredentials } from '../../domain/needsCredentials';
+import { isCredentialFailure } from '../../domain/isCredentialFailure';
 import { useSyncSelector } from '../useSyncSelector';
 
 /** `isCompact` is for screens outside this feature, which have no field for the credentials. */
@@ -15,13 +15,13 @@ export function PauseBanner({ isCompact = false }: { isCompact?: boolean }): Rea
   const { translate } = useLocalizer();
   const { runProAction } = useProGate();
   const cause = useSyncSelector((state) => state.failureCause);
-  const syncNow = useSyncSelector((state) => state.syncNow);
+  const requestSync = useSyncSelector((state) => state.requestSync);
   const message = usePauseMessage(isCompact);
   if (cause === null || message === null) return null;
 
   const retryAction = {
     label: translate(cause === 'proRequired' ? 'sync.paused.unlock' : 'sync.paused.retry'),
-    onPress: () => runProAction(() => void syncNow()),
+    onPress: () => runProAction(() => void requestSync()),
   };
   const credentialsAction = isCompact
     ? { label: translate('sync.paused.fix'), onPress: () => navigation.navigate('Sync', {}) }
@@ -33,7 +33,7 @@ export function PauseBanner({ isCompact = false }: { isCompact?: boolean }): Rea
       icon="cloud-off-outline"
       title={translate('sync.paused.title')}
       message={message}
-      action={needsCredentials(cause) ? credentialsAction : retryAction}
+      action={isCredentialFailure(cause) ? credentialsAction : retryAction}
     />
   );
 }

@@ -38,7 +38,7 @@ export function ReportedRecordRow({ report }: { report: ReportedRecord }): React
 
   // A damaged download is never read again, so no later run would clear its report.
   const isDismissible = report.problem === 'invalid';
-  const canOpen = !isDismissible && receipt !== null && isActiveRecord(receipt);
+  const isOpenable = !isDismissible && receipt !== null && isActiveRecord(receipt);
 
   return (
     <ListRow
@@ -47,9 +47,11 @@ export function ReportedRecordRow({ report }: { report: ReportedRecord }): React
       tone="warning"
       title={title}
       subtitle={translate(`sync.reports.problems.${report.problem}`)}
-      hasChevron={canOpen}
+      hasChevron={isOpenable}
       onPress={
-        canOpen ? () => navigation.navigate('ReceiptEditor', { receiptId: report.id }) : undefined
+        isOpenable
+          ? () => navigation.navigate('ReceiptEditor', { receiptId: report.id })
+          : undefined
       }
       accessory={
         isDismissible && (

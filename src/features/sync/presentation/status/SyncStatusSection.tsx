@@ -65,7 +65,7 @@ function PendingUploadsRow(): ReactElement {
 export function SyncStatusSection(): ReactElement {
   const { translate } = useLocalizer();
   const { runProAction } = useProGate();
-  const syncNow = useSyncSelector((state) => state.syncNow);
+  const requestSync = useSyncSelector((state) => state.requestSync);
 
   return (
     <>
@@ -73,7 +73,7 @@ export function SyncStatusSection(): ReactElement {
         title={translate('sync.status.title')}
         action={{
           label: translate('sync.status.syncNow'),
-          onPress: () => runProAction(() => void syncNow()),
+          onPress: () => runProAction(() => void requestSync()),
         }}
       />
       <ListGroup>

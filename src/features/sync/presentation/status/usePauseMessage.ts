@@ -1,8 +1,8 @@
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
 import { useLastSyncLabel } from './useLastSyncLabel';
-import { needsCredentials } from '../../domain/needsCredentials';
-import { describeFailure, describeFailureWithAdvice } from '../failureMessages';
+import { isCredentialFailure } from '../../domain/isCredentialFailure';
+import { formatFailure, formatFailureWithAdvice } from '../failureMessages';
 import { useSyncSelector } from '../useSyncSelector';
 
 /** The compact form states the last success. The sync screen has a row for it, and gives advice. */
@@ -20,11 +20,11 @@ export function usePauseMessage(isCompact: boolean): string | null {
       ? translate('sync.paused.neverSynced')
       : translate('sync.paused.lastSynced', { time: lastSyncLabel });
   const sentences = isCompact
-    ? [describeFailure(translate, cause, mode), lastSuccess]
-    : [describeFailureWithAdvice(translate, cause, mode), translate('sync.paused.dataIsSafe')];
+    ? [formatFailure(translate, cause, mode), lastSuccess]
+    : [formatFailureWithAdvice(translate, cause, mode), translate('sync.paused.dataIsSafe')];
 
   if (isRetrying) sentences.push(translate('sync.paused.retrying'));
-  if (nextRetryAt !== null && !needsCredentials(cause)) {
+  if (nextRetryAt !== null && !isCredentialFailure(cause)) {
     sentences.push(translate('sync.paused.nextTry', { time: formatTime(nextRetryAt) }));
   }
   return sentences.join(' ');

@@ -1,9 +1,0 @@
-import type { CalendarDate } from '@/core/calendarDate';
-import type { Receipt } from '@/core/records/receipt';
-
-/** A recurring entry requires a date and a total other than zero. */
-export function canRepeat<TValues extends Pick<Receipt, 'date' | 'grossAmount'>>(
-  values: TValues,
-): values is TValues & { date: CalendarDate } {
-  return values.date !== null && Boolean(values.grossAmount);
-}
