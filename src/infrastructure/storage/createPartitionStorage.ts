@@ -59,7 +59,9 @@ export function createPartitionStorage<TRecord extends StoredRecord>(
 
   async function readRecords(key: string): Promise<TRecord[]> {
     const records: unknown = JSON.parse((await storage.getItem(key)) ?? 'null');
-    if (!Array.isArray(records)) throw new TypeError(`The value of key ${key} is not an array`);
+    if (!Array.isArray(records) || records.includes(null)) {
+      throw new TypeError(`The value of key ${key} is not an array of records`);
+    }
     return records as TRecord[];
   }
 

@@ -9,12 +9,12 @@ interface Note {
   text: string;
 }
 
+const LAYOUT = { name: 'notes', idPrefixLength: 2, maxInlineByteCount: 100 };
 /** 60 characters, but 120 UTF-8 bytes. */
 const OVERSIZED_TEXT = 'я'.repeat(60);
 
 async function openTable(storage: KeyValueStorage): Promise<Table<Note>> {
-  const layout = { name: 'notes', idPrefixLength: 2, maxInlineByteCount: 100 };
-  const table = createTable<Note>(storage, layout);
+  const table = createTable<Note>(storage, LAYOUT);
   await table.loadRecords(await storage.getAllKeys());
   return table;
 }
@@ -30,6 +30,33 @@ async function readStoredNotes(storage: KeyValueStorage): Promise<readonly Note[
   const table = await openTable(storage);
   return table.getRecords();
 }
+
+describe('getRecord', () => {
+  it('finds a record that was loaded before the first lookup', async () => {
+    const table = await openTable(await createStorage([{ id: 'aa1', text: 'stored' }]));
+
+    expect(table.getRecord('aa1')).toEqual({ id: 'aa1', text: 'stored' });
+  });
+
+  it('finds a record that was loaded after the first lookup', async () => {
+    const storage = await createStorage([{ id: 'aa1', text: 'stored' }]);
+    const table = createTable<Note>(storage, LAYOUT);
+    table.getRecord('aa1');
+
+    await table.loadRecordsIncrementally(await storage.getAllKeys());
+
+    expect(table.getRecord('aa1')).toEqual({ id: 'aa1', text: 'stored' });
+  });
+
+  it('finds the version that was written after the first lookup', async () => {
+    const table = await openTable(await createStorage([{ id: 'aa1', text: 'old' }]));
+    table.getRecord('aa1');
+
+    await table.putRecords([{ id: 'aa1', text: 'new' }]);
+
+    expect(table.getRecord('aa1')).toEqual({ id: 'aa1', text: 'new' });
+  });
+});
 
 describe('putRecords', () => {
   it('replaces the record with the same id', async () => {

@@ -53,7 +53,8 @@ export function createTable<TRecord extends StoredRecord>(
 ): Table<TRecord> {
   const partitionStorage = createPartitionStorage<TRecord>(storage, layout);
   const partitions = new Map<string, readonly TRecord[]>();
-  const recordsById = new Map<string, TRecord>();
+  // Null until the first lookup, because the first screen needs no receipt by id.
+  let recordsById: Map<string, TRecord> | null = null;
   const unreadablePartitionKeys = new Set<string>();
   const writeMutex = new Mutex();
   const store = createStore<TableState<TRecord>>(() => ({
@@ -72,7 +73,16 @@ export function createTable<TRecord extends StoredRecord>(
   }
 
   function indexRecords(records: readonly TRecord[]): void {
-    records.forEach((record) => recordsById.set(record.id, record));
+    if (recordsById === null) return;
+    for (const record of records) recordsById.set(record.id, record);
+  }
+
+  function getRecord(id: string): TRecord | null {
+    if (recordsById === null) {
+      recordsById = new Map();
+      partitions.forEach(indexRecords);
+    }
+    return recordsById.get(id) ?? null;
   }
 
   async function loadPartition(partitionKey: string, storageKeys: string[]): Promise<void> {
@@ -108,7 +118,7 @@ export function createTable<TRecord extends StoredRecord>(
   async function removeAllRecords(): Promise<void> {
     await partitionStorage.removePartitions();
     partitions.clear();
-    recordsById.clear();
+    recordsById = null;
     unreadablePartitionKeys.clear();
     publishState();
   }
@@ -116,7 +126,7 @@ export function createTable<TRecord extends StoredRecord>(
   return {
     store,
     getRecords: () => store.getState().records,
-    getRecord: (id) => recordsById.get(id) ?? null,
+    getRecord,
     isRecordReadable: (id) => !unreadablePartitionKeys.has(partitionStorage.getPartitionKey(id)),
 
     async loadRecords(allKeys) {
