@@ -12,7 +12,7 @@ export function EmptyDashboard(): ReactElement {
   const { scanReceipt, importDocuments } = useCapture();
 
   return (
-    <ScrollScreen header={<LargeScreenHeader title={translate('dashboard.title')} />}>
+    <ScrollScreen isFullWidth header={<LargeScreenHeader title={translate('dashboard.title')} />}>
       <EmptyState
         illustration="receipts"
         title={translate('dashboard.empty.title')}

@@ -67,6 +67,7 @@ export function InboxList({ items, activeReceiptId, onOpen }: InboxListProps): R
     <>
       <SelectableListScreen
         selection={selection}
+        isFullWidth={items.length === 0}
         header={
           <LargeScreenHeader
             title={translate('navigation.tabs.Inbox')}

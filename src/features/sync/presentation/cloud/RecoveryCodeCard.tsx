@@ -10,15 +10,17 @@ import { AppText } from '@/components/text/AppText';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { RADIUS, SPACING } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
+import { useLayout } from '@/infrastructure/theme/useLayout';
 
 import { useSyncSelector } from '../useSyncSelector';
 
 const GROUPS_PER_LINE = 4;
+const STACKED_GROUPS_PER_LINE = 2;
 
 /** A device that joined stores the code with the separators that the user typed. */
-function formatRecoveryCode(recoveryCode: string): string {
+function formatRecoveryCode(recoveryCode: string, groupsPerLine: number): string {
   const groups = recoveryCode.replace(/[\s–—-]/g, '').match(/.{1,4}/g);
-  return chunk(groups, GROUPS_PER_LINE)
+  return chunk(groups, groupsPerLine)
     .map((lineGroups) => lineGroups.join('-'))
     .join('\n');
 }
@@ -26,6 +28,7 @@ function formatRecoveryCode(recoveryCode: string): string {
 export function RecoveryCodeCard(): ReactElement {
   const { translate } = useLocalizer();
   const { showSuccess } = useToast();
+  const groupsPerLine = useLayout().isStacked ? STACKED_GROUPS_PER_LINE : GROUPS_PER_LINE;
   const recoveryCode = useSyncSelector((state) => state.recoveryCode);
   const isPaused = useSyncSelector((state) => state.status === 'paused');
   const [copyText] = useAsyncAction(
@@ -66,7 +69,7 @@ export function RecoveryCodeCard(): ReactElement {
             align="center"
             style={{ letterSpacing: 1 }}
           >
-            {formatRecoveryCode(recoveryCode)}
+            {formatRecoveryCode(recoveryCode, groupsPerLine)}
           </AppText>
         )}
       </CodeBox>
