@@ -2,13 +2,13 @@ import orderBy from 'lodash/orderBy';
 import times from 'lodash/times';
 
 import { getMonthIndex } from '@/core/calendarDate';
+import { getOrCreate } from '@/core/getOrCreate';
 import type { MinorUnits } from '@/core/money';
 import type { Direction } from '@/core/records/fields';
 import type { Category } from '@/features/tax/domain/categories';
 
 import { addToBalance, type Balance, createBalance } from './balance';
 import type { ReceiptBreakdown } from './calculateBreakdown';
-import { getOrCreate } from '@/core/getOrCreate';
 import { MONTHS_PER_YEAR } from './period';
 
 export interface CategoryTotal {

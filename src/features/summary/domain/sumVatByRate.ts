@@ -3,11 +3,11 @@ import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 
 import type { VatType } from '@/core/figureQuery';
+import { getOrCreate } from '@/core/getOrCreate';
 import type { DecimalString, MinorUnits } from '@/core/money';
 import type { VatLine } from '@/core/records/receipt';
 
 import type { ReceiptBreakdown } from './calculateBreakdown';
-import { getOrCreate } from '@/core/getOrCreate';
 
 interface VatAmounts {
   netAmount: MinorUnits;
