@@ -12,8 +12,8 @@ import { RateMissingBanner } from './RateMissingBanner';
 import { useRateLookup } from './useRateLookup';
 import { formatRate, isQuoteInverted, parseRate } from '../../domain/rateText';
 import { FieldHint } from '../fields/FieldHint';
-import { TextField } from '../fields/TextField';
 import { PairedTextFieldError } from '../fields/PairedTextFieldError';
+import { TextField } from '../fields/TextField';
 import { useAmountCodec } from '../form/useAmountCodec';
 import { useFieldValue } from '../form/useFieldValue';
 
