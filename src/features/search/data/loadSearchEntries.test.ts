@@ -1,4 +1,9 @@
-import { createReceipt, createReceiptText } from '@test/factories/records';
+import {
+  createFiledReceipt,
+  createFolder,
+  createReceipt,
+  createReceiptText,
+} from '@test/factories/records';
 import { openTestServices } from '@test/support/openTestServices';
 
 import { loadSearchEntries } from './loadSearchEntries';
@@ -19,4 +24,18 @@ it('includes text that was stored after the previous load', async () => {
   }));
 
   expect(await loadSearchEntries(database)).toMatchObject([{ ocrText: 'Monitor' }]);
+});
+
+it('includes the current name of a renamed folder in the search text', async () => {
+  const folder = createFolder({ name: 'Household' });
+  const { database } = await openTestServices({
+    folders: [folder],
+    receipts: [createFiledReceipt(folder)],
+  });
+  await loadSearchEntries(database);
+
+  await database.saveChanges(() => ({ folders: [{ ...folder, name: 'Warranties' }] }));
+
+  const [entry] = await loadSearchEntries(database);
+  expect(entry?.searchText).toContain('warranties');
 });

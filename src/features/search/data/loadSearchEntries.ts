@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk';
 import { createTimeSlicer } from '@/core/createTimeSlicer';
 import type { Receipt } from '@/core/records/receipt';
 import { isActiveRecord } from '@/core/records/syncedRecord';
+import { getActiveFolder } from '@/features/folders/data/getActiveFolder';
 import { sortReceiptsByDate } from '@/features/receipts/domain/receiptLists';
 import type { Database } from '@/infrastructure/storage/openDatabase';
 
@@ -15,10 +16,11 @@ const entriesByReceipt = new WeakMap<Receipt, SearchEntry>();
 
 function getSearchEntry(database: Database, receipt: Receipt): SearchEntry {
   const ocrText = database.receiptTexts.getRecord(receipt.id)?.ocrText ?? '';
+  const folderName = getActiveFolder(database, receipt.folderId)?.name ?? '';
   const cachedEntry = entriesByReceipt.get(receipt);
-  if (cachedEntry?.ocrText === ocrText) return cachedEntry;
+  if (cachedEntry?.ocrText === ocrText && cachedEntry.folderName === folderName) return cachedEntry;
 
-  const entry = createSearchEntry(receipt, ocrText);
+  const entry = createSearchEntry(receipt, ocrText, folderName);
   entriesByReceipt.set(receipt, entry);
   return entry;
 }

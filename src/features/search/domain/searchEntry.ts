@@ -5,18 +5,20 @@ import type { Receipt } from '@/core/records/receipt';
 export interface SearchEntry {
   receipt: Receipt;
   ocrText: string;
-  /** The merchant, note, document number and recognized text, normalized. */
+  folderName: string;
+  /** The merchant, note, document number, folder name and recognized text, normalized. */
   searchText: string;
   /** The unsigned total, such as `1234.50`. */
   amountText: string;
 }
 
-export function createSearchEntry(receipt: Receipt, ocrText: string): SearchEntry {
+export function createSearchEntry(receipt: Receipt, ocrText: string, folderName = ''): SearchEntry {
   const { merchant, note, documentNumber, grossAmount, currency } = receipt;
   return {
     receipt,
     ocrText,
-    searchText: normalizeText([merchant, note, documentNumber, ocrText].join('\n')),
+    folderName,
+    searchText: normalizeText([merchant, note, documentNumber, folderName, ocrText].join('\n')),
     amountText: grossAmount === null ? '' : convertToMajorUnits(Math.abs(grossAmount), currency),
   };
 }

@@ -10,6 +10,7 @@ import type { SearchEntry } from '../domain/searchEntry';
 export function useSearchEntries(): readonly SearchEntry[] | null {
   const { database } = useServices();
   const receipts = useRecords(database.receipts);
+  const folders = useRecords(database.folders);
   const [entries, setEntries] = useState<SearchEntry[] | null>(null);
 
   useEffect(() => {
@@ -20,7 +21,7 @@ export function useSearchEntries(): readonly SearchEntry[] | null {
     return () => {
       isCurrent = false;
     };
-  }, [database, receipts]);
+  }, [database, receipts, folders]);
 
   return entries;
 }
