@@ -11,7 +11,7 @@ import { addToBalance, type Balance, createBalance } from './balance';
 import type { ReceiptBreakdown } from './calculateBreakdown';
 import { MONTHS_PER_YEAR } from './period';
 
-export interface CategoryTotal {
+interface CategoryTotal {
   /** Null for receipts with no category or an unknown one. */
   category: Category | null;
   amount: MinorUnits;

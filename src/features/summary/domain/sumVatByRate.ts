@@ -15,7 +15,7 @@ interface VatAmounts {
   grossAmount: MinorUnits;
 }
 
-export interface VatRateTotal extends VatAmounts {
+interface VatRateTotal extends VatAmounts {
   vatRate: DecimalString | null;
 }
 
