@@ -16,7 +16,7 @@ export interface Totals extends ResultTotals, ReceiptSelection {
   currency: CurrencyCode;
   /** The business without VAT and VAT settlements. Null unless it is in scope and charges VAT. */
   resultWithoutVat: Balance | null;
-  /** Deposits and loan principal. */
+  /** Deposits, loans, reserves and income tax payments. */
   outsideResult: Balance;
   /** `income` was withheld by the user's clients, `expenses` by the user. */
   withholding: Balance;

@@ -17,6 +17,15 @@ describe('findCategory', () => {
   });
 });
 
+it.each(['DE', 'ES', 'US'] as const)(
+  'offers a %s business an income tax category outside the result',
+  (taxCountry) => {
+    expect(listCategories({ taxCountry, ruRegime: null }, 'business')).toContainEqual(
+      expect.objectContaining({ id: 'incomeTaxPayment', treatment: 'outsideResult' }),
+    );
+  },
+);
+
 describe.each<Jurisdiction>([
   { taxCountry: 'DE', ruRegime: null },
   { taxCountry: 'ES', ruRegime: null },

@@ -94,6 +94,7 @@ const CATEGORY_DEFINITIONS = {
   otherExpense: { direction: 'expense', icon: 'dots-horizontal' },
   vatPayment: { direction: 'expense', icon: 'bank-transfer-in', treatment: 'vatSettlement' },
   salesTaxPayment: { direction: 'expense', icon: 'bank-transfer-in', treatment: 'vatSettlement' },
+  incomeTaxPayment: { direction: 'expense', icon: 'bank-transfer-in', treatment: 'outsideResult' },
   depositReturned: { direction: 'expense', icon: 'safe', treatment: 'outsideResult' },
   loanPrincipal: { direction: 'expense', icon: 'bank-minus', treatment: 'outsideResult' },
   maintenanceReserve: {

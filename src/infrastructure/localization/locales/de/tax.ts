@@ -93,7 +93,7 @@ export const tax = {
     outsideResult: {
       title: 'Nicht im Ergebnis',
       income: 'Erhaltene Kautionen und Darlehen',
-      expense: 'Gezahlte Kautionen, Tilgung und Rücklagen',
+      expense: 'Einkommensteuer, Kautionen, Tilgung und Rücklagen',
     },
     mileage: {
       title: 'Fahrten',
@@ -221,6 +221,7 @@ export const tax = {
     otherExpense: 'Sonstiges',
     vatPayment: 'Umsatzsteuer-Zahlung',
     salesTaxPayment: 'Abgeführte Sales Tax',
+    incomeTaxPayment: 'Einkommensteuer-Zahlung',
     depositReturned: 'Kaution zurückgezahlt',
     loanPrincipal: 'Tilgung',
     maintenanceReserve: 'Erhaltungsrücklage',

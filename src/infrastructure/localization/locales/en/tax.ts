@@ -93,7 +93,7 @@ export const tax = {
     outsideResult: {
       title: 'Outside the result',
       income: 'Deposits and loans received',
-      expense: 'Deposits, principal and reserves paid',
+      expense: 'Income tax, deposits, principal and reserves paid',
     },
     mileage: {
       title: 'Trips',
@@ -221,6 +221,7 @@ export const tax = {
     otherExpense: 'Other',
     vatPayment: 'VAT payment',
     salesTaxPayment: 'Sales tax remitted',
+    incomeTaxPayment: 'Income tax payment',
     depositReturned: 'Deposit returned',
     loanPrincipal: 'Loan principal',
     maintenanceReserve: 'Maintenance reserve',

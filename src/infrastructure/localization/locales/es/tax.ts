@@ -93,7 +93,7 @@ export const tax = {
     outsideResult: {
       title: 'Fuera del resultado',
       income: 'Fianzas y préstamos recibidos',
-      expense: 'Fianzas, capital y reservas pagados',
+      expense: 'Impuesto sobre la renta, fianzas, capital y reservas',
     },
     mileage: {
       title: 'Trayectos',
@@ -221,6 +221,7 @@ export const tax = {
     otherExpense: 'Otros',
     vatPayment: 'Pago de IVA',
     salesTaxPayment: 'Pago del impuesto de ventas',
+    incomeTaxPayment: 'Pago del impuesto sobre la renta',
     depositReturned: 'Fianza devuelta',
     loanPrincipal: 'Capital del préstamo',
     maintenanceReserve: 'Fondo de reserva',

@@ -93,7 +93,7 @@ export const tax = {
     outsideResult: {
       title: 'Не входит в итог',
       income: 'Полученные залоги и займы',
-      expense: 'Возврат залогов, основной долг и резервы',
+      expense: 'Подоходный налог, возврат залогов, основной долг и резервы',
     },
     mileage: {
       title: 'Поездки',
@@ -225,6 +225,7 @@ export const tax = {
     otherExpense: 'Прочее',
     vatPayment: 'Уплата НДС',
     salesTaxPayment: 'Уплата налога с продаж',
+    incomeTaxPayment: 'Уплата подоходного налога',
     depositReturned: 'Залог возвращён',
     loanPrincipal: 'Погашение основного долга',
     maintenanceReserve: 'Резерв на ремонт',
