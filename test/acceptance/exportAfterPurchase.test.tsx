@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addBusinessReceipt, openExportServices } from '../support/export/openExportServices';
-import { readArchive } from '../support/export/readArchive';
-import { createJpegBytes } from '../factories/documentBytes';
-import type { TestServices } from '../support/openTestServices';
-import { pressControl } from '../support/screens/pressControl';
-import { renderApp } from '../support/screens/renderApp';
+import { createJpegBytes } from '@test/factories/documentBytes';
+import { addBusinessReceipt, openExportServices } from '@test/support/export/openExportServices';
+import { readArchive } from '@test/support/export/readArchive';
+import type { TestServices } from '@test/support/openTestServices';
+import { pressControl } from '@test/support/screens/pressControl';
+import { renderApp } from '@test/support/screens/renderApp';
 
 async function pressExportWithoutPro(): Promise<TestServices> {
   const services = await openExportServices();
