@@ -47,7 +47,7 @@ export function extractText(printedText: string, taxCountry: TaxCountry = 'DE'):
   return extractDocument({ taxCountry, pages: [createPrintedPage(printedText)] });
 }
 
-export function listDoubtfulFields(
+export function listHighlightedFields(
   printedText: string,
   taxCountry: TaxCountry = 'DE',
 ): ExtractedFieldName[] {

@@ -8,5 +8,5 @@ export const CONFIDENCE = {
   confirmed: 0.95,
   /** Read once, with nothing that contradicts it. */
   likely: 0.8,
-  doubtful: 0.4,
+  low: 0.4,
 } as const;

@@ -46,7 +46,7 @@ describe('extractReceiptFields', () => {
     expect(location?.box).toMatchObject({ x: 0.06, width: expect.closeTo(0.04) });
   });
 
-  it('doubts unconfirmed values that the recognizer was unsure of', () => {
+  it('gives low confidence to unconfirmed values that the recognizer was unsure of', () => {
     const lines = createPrintedLines('16.08.26 / Summe 23,80').map((line) => ({
       ...line,
       confidence: 0.3,

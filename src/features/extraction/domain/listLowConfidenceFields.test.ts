@@ -18,7 +18,7 @@ describe('listLowConfidenceFields', () => {
     ]);
   });
 
-  it('lists a doubtful value', () => {
+  it('lists a low-confidence value', () => {
     const merchant = { ...RELIABLE_FIELD, confidence: 0.4 };
 
     expect(listLowConfidenceFields(createFields({ merchant }))).toEqual(['merchant']);

@@ -4,7 +4,7 @@ import { MIN_RELIABLE_CONFIDENCE } from './confidence';
 
 const REQUIRED_FIELD_NAMES: readonly ExtractedFieldName[] = ['date', 'grossAmount'];
 
-/** Returns the fields that the user should check: doubtful values, and a missing date or total. */
+/** Returns the fields to highlight: low-confidence values, and a missing date or total. */
 export function listLowConfidenceFields(extractedFields: ExtractedFields): ExtractedFieldName[] {
   const fieldNames = Object.keys(extractedFields) as ExtractedFieldName[];
   return fieldNames.filter((fieldName) => {

@@ -43,7 +43,7 @@ describe('a fiscal code', () => {
     ]);
   });
 
-  it('is doubted if the text confirms another total', () => {
+  it('has low confidence if the text confirms another total', () => {
     const { extractedFields } = extractWithCode('ИТОГ =990.00 / НАЛИЧНЫМИ =990.00', FISCAL_CODE);
 
     expect(listLowConfidenceFields(extractedFields)).toEqual(['grossAmount']);

@@ -1,4 +1,4 @@
-import { extractText, listDoubtfulFields } from '@test/factories/printedReceipt';
+import { extractText, listHighlightedFields } from '@test/factories/printedReceipt';
 
 describe('currency', () => {
   it.each([
@@ -61,7 +61,7 @@ describe('currency', () => {
     expect(extractText('Total $12.50').currency).toBe('USD');
   });
 
-  it('doubts a foreign sign that several currencies share', () => {
-    expect(listDoubtfulFields('Total 125,00 kr')).toContain('currency');
+  it('gives low confidence to a foreign sign that several currencies share', () => {
+    expect(listHighlightedFields('Total 125,00 kr')).toContain('currency');
   });
 });

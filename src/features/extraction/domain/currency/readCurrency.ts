@@ -131,7 +131,7 @@ export function readCurrency(
     firstTotalMark: credibleMarks.find(isOnTotalRow),
     priceRowCount: rows.filter(({ text }) => PRICE.test(text)).length,
   };
-  const [best, rival] = rankCandidates(
+  const [best, secondBest] = rankCandidates(
     listCandidates(credibleMarks, rows),
     CURRENCY_EVIDENCE,
     context,
@@ -144,6 +144,6 @@ export function readCurrency(
     currency === 'USD' || marks.some(({ currencies }) => currencies.length === 1);
   const isSupported = currency === homeCurrency || (isUnambiguous && best.score > MIN_SCORE);
   const confidence =
-    isSupported && best.score !== rival?.score ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+    isSupported && best.score !== secondBest?.score ? CONFIDENCE.likely : CONFIDENCE.low;
   return createTextReading(currency, confidence, marks.find(isOnTotalRow) ?? marks[0]);
 }

@@ -1,5 +1,5 @@
 import { TAX_COUNTRIES } from '@/core/records/fields';
-import { extractText, listDoubtfulFields } from '@test/factories/printedReceipt';
+import { extractText, listHighlightedFields } from '@test/factories/printedReceipt';
 
 describe('date formats', () => {
   it.each([
@@ -92,7 +92,7 @@ describe('choice among dates', () => {
 
 describe('date confidence', () => {
   it('trusts the only date', () => {
-    expect(listDoubtfulFields('16.08.2026')).not.toContain('date');
+    expect(listHighlightedFields('16.08.2026')).not.toContain('date');
   });
 
   it.each([
@@ -101,7 +101,7 @@ describe('date confidence', () => {
     ['a deadline that is the only date', 'Gültig bis 16.08.2026'],
     ['two dates with equal evidence', '15.08.2026 / 16.08.2026'],
     ['an ambiguous order on a receipt in dollars', '04/09/2026 / Total $12.00'],
-  ])('doubts %s', (_description, text) => {
-    expect(listDoubtfulFields(text)).toContain('date');
+  ])('gives low confidence to %s', (_description, text) => {
+    expect(listHighlightedFields(text)).toContain('date');
   });
 });

@@ -114,16 +114,16 @@ function hasForeignOrder(date: DateCandidate, { taxCountry, currency }: PrintedD
 
 function rateConfidence(
   best: RankedCandidate<DateCandidate>,
-  rivalScore: number,
+  secondBestScore: number,
   printedDocument: PrintedDocument,
 ): number {
   const { candidate, score } = best;
-  const isDoubtful =
+  const isLowConfidence =
     score < 0 ||
-    score === rivalScore ||
+    score === secondBestScore ||
     isImplausible(candidate, printedDocument) ||
     hasForeignOrder(candidate, printedDocument);
-  if (isDoubtful) return CONFIDENCE.doubtful;
+  if (isLowConfidence) return CONFIDENCE.low;
   return isRepeated(candidate) ? CONFIDENCE.confirmed : CONFIDENCE.likely;
 }
 
@@ -132,7 +132,7 @@ export function readDate(printedDocument: PrintedDocument): FieldReading<Calenda
   const [best] = ranking;
   if (!best) return null;
 
-  const rival = ranking.find(({ candidate }) => candidate.value !== best.candidate.value);
-  const confidence = rateConfidence(best, rival?.score ?? -Infinity, printedDocument);
+  const secondBest = ranking.find(({ candidate }) => candidate.value !== best.candidate.value);
+  const confidence = rateConfidence(best, secondBest?.score ?? -Infinity, printedDocument);
   return createTextReading(best.candidate.value, confidence, best.candidate);
 }

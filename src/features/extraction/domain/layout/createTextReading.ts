@@ -38,7 +38,7 @@ export function isPoorlyRecognized(span: RowSpan): boolean {
 }
 
 /**
- * `span` is undefined for a calculated value. An unconfirmed value is doubtful if the recognizer
+ * `span` is undefined for a calculated value. An unconfirmed value has low confidence if the recognizer
  * was unsure of its line.
  */
 export function createTextReading<Value>(
@@ -46,11 +46,11 @@ export function createTextReading<Value>(
   confidence: number,
   span: RowSpan | undefined,
 ): FieldReading<Value> {
-  const isDoubtful = confidence < CONFIDENCE.confirmed && span && isPoorlyRecognized(span);
+  const isLowConfidence = confidence < CONFIDENCE.confirmed && span && isPoorlyRecognized(span);
   return {
     value,
     origin: 'text',
-    confidence: isDoubtful ? CONFIDENCE.doubtful : confidence,
+    confidence: isLowConfidence ? CONFIDENCE.low : confidence,
     location: locateSpan(span),
   };
 }

@@ -39,29 +39,31 @@ function hasNoiseNearby({ row }: NameCandidate, { rows }: MerchantContext): bool
 }
 
 /** Another company's name counts whatever its score, because the best name may be the buyer's. */
-function hasRival(best: RankedName, otherNames: readonly RankedName[]): boolean {
+function hasCompetingName(best: RankedName, otherNames: readonly RankedName[]): boolean {
   return otherNames.some(
     ({ candidate, score }) =>
       best.score - score < MIN_LEAD || (hasLegalForm(candidate) && !hasOwnerLabel(candidate)),
   );
 }
 
-function hasEnoughEvidence({ candidate, score }: RankedName, rivalScore: number): boolean {
-  const isClearHeading = candidate.row.index === 0 && score - rivalScore >= MIN_LEAD;
+function hasEnoughEvidence({ candidate, score }: RankedName, secondBestScore: number): boolean {
+  const isClearHeading = candidate.row.index === 0 && score - secondBestScore >= MIN_LEAD;
   return score >= MIN_LIKELY_SCORE || isClearHeading;
 }
 
-/** No arithmetic can check a name, so one that is printed only once must give no cause for doubt. */
+/** No arithmetic can check a name, so one that is printed only once needs stricter evidence. */
 export function rateNameConfidence(
   best: RankedName,
   otherNames: readonly RankedName[],
   context: MerchantContext,
 ): number {
   const { candidate } = best;
-  if (!hasEnoughEvidence(best, otherNames[0]?.score ?? 0)) return CONFIDENCE.doubtful;
+  if (!hasEnoughEvidence(best, otherNames[0]?.score ?? 0)) return CONFIDENCE.low;
   if (isCorroborated(candidate, context)) return CONFIDENCE.likely;
 
-  const isDoubtful =
-    looksMisread(candidate) || hasNoiseNearby(candidate, context) || hasRival(best, otherNames);
-  return isDoubtful ? CONFIDENCE.doubtful : CONFIDENCE.likely;
+  const isLowConfidence =
+    looksMisread(candidate) ||
+    hasNoiseNearby(candidate, context) ||
+    hasCompetingName(best, otherNames);
+  return isLowConfidence ? CONFIDENCE.low : CONFIDENCE.likely;
 }

@@ -3,7 +3,7 @@ import {
   createPrintedPage,
   extractDocument,
   extractText,
-  listDoubtfulFields,
+  listHighlightedFields,
 } from '@test/factories/printedReceipt';
 
 describe('choice of the merchant', () => {
@@ -104,8 +104,8 @@ describe('choice of the merchant', () => {
     ).toBe('Sommerfeld');
   });
 
-  it('doubts a name from the web address', () => {
-    expect(listDoubtfulFields('Heft 2,50 / www.sommerfeld.example')).toContain('merchant');
+  it('gives low confidence to a name from the web address', () => {
+    expect(listHighlightedFields('Heft 2,50 / www.sommerfeld.example')).toContain('merchant');
   });
 
   it.each([
@@ -150,7 +150,7 @@ describe('confidence of the merchant', () => {
     ['an unusual name that the web address confirms', 'juniper Market / www.juniper.example'],
     ['a repeated name among fragments', 'Juniper Market / ae / w. / Oe i / Pen 2.50 / Juniper'],
   ])('trusts %s', (_description, text) => {
-    expect(listDoubtfulFields(text)).not.toContain('merchant');
+    expect(listHighlightedFields(text)).not.toContain('merchant');
   });
 
   it.each([
@@ -163,7 +163,7 @@ describe('confidence of the merchant', () => {
       'a misread name of which only the business type repeats',
       'Market Jun]per / Pen 2.50 / Market',
     ],
-  ])('doubts %s', (_description, text) => {
-    expect(listDoubtfulFields(text)).toContain('merchant');
+  ])('gives low confidence to %s', (_description, text) => {
+    expect(listHighlightedFields(text)).toContain('merchant');
   });
 });

@@ -97,7 +97,7 @@ export function readMerchant(printedDocument: PrintedDocument): FieldReading<str
 
   const website = context.domainNames.find(({ isWebsite }) => isWebsite);
   if (website && !(best && isDistinctive(best.candidate, context))) {
-    return createTextReading(capitalize(website.name), CONFIDENCE.doubtful, website);
+    return createTextReading(capitalize(website.name), CONFIDENCE.low, website);
   }
   if (!best || best.score <= 0) return null;
 

@@ -1,4 +1,4 @@
-import { extractText, listDoubtfulFields } from '@test/factories/printedReceipt';
+import { extractText, listHighlightedFields } from '@test/factories/printedReceipt';
 
 describe('labels of the total', () => {
   it.each([
@@ -178,7 +178,7 @@ describe('confidence of the total', () => {
     ['a total that the items add up to', 'Lampe 20,00 / Kabel 3,80 / Summe 23,80'],
     ['a negative total under a refund heading', 'Retoure / Summe -23,80'],
   ])('trusts %s', (_description, text) => {
-    expect(listDoubtfulFields(text)).not.toContain('grossAmount');
+    expect(listHighlightedFields(text)).not.toContain('grossAmount');
   });
 
   it.each([
@@ -188,7 +188,7 @@ describe('confidence of the total', () => {
     ['two totals that disagree', 'Summe 23,80 / Summe 28,80'],
     ['a total that only arithmetic gives', 'Bar 20,00 / Rückgeld 2,60'],
     ['a refund heading over a positive total', 'Gutschrift / Summe 23,80'],
-  ])('doubts %s', (_description, text) => {
-    expect(listDoubtfulFields(text)).toContain('grossAmount');
+  ])('gives low confidence to %s', (_description, text) => {
+    expect(listHighlightedFields(text)).toContain('grossAmount');
   });
 });

@@ -51,15 +51,15 @@ function listCandidates(
 
 function rateConfidence(
   { candidate, score }: RankedCandidate<TotalCandidate>,
-  rivalScore: number,
+  secondBestScore: number,
   context: TotalContext,
 ): number {
   const isLabeled = hasRole(candidate, 'finalTotal', 'total', 'amount', 'payment');
-  if (!isLabeled || score < MIN_SCORE || score - rivalScore < MIN_LEAD) return CONFIDENCE.doubtful;
+  if (!isLabeled || score < MIN_SCORE || score - secondBestScore < MIN_LEAD) return CONFIDENCE.low;
   if (isCorroborated(candidate, context)) return CONFIDENCE.confirmed;
 
   const isContradicted = context.fromItems !== null || context.fromAdjustments.size > 0;
-  return isContradicted ? CONFIDENCE.doubtful : CONFIDENCE.likely;
+  return isContradicted ? CONFIDENCE.low : CONFIDENCE.likely;
 }
 
 /** Returns the printing of a total that the editor outlines. */
@@ -84,7 +84,7 @@ export function readTotal(
     largestPrice: max(prices.map(({ value }) => value)) ?? 0,
     lastFinalTotal: amounts.findLast(({ role, value }) => role === 'finalTotal' && value > 0),
   };
-  const [best, rival] = rankCandidates(
+  const [best, secondBest] = rankCandidates(
     listCandidates(printedDocument, context),
     TOTAL_EVIDENCE,
     context,
@@ -94,7 +94,7 @@ export function readTotal(
   const { value, occurrences } = best.candidate;
   const refund = value === 0 ? 'none' : detectRefund(occurrences, printedDocument);
   const confidence =
-    refund === 'possible' ? CONFIDENCE.doubtful : rateConfidence(best, rival?.score ?? 0, context);
+    refund === 'possible' ? CONFIDENCE.low : rateConfidence(best, secondBest?.score ?? 0, context);
   return createTextReading(
     refund === 'none' ? value : -value,
     confidence,

@@ -27,5 +27,5 @@ export function reconcileTotals(totals: CompetingTotals): FieldReading<MinorUnit
   }
 
   const isContradicted = printed.confidence >= CONFIDENCE.confirmed && stated.location === null;
-  return isContradicted ? { ...stated, confidence: CONFIDENCE.doubtful } : stated;
+  return isContradicted ? { ...stated, confidence: CONFIDENCE.low } : stated;
 }

@@ -56,6 +56,6 @@ export function readLabeledTaxes(context: VatContext): VatReading {
   const vatRate =
     vatRates.length === 1 && !isSalesTax(context) ? (vatRates[0]?.value ?? null) : null;
   const isConsistent = vatAmount === 0 || (vatRate === null && addsUpToTotal(vatAmount, context));
-  const confidence = isConsistent ? CONFIDENCE.likely : CONFIDENCE.doubtful;
+  const confidence = isConsistent ? CONFIDENCE.likely : CONFIDENCE.low;
   return createTextReading([{ vatRate, grossAmount, vatAmount }], confidence, vatAmounts.at(-1));
 }

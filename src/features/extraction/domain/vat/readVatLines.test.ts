@@ -1,4 +1,4 @@
-import { extractText, listDoubtfulFields } from '@test/factories/printedReceipt';
+import { extractText, listHighlightedFields } from '@test/factories/printedReceipt';
 
 describe('VAT at one rate', () => {
   it.each([
@@ -30,8 +30,8 @@ describe('VAT at one rate', () => {
     ]);
   });
 
-  it('doubts a printed amount that does not fit the rate', () => {
-    expect(listDoubtfulFields('Summe 23,80 / MwSt 19% 8,80')).toContain('vatLines');
+  it('gives low confidence to a printed amount that does not fit the rate', () => {
+    expect(listHighlightedFields('Summe 23,80 / MwSt 19% 8,80')).toContain('vatLines');
   });
 
   it('infers the rate that was in force on the date', () => {
@@ -100,8 +100,8 @@ describe('VAT at several rates', () => {
     expect(extractText(text).vatLines.map(({ vatAmount }) => vatAmount)).toEqual([-48, 70]);
   });
 
-  it('doubts a table that covers only a part of the total', () => {
-    expect(listDoubtfulFields('Summe 34,50 / Karte 34,50 / A 7% 10,00 0,70 10,70')).toContain(
+  it('gives low confidence to a table that covers only a part of the total', () => {
+    expect(listHighlightedFields('Summe 34,50 / Karte 34,50 / A 7% 10,00 0,70 10,70')).toContain(
       'vatLines',
     );
   });
@@ -167,10 +167,10 @@ describe('withholding', () => {
     });
   });
 
-  it('doubts a withholding that does not lead to the total', () => {
+  it('gives low confidence to a withholding that does not lead to the total', () => {
     const text = 'Base 1.000,00 / IVA 21% 210,00 / IRPF 750,00 / Total a pagar 1.060,00';
 
-    expect(listDoubtfulFields(text, 'ES')).toContain('withholdingAmount');
+    expect(listHighlightedFields(text, 'ES')).toContain('withholdingAmount');
   });
 
   it('reads no withholding from a total that excludes it', () => {

@@ -45,7 +45,7 @@ function readNetDifference({ amounts, grossAmount }: VatContext): VatReading {
   if (!source) return null;
   return createTextReading(
     [{ vatRate: null, grossAmount, vatAmount: source.value }],
-    CONFIDENCE.doubtful,
+    CONFIDENCE.low,
     source,
   );
 }
@@ -60,9 +60,7 @@ function readIncompleteBreakdown(context: VatContext): VatReading {
       (labeledVatAmount === 0 || vatAmount === labeledVatAmount)
     );
   });
-  return lines
-    ? createTextReading(mergeByRate(lines), CONFIDENCE.doubtful, lines[0]?.source)
-    : null;
+  return lines ? createTextReading(mergeByRate(lines), CONFIDENCE.low, lines[0]?.source) : null;
 }
 
 function calculateFromRate({ grossAmount, vatRates, amounts }: VatContext): VatReading {
@@ -77,11 +75,7 @@ function calculateFromRate({ grossAmount, vatRates, amounts }: VatContext): VatR
   const isContradicted = amounts.some(
     ({ row, value }) => row === rate.row && value !== grossAmount,
   );
-  return createTextReading(
-    [vatLine],
-    isContradicted ? CONFIDENCE.doubtful : CONFIDENCE.likely,
-    rate,
-  );
+  return createTextReading([vatLine], isContradicted ? CONFIDENCE.low : CONFIDENCE.likely, rate);
 }
 
 /** Printed VAT outranks calculated VAT, even if it does not fit the total. */

@@ -21,7 +21,7 @@ export function readWithholding(amount: LabeledAmount, input: VatInput): FieldRe
     vatBreakdowns.some((lines) => sumGrossAmounts(lines) === grossAmount);
   return createTextReading(
     amount.value,
-    isConfirmed ? CONFIDENCE.confirmed : CONFIDENCE.doubtful,
+    isConfirmed ? CONFIDENCE.confirmed : CONFIDENCE.low,
     amount,
   );
 }
