@@ -18,10 +18,11 @@ import { useLayout } from '@/infrastructure/theme/useLayout';
 import { listDirectionAmounts } from '../domain/listDirectionAmounts';
 
 /** The character count of the longest amount that fits a tile. */
-const MAX_TILE_AMOUNT_LENGTH = 14;
+const MAX_TILE_AMOUNT_LENGTHS = { phone: 11, tablet: 16 };
 
-/** With a longer label or amount, the tiles are sized by their content instead of equally. */
-const MAX_SHORT_TEXT_LENGTH = 11;
+/** With a longer label, the tiles are sized by their content, and that label may wrap. */
+const MAX_SHORT_LABEL_LENGTH = 11;
+const TILE_STYLE = { flexGrow: 1, maxWidth: '35%' } as const;
 
 interface Metric {
   label: string;
@@ -51,17 +52,21 @@ function listMetrics({ totals, scope, taxSettings, localizer }: ReportContext): 
   ];
 }
 
+function hasLongLabel({ label }: Metric): boolean {
+  return label.length > MAX_SHORT_LABEL_LENGTH;
+}
+
 export function MetricCards({ context }: { context: ReportContext }): ReactElement {
   const openFigure = useOpenFigure();
-  const { isWide, isStacked } = useLayout();
+  const { isTablet, isWide, isStacked } = useLayout();
   const isNarrow = useIsNarrow();
   const formatAmount = (amount: MinorUnits): string =>
     context.localizer.formatMoney(amount, context.totals.currency);
 
   const metrics = listMetrics(context);
   const maxAmountLength = Math.max(...metrics.map(({ amount }) => formatAmount(amount).length));
-  const isSideBySide =
-    !isWide && !isNarrow && !isStacked && maxAmountLength <= MAX_TILE_AMOUNT_LENGTH;
+  const maxTileAmountLength = MAX_TILE_AMOUNT_LENGTHS[isTablet ? 'tablet' : 'phone'];
+  const isSideBySide = !isWide && !isNarrow && !isStacked && maxAmountLength <= maxTileAmountLength;
 
   function renderCard({ figure, ...cardProps }: Metric): ReactElement {
     return (
@@ -84,13 +89,15 @@ export function MetricCards({ context }: { context: ReportContext }): ReactEleme
     );
   }
 
-  const maxTextLength = Math.max(maxAmountLength, ...metrics.map(({ label }) => label.length));
-  const flexBasis = maxTextLength > MAX_SHORT_TEXT_LENGTH ? 'auto' : 0;
+  const flexBasis = metrics.some(hasLongLabel) ? 'auto' : 0;
 
   return (
     <Row gap={SPACING.cardGap} align="stretch">
       {metrics.map((metric) => (
-        <Column key={metric.icon} style={{ flexBasis, flexGrow: 1, flexShrink: 1 }}>
+        <Column
+          key={metric.icon}
+          style={[TILE_STYLE, { flexBasis, flexShrink: hasLongLabel(metric) ? 1 : 0 }]}
+        >
           {renderCard(metric)}
         </Column>
       ))}
