@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 
 import { RADIUS, SPACING } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
@@ -37,6 +37,7 @@ export function SheetPanel({
   ...headerProps
 }: SheetPanelProps & { sheetId: string }): ReactElement {
   const { title, onClose } = headerProps;
+  const { colors } = useTheme();
   const { isTablet } = useLayout();
   const { height: windowHeight } = useWindowDimensions();
   const footerPadding = useFooterPadding();
@@ -59,7 +60,11 @@ export function SheetPanel({
         role="dialog"
         aria-label={accessibilityLabel ?? title}
         $isTablet={isTablet}
-        style={{ paddingBottom: isTablet ? SPACING.screenMargin : footerPadding }}
+        style={{
+          paddingBottom: isTablet ? SPACING.screenMargin : footerPadding,
+          // In dark mode the scrim alone does not separate the sheet from the screen.
+          boxShadow: `0 0 0 1px ${colors.surfaceRaised}`,
+        }}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
