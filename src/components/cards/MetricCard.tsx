@@ -55,17 +55,13 @@ export function MetricCard({
 
   return (
     <TileCard {...buttonProps}>
-      <Row gap={6} style={{ marginRight: -8 }}>
+      <Row gap={6}>
         <IconTile icon={icon} tone={tone} size={20} />
         <AppText variant="fieldLabel" weight={500} color="textSecondary">
           {label}
         </AppText>
       </Row>
-      <AnimatedAmount
-        fullSizeLength={isTablet ? 16 : 10}
-        style={{ marginRight: -6 }}
-        {...amountProps}
-      />
+      <AnimatedAmount fullSizeLength={isTablet ? 16 : 10} {...amountProps} />
     </TileCard>
   );
 }
@@ -84,5 +80,5 @@ const TileCard = styled(Touchable)`
   flex-grow: 1;
   justify-content: space-between;
   gap: 6px;
-  padding: 10px;
+  padding: 10px 4px 10px 10px;
 `;

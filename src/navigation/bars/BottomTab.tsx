@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { CountBadge } from '@/components/badges/CountBadge';
 import { Touchable } from '@/components/buttons/Touchable';
 import { Icon } from '@/components/icons/Icon';
-import { AppText } from '@/components/text/AppText';
+import { FittedText } from '@/components/text/FittedText';
 import { RADIUS, SIZES } from '@/infrastructure/theme/metrics';
 import { selectColor } from '@/infrastructure/theme/selectColor';
 import { useLayout } from '@/infrastructure/theme/useLayout';
@@ -35,9 +35,9 @@ export function BottomTab({
         )}
       </View>
       {!isStacked && (
-        <AppText variant="tabLabel" weight={isSelected ? 600 : 500} color={color} numberOfLines={1}>
+        <FittedText variant="tabLabel" weight={isSelected ? 600 : 500} color={color}>
           {label}
-        </AppText>
+        </FittedText>
       )}
       {isSelected && <Dot />}
     </Container>
