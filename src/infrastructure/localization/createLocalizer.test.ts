@@ -22,6 +22,37 @@ describe('formatSignedMoney', () => {
   });
 });
 
+describe('formatRoundedMoney', () => {
+  it.each([
+    [123_450, '€1,235'],
+    [-150, '−€2'],
+    [-20, '€0'],
+  ])('rounds %i to whole units', (amount, expectedText) => {
+    expect(createLocalizer('en', 'DE').formatRoundedMoney(amount, 'EUR')).toBe(expectedText);
+  });
+});
+
+describe('translate', () => {
+  it.each([
+    [1, '1 чек'],
+    [3, '3 чека'],
+    [11, '11 чеков'],
+    [21, '21 чек'],
+  ])('selects the Russian plural form for %i', (count, expectedText) => {
+    expect(createLocalizer('ru', 'RU').translate('common.receiptCount', { count })).toBe(
+      expectedText,
+    );
+  });
+
+  it('leaves a placeholder inside a value as text', () => {
+    const { translate } = createLocalizer('en', 'DE');
+
+    expect(translate('search.filters.remove', { filter: '%{filter} $&' })).toBe(
+      'Remove filter %{filter} $&',
+    );
+  });
+});
+
 describe('formatDate', () => {
   it.each([
     ['en', 'DE', '16 Dec 2026'],

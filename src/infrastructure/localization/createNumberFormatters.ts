@@ -1,7 +1,13 @@
+import Big from 'big.js';
 import memoize from 'lodash/memoize';
 
 import { type CurrencyCode, getFractionDigitCount } from '@/core/currencies';
-import { convertToMajorUnits, type DecimalString, type MinorUnits } from '@/core/money';
+import {
+  convertToMajorUnits,
+  convertToMinorUnits,
+  type DecimalString,
+  type MinorUnits,
+} from '@/core/money';
 import type { Language } from '@/core/records/fields';
 
 export interface NumberFormatters {
@@ -63,7 +69,11 @@ export function createNumberFormatters(language: Language): NumberFormatters {
     formatMoney,
     formatSignedMoney: (amount, currency) =>
       (amount > 0 ? '+' : '') + formatMoney(amount, currency),
-    formatRoundedMoney: (amount, currency) => formatAmount(amount, currency, 0),
+    formatRoundedMoney(amount, currency) {
+      // Rounding first keeps the minus sign off an amount that rounds to zero.
+      const wholeUnits = new Big(convertToMajorUnits(amount, currency)).round();
+      return formatAmount(convertToMinorUnits(wholeUnits, currency), currency, 0);
+    },
     formatUnitPrice: (price, currency) =>
       formatValue(price, {
         style: 'currency',
