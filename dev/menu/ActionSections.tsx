@@ -23,7 +23,7 @@ export function ActionSections({ controls, runAction }: SectionProps): ReactElem
     <>
       <MenuSection
         title="Data"
-        note="Adds records from the last complete year to today; select the year on Home. Choosing a country erases your records first."
+        note="Adds at least a full year of invented records. Choosing a country erases your records first."
       >
         <MenuRow label="This device">
           {renderButton('Load a demo year', () => controls.loadDemoYear())}

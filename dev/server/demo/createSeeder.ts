@@ -1,3 +1,4 @@
+import { type CalendarDate, getMonthIndex, getYear } from '@/core/calendarDate';
 import type { DeviceSettings } from '@/core/records/deviceSettings';
 import type { Folder } from '@/core/records/folder';
 import type { Receipt } from '@/core/records/receipt';
@@ -29,6 +30,11 @@ export interface Seeder {
   loadDemoYear(options: SeedOptions): Promise<void>;
   readRecords(): Promise<StoredRecords>;
   saveRecords(changes: DatabaseChanges, deviceSettings: Partial<DeviceSettings>): Promise<void>;
+}
+
+/** In the first quarter the demo ends with the previous year, so that Home opens on a full one. */
+function getDemoEndDate(today: CalendarDate): CalendarDate {
+  return getMonthIndex(today) < 3 ? `${getYear(today) - 1}-12-31` : today;
 }
 
 function renameDefaultRentalFolders({ folders, jurisdiction }: DemoContext): Folder[] {
@@ -69,7 +75,8 @@ export function createSeeder(
 
     async loadDemoYear(options) {
       const database = await openDatabase(keyValueStorage);
-      const context = await saveOnboarding(database, options);
+      const onboardingContext = await saveOnboarding(database, options);
+      const context = { ...onboardingContext, today: getDemoEndDate(options.today) };
       const receiptChanges = await storeDemoReceipts(context);
       await database.saveChanges(() => ({
         ...receiptChanges,
