@@ -16,7 +16,7 @@ async function openInboxReceipt(
 
 captureScreens('editor', { seed: 'demo' }, async (tour) => {
   const { page, translate, pressControl, saveScreenshot } = tour;
-  await openInboxReceipt(tour, translate('inbox.reviewAll'));
+  await openInboxReceipt(tour, translate('common.checkThis'));
   await saveScreenshot('review');
 
   await pressControl('button', translate('editor.viewer.open'));
