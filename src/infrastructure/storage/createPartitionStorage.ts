@@ -21,6 +21,8 @@ export interface PartitionStorage<TRecord> {
   /** Returns each stored partition's key with the storage keys that hold its records. */
   listPartitions(allKeys: readonly string[]): [partitionKey: string, storageKeys: string[]][];
   readPartition(storageKeys: readonly string[]): Promise<TRecord[]>;
+  /** Omits the ids that are not stored. */
+  readRecordsById(recordIds: readonly string[]): Promise<TRecord[]>;
   writePartitions(
     partitions: ReadonlyMap<string, readonly TRecord[]>,
     changedRecords: readonly TRecord[],
@@ -78,23 +80,36 @@ export function createPartitionStorage<TRecord extends StoredRecord>(
     return JSON.stringify(records.filter((record) => !overflowIds.has(record.id)));
   }
 
+  function listPartitions(allKeys: readonly string[]): [string, string[]][] {
+    const tableKeys = allKeys.filter(isTableKey);
+    return Object.entries(groupBy(tableKeys, (key) => key.split(OVERFLOW_SEPARATOR)[0]));
+  }
+
+  async function readPartition(storageKeys: readonly string[]): Promise<TRecord[]> {
+    const inlineKey = storageKeys.find((key) => !key.includes(OVERFLOW_SEPARATOR));
+    const inlineRecords = inlineKey === undefined ? [] : await readRecords(inlineKey);
+    const overflowKeys = storageKeys.filter((key) => key !== inlineKey);
+    if (overflowKeys.length === 0) return inlineRecords;
+
+    const overflowRecords = (await Promise.all(overflowKeys.map(readRecords))).flat();
+    for (const record of overflowRecords) overflowIds.add(record.id);
+    return unionBy(overflowRecords, inlineRecords, 'id');
+  }
+
   return {
     getPartitionKey,
+    listPartitions,
+    readPartition,
 
-    listPartitions(allKeys) {
-      const tableKeys = allKeys.filter(isTableKey);
-      return Object.entries(groupBy(tableKeys, (key) => key.split(OVERFLOW_SEPARATOR)[0]));
-    },
-
-    async readPartition(storageKeys) {
-      const inlineKey = storageKeys.find((key) => !key.includes(OVERFLOW_SEPARATOR));
-      const inlineRecords = inlineKey === undefined ? [] : await readRecords(inlineKey);
-      const overflowKeys = storageKeys.filter((key) => key !== inlineKey);
-      if (overflowKeys.length === 0) return inlineRecords;
-
-      const overflowRecords = (await Promise.all(overflowKeys.map(readRecords))).flat();
-      for (const record of overflowRecords) overflowIds.add(record.id);
-      return unionBy(overflowRecords, inlineRecords, 'id');
+    async readRecordsById(recordIds) {
+      const ids = new Set(recordIds);
+      const partitionKeys = new Set(recordIds.map(getPartitionKey));
+      const partitions = await Promise.all(
+        listPartitions(await storage.getAllKeys())
+          .filter(([partitionKey]) => partitionKeys.has(partitionKey))
+          .map(([, storageKeys]) => readPartition(storageKeys)),
+      );
+      return partitions.flat().filter((record) => ids.has(record.id));
     },
 
     async writePartitions(partitions, changedRecords) {

@@ -96,6 +96,29 @@ describe('putRecords', () => {
 
     expect(table.getRecord('aa1')).toEqual({ id: 'aa1', text: 'old' });
   });
+
+  it('notifies no subscriber when the write fails', async () => {
+    const storage = await createStorage([{ id: 'aa1', text: 'old' }]);
+    const table = await openTable(storage);
+    jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('SQLITE_FULL'));
+    const handleChange = jest.fn();
+    table.store.subscribe(handleChange);
+
+    await expect(table.putRecords([{ id: 'aa1', text: 'new' }])).rejects.toThrow('SQLITE_FULL');
+
+    expect(handleChange).not.toHaveBeenCalled();
+  });
+
+  it('holds exactly the stored records after a write that failed halfway', async () => {
+    const storage = createMemoryKeyValueStorage();
+    storage.capacityByteCount = 30;
+    const table = await openTable(storage);
+
+    const write = table.putRecords(['aa1', 'bb1'].map((id) => ({ id, text: '' })));
+
+    await expect(write).rejects.toThrow('SQLITE_FULL');
+    expect(table.getRecords()).toEqual([{ id: 'aa1', text: '' }]);
+  });
 });
 
 describe('a record above maxInlineByteCount', () => {

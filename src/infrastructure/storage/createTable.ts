@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createTimeSlicer } from '@/core/createTimeSlicer';
@@ -32,7 +33,7 @@ export interface Table<TRecord> extends ReadonlyTable<TRecord> {
   loadRecords(allKeys: readonly string[]): Promise<void>;
   /** Loads one partition after another and yields to the UI between them. */
   loadRecordsIncrementally(allKeys: readonly string[]): Promise<void>;
-  /** Inserts or replaces by id. The state changes only after the write has succeeded. */
+  /** Inserts or replaces by id. The state takes a record only after it has been stored. */
   putRecords(records: readonly TRecord[]): Promise<void>;
   clearRecords(): Promise<void>;
 }
@@ -105,14 +106,33 @@ export function createTable<TRecord extends StoredRecord>(
     return changedPartitions;
   }
 
+  function commitRecords(
+    records: readonly TRecord[],
+    changedPartitions = createChangedPartitions(records),
+  ): void {
+    changedPartitions.forEach((partition, key) => partitions.set(key, partition));
+    indexRecords(records);
+    publishState();
+  }
+
+  /** `multiSet` is not atomic on iOS, and the state must equal what the next launch loads. */
+  async function commitPartialWrite(records: readonly TRecord[]): Promise<void> {
+    const storedRecords = await partitionStorage.readRecordsById(records.map(({ id }) => id));
+    const writtenRecords = storedRecords.filter((record) => !isEqual(record, getRecord(record.id)));
+    if (writtenRecords.length > 0) commitRecords(writtenRecords);
+  }
+
   async function writeRecords(records: readonly TRecord[]): Promise<void> {
     if (!store.getState().isLoaded) throw new Error(`Table ${layout.name} is not loaded`);
 
     const changedPartitions = createChangedPartitions(records);
-    await partitionStorage.writePartitions(changedPartitions, records);
-    changedPartitions.forEach((partition, key) => partitions.set(key, partition));
-    indexRecords(records);
-    publishState();
+    try {
+      await partitionStorage.writePartitions(changedPartitions, records);
+    } catch (error) {
+      await commitPartialWrite(records);
+      throw error;
+    }
+    commitRecords(records, changedPartitions);
   }
 
   async function removeAllRecords(): Promise<void> {
