@@ -6,6 +6,7 @@ import { Column } from '@/components/layout/Column';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { joinLabels } from '@/core/joinLabels';
 import type { Folder } from '@/core/records/folder';
+import { splitFolderName } from '@/features/folders/domain/splitFolderName';
 import { EditFolderSheet } from '@/features/folders/presentation/EditFolderSheet';
 import { formatFolderType } from '@/features/folders/presentation/formatFolderType';
 import { MonthlyReceiptListScreen } from '@/features/receipt-list/presentation/MonthlyReceiptListScreen';
@@ -17,7 +18,6 @@ import { EmptyFolderState } from './EmptyFolderState';
 import { FolderTotalCard } from './FolderTotalCard';
 import { useFolderYear } from './useFolderYear';
 import { YearChips } from './YearChips';
-import { splitFolderName } from '../domain/splitFolderName';
 
 interface FolderReceiptListProps {
   folder: Folder;

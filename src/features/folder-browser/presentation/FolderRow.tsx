@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/lists/ListRow';
 import { SignedAmount } from '@/components/text/SignedAmount';
 import { joinLabels } from '@/core/joinLabels';
+import { splitFolderName } from '@/features/folders/domain/splitFolderName';
 import { useTaxSettings } from '@/features/settings/presentation/useTaxSettings';
 import { getFolderIcon } from '@/features/tax/domain/folderPresets';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
-import { splitFolderName } from '../domain/splitFolderName';
 import type { FolderSummary } from '../domain/summarizeFolders';
 
 interface FolderRowProps {

@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import type { Chip } from '@/components/selection/Chip';
 import { joinLabels } from '@/core/joinLabels';
 import { useRecognition } from '@/features/capture/presentation/recognition/useRecognition';
+import { splitFolderName } from '@/features/folders/domain/splitFolderName';
 import { isReadyToFile } from '@/features/receipts/domain/filing';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 
@@ -22,14 +23,13 @@ export function useQuickAction(
     return { label, icon: 'compare-horizontal', tone: 'accent', onPress: onOpen };
   }
   if (suggestedTarget) {
-    const { name, area } = suggestedTarget.folder;
-    const { businessSharePercent } = suggestedTarget;
-    const isPartlyPrivate = area === 'business' && businessSharePercent < 100;
+    const { folder, businessSharePercent } = suggestedTarget;
+    const isPartlyPrivate = folder.area === 'business' && businessSharePercent < 100;
     const label = joinLabels(
       isPartlyPrivate ? formatPercent(businessSharePercent) : null,
-      translate('inbox.moveTo', { folder: name }),
+      translate('inbox.moveTo', { folder: splitFolderName(folder).title }),
     );
-    return { label, icon: 'folder-move-outline', tone: area, onPress: onFile };
+    return { label, icon: 'folder-move-outline', tone: folder.area, onPress: onFile };
   }
   if (isReadyToFile(receipt)) {
     const label = translate('folders.picker.title');

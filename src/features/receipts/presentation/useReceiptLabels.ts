@@ -1,5 +1,6 @@
 import { getYear } from '@/core/calendarDate';
 import type { Receipt } from '@/core/records/receipt';
+import { splitFolderName } from '@/features/folders/domain/splitFolderName';
 import { useFolder } from '@/features/folders/presentation/useFolder';
 import { findCategory } from '@/features/tax/domain/categories';
 import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
@@ -28,7 +29,7 @@ export function useReceiptLabels(receipt: Receipt): ReceiptLabels {
   return {
     title: receipt.merchant ?? translate('receipts.untitled'),
     date: formatReceiptDate(receipt),
-    folder: folder?.name ?? translate('navigation.tabs.Inbox'),
+    folder: folder ? splitFolderName(folder).title : translate('navigation.tabs.Inbox'),
     category: category && translate(category.nameKey),
   };
 }
