@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { SCROLL_CONTENT_STYLE, useScreenScroll } from './useScreenScroll';
+import { ListCell } from '../lists/ListCell';
 
 /** FlashList's default would scroll a new first row out of view. */
 const CONTENT_POSITION_OPTIONS = { disabled: true };
@@ -42,6 +43,7 @@ export function ListScreen<TItem>({
         </ScrollView>
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           {...scrollProps}
           ref={listRef}
           contentContainerStyle={contentPadding}

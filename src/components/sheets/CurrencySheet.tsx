@@ -7,6 +7,7 @@ import { useLocalizer } from '@/infrastructure/localization/useLocalizer';
 import { ModalSheet, type SheetVisibilityProps } from './ModalSheet';
 import { getCurrencyName, searchCurrencies } from './searchCurrencies';
 import { SearchField } from '../forms/SearchField';
+import { ListCell } from '../lists/ListCell';
 import { ListRowFrame } from '../lists/ListRowFrame';
 import { SelectionRow } from '../selection/SelectionRow';
 import { AppText } from '../text/AppText';
@@ -53,6 +54,7 @@ function CurrencyList({ value, onSelect }: CurrencyListProps): ReactElement {
         onChangeText={setQuery}
       />
       <FlashList
+        CellRendererComponent={ListCell}
         key={query}
         data={currencies}
         keyExtractor={(currency) => currency}

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { KeyboardSpacer } from '@/components/layout/KeyboardSpacer';
 import { SectionHeader } from '@/components/screen/SectionHeader';
@@ -27,7 +27,7 @@ export function SearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [activeFilters, setActiveFilters] = useState(EMPTY_FILTERS);
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false);
-  const terms = parseSearchQuery(useDeferredValue(query));
+  const terms = parseSearchQuery(query);
 
   const findResults = (filters: SearchFilters): SearchEntry[] =>
     searchReceipts(entries ?? [], { terms, filters, taxSettings });
