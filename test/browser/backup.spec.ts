@@ -14,7 +14,12 @@ test('moves the data to a new phone with a backup', async ({ openApp }) => {
   );
   await expect(oldPhone.page.getByRole('heading', { name: 'Backed up today' })).toBeVisible();
 
-  const { page, chooseFiles, readRecords } = await openApp({ seed: 'none', isPro: true });
+  // With motion, the toast after the restore slides across the tab bar and can take its click.
+  const { page, chooseFiles, readRecords } = await openApp({
+    seed: 'none',
+    isPro: true,
+    isMotionReduced: true,
+  });
   await page.getByRole('button', { name: 'I already use Bonfolio' }).click();
   await page.getByRole('button', { name: 'Restore a backup' }).click();
   await chooseFiles([backup], () =>
